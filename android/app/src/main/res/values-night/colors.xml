@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#9CC4EA</color>
+</resources>
