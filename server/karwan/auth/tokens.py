@@ -1,0 +1,45 @@
+from dataclasses import dataclass
+from datetime import timedelta
+from typing import Literal
+from uuid import UUID
+
+from jose import JWTError, jwt
+
+from karwan.auth.models import AuthSession
+from karwan.dates import get_now
+from karwan.errors import AuthenticationError, ErrorCode
+from karwan.settings import Settings
+
+ALGORITHM = "HS256"
+
+TokenType = Literal["access", "refresh"]
+
+
+@dataclass(frozen=True)
+class TokenClaims:
+    session_id: UUID
+    generation: int
+    expiry_timestamp: int
+
+
+def encode_token(settings: Settings, auth_session: AuthSession, token_type: TokenType) -> str:
+    access_expiry = get_now() + timedelta(seconds=settings.access_token_seconds)
+    claims = {
+        "type": token_type,
+        "sub": str(auth_session.user_id),
+        "sid": str(auth_session.id),
+        "generation": auth_session.generation,
+        "exp": access_expiry if token_type == "access" else auth_session.expires_at,
+    }
+    return jwt.encode(claims, settings.secret_key.get_secret_value(), ALGORITHM)
+
+
+def decode_token(settings: Settings, token: str, token_type: TokenType) -> TokenClaims:
+    message = f"the {token_type} token is invalid or expired"
+    try:
+        claims = jwt.decode(token, settings.secret_key.get_secret_value(), [ALGORITHM])
+    except JWTError as error:
+        raise AuthenticationError(ErrorCode.INVALID_TOKEN, message) from error
+    if claims["type"] != token_type:
+        raise AuthenticationError(ErrorCode.INVALID_TOKEN, message)
+    return TokenClaims(UUID(claims["sid"]), claims["generation"], claims["exp"])

@@ -1,0 +1,54 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from fastapi.middleware.gzip import GZipMiddleware
+from pydantic.alias_generators import to_camel
+
+from karwan import health
+from karwan.database import create_engine
+from karwan.error_handlers import add_error_handlers
+from karwan.settings import Settings
+
+ROUTERS = [
+    health.router,
+]
+
+
+@asynccontextmanager
+async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+    yield
+    await app.state.engine.dispose()
+
+
+def create_api() -> FastAPI:
+    """Create the routes alone, which is enough to export the OpenAPI document."""
+    app = FastAPI(
+        title="Karwan",
+        version=version("karwan"),
+        lifespan=manage_resources,
+        generate_unique_id_function=lambda route: to_camel(route.name),
+    )
+    add_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def create_app(settings: Settings | None = None) -> FastAPI:
+    settings = settings or Settings()
+    app = create_api()
+    app.state.settings = settings
+    app.state.engine = create_engine(settings)
+    app.add_middleware(GZipMiddleware, compresslevel=5)
+    if settings.cors_origins:
+        app.add_middleware(
+            CORSMiddleware,
+            allow_origins=settings.cors_origins,
+            allow_methods=["*"],
+            allow_headers=["*"],
+            expose_headers=["Content-Disposition", "Retry-After"],
+        )
+    return app

@@ -1,0 +1,71 @@
+"""Normalization of typed text. test/shared-cases.json keeps it equal to the app's."""
+
+import re
+import unicodedata
+
+import phonenumbers
+
+DEFAULT_PHONE_REGION = "AF"
+TEMP_CODE_PATTERN = r"^TMP-[23456789ABCDEFGHJKMNPQRSTVWXYZ]{10}$"
+
+DIGIT_TABLE = str.maketrans("۰۱۲۳۴۵۶۷۸۹٠١٢٣٤٥٦٧٨٩", "0123456789" * 2)
+LETTER_VARIANTS = {
+    "ی": "يىېۍئے",
+    "ک": "ك",
+    "گ": "ګ",
+    "ا": "آأإٱ",
+    "ه": "ةۀہھ",
+    "و": "ؤ",
+    "ت": "ټ",
+    "د": "ډ",
+    "ر": "ړ",
+    "ن": "ڼ",
+    "": "\N{ARABIC TATWEEL}",
+}
+LETTER_TABLE = {
+    ord(variant): letter for letter, variants in LETTER_VARIANTS.items() for variant in variants
+}
+
+
+def normalize_characters(text: str) -> str:
+    """Return `text` in NFKC with ASCII digits and no invisible format characters."""
+    composed = unicodedata.normalize("NFKC", text).translate(DIGIT_TABLE)
+    return "".join(character for character in composed if unicodedata.category(character) != "Cf")
+
+
+def build_search_key(text: str) -> str:
+    """Fold case, digits and letter variants, and keep only letters and digits."""
+    folded = normalize_characters(text).lower().translate(LETTER_TABLE)
+    return "".join(filter(str.isalnum, folded))
+
+
+def normalize_phone(text: str) -> str | None:
+    """Return the number in E.164, or None when it is invalid."""
+    compact = re.sub(r"[\s().\-/\u2010-\u2015]", "", normalize_characters(text))
+    if not re.fullmatch(r"\+?[0-9]+", compact):
+        return None
+    try:
+        number = phonenumbers.parse(compact, DEFAULT_PHONE_REGION)
+    except phonenumbers.NumberParseException:
+        return None
+    if not phonenumbers.is_valid_number(number):
+        return None
+    return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
+
+
+def normalize_username(text: str) -> str:
+    return normalize_characters(text).strip().lower()
+
+
+def format_code(branch_code: str, number: int) -> str:
+    return f"{branch_code}-{number:06d}"
+
+
+def normalize_code(text: str) -> str | None:
+    """Return the canonical shipment code or temporary code, or None when `text` is neither."""
+    compact = build_search_key(text).upper()
+    if match := re.fullmatch(r"TMP([A-Z0-9]{10})", compact):
+        return f"TMP-{match[1]}"
+    if match := re.fullmatch(r"([A-Z]{2,5})([0-9]{1,9})", compact):
+        return format_code(match[1], int(match[2]))
+    return None

@@ -1,0 +1,107 @@
+"""Every test runs on real PostgreSQL with real commits, and starts with empty tables."""
+
+import asyncio
+import secrets
+
+import pytest
+
+from karwan.main import create_app
+from karwan.migrations import upgrade_database
+from karwan.rules import Role
+from karwan.settings import Settings
+from tests.database import create_database, delete_all_rows
+from tests.factories import ApiClient, Factory
+
+
+@pytest.fixture(scope="session")
+async def settings(tmp_path_factory):
+    async with create_database() as database_url:
+        settings = Settings(
+            database_url=database_url,
+            database_pool_size=6,
+            secret_key=secrets.token_hex(32),
+            bcrypt_rounds=4,
+            upload_directory=tmp_path_factory.mktemp("uploads"),
+            cors_origins=["https://preview.karwan.test"],
+        )
+        await asyncio.to_thread(upgrade_database, settings)
+        yield settings
+
+
+@pytest.fixture(scope="session")
+async def session_app(settings):
+    app = create_app(settings)
+    yield app
+    await app.state.engine.dispose()
+
+
+@pytest.fixture
+async def app(session_app):
+    await delete_all_rows(session_app.state.engine)
+    return session_app
+
+
+@pytest.fixture
+def engine(app):
+    return app.state.engine
+
+
+@pytest.fixture
+def factory(app):
+    return Factory(app)
+
+
+@pytest.fixture
+def anonymous(app):
+    return ApiClient(app)
+
+
+@pytest.fixture
+async def kabul(factory):
+    return await factory.create_branch("KBL", "Kabul")
+
+
+@pytest.fixture
+async def herat(factory):
+    return await factory.create_branch("HEA", "Herat")
+
+
+@pytest.fixture
+async def mazar(factory):
+    return await factory.create_branch("MZR", "Mazar-i-Sharif")
+
+
+@pytest.fixture
+async def kabul_manager(factory, kabul):
+    return await factory.create_client(Role.MANAGER, kabul)
+
+
+@pytest.fixture
+async def kabul_supervisor(factory, kabul):
+    return await factory.create_client(Role.SUPERVISOR, kabul)
+
+
+@pytest.fixture
+async def herat_manager(factory, herat):
+    return await factory.create_client(Role.MANAGER, herat)
+
+
+@pytest.fixture
+async def herat_driver(factory, herat):
+    return await factory.create_client(Role.DRIVER, herat)
+
+
+@pytest.fixture
+async def mazar_manager(factory, mazar):
+    return await factory.create_client(Role.MANAGER, mazar)
+
+
+@pytest.fixture
+async def admin(factory):
+    return await factory.create_client(Role.ADMIN, None)
+
+
+@pytest.fixture
+def create_shipment(factory, kabul_manager, herat):
+    """Create a shipment from Kabul to Herat, with any column overridden."""
+    return lambda **overrides: factory.create_shipment(kabul_manager.user, herat, **overrides)
