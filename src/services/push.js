@@ -43,7 +43,12 @@ export function createPush(storage) {
       return;
     }
     openedIds.add(id);
-    const message = { title, body, data: JSON.parse(data.json), isOpened: true };
+    const message = {
+      title,
+      body,
+      data: JSON.parse(data.json),
+      isOpened: true,
+    };
     pendingMessage = handlers.size === 0 ? message : null;
     handlers.forEach(handler => handler(message));
   }
