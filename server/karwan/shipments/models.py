@@ -38,7 +38,7 @@ def build_branch_indexes(branch_column: str) -> list[Index]:
     return [
         Index(None, branch_column, "created_at", "id"),
         Index(None, branch_column, "status", "created_at", "id"),
-        Index(None, branch_column, "status", "range_at"),
+        Index(None, branch_column, "status", "range_at", postgresql_include=["assigned_at"]),
         Index(None, branch_column, "updated_at"),
     ]
 
@@ -60,7 +60,8 @@ class Shipment(Base):
             None,
             "assignee_id",
             "status",
-            "status_at",
+            "range_at",
+            postgresql_include=["assigned_at"],
             postgresql_where=text("assignee_id IS NOT NULL"),
         ),
         Index(
@@ -125,6 +126,7 @@ class StatusEvent(Base):
             None,
             "assignee_id",
             "at",
+            postgresql_include=["shipment_id"],
             postgresql_where=text("to_status = 'assigned' AND kind = 'status'"),
         ),
     )

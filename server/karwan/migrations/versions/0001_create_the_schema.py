@@ -671,10 +671,11 @@ def upgrade() -> None:
         sa.UniqueConstraint("tracking_token", name=op.f("uq_shipments_tracking_token")),
     )
     op.create_index(
-        op.f("ix_shipments_assignee_id_status_status_at"),
+        op.f("ix_shipments_assignee_id_status_range_at"),
         "shipments",
-        ["assignee_id", "status", "status_at"],
+        ["assignee_id", "status", "range_at"],
         unique=False,
+        postgresql_include=["assigned_at"],
         postgresql_where=sa.text("assignee_id IS NOT NULL"),
     )
     op.create_index(
@@ -701,6 +702,7 @@ def upgrade() -> None:
         "shipments",
         ["dest_branch_id", "status", "range_at"],
         unique=False,
+        postgresql_include=["assigned_at"],
     )
     op.create_index(
         op.f("ix_shipments_dest_branch_id_updated_at"),
@@ -725,6 +727,7 @@ def upgrade() -> None:
         "shipments",
         ["origin_branch_id", "status", "range_at"],
         unique=False,
+        postgresql_include=["assigned_at"],
     )
     op.create_index(
         op.f("ix_shipments_origin_branch_id_updated_at"),
@@ -964,6 +967,7 @@ def upgrade() -> None:
         "status_events",
         ["assignee_id", "at"],
         unique=False,
+        postgresql_include=["shipment_id"],
         postgresql_where=sa.text("to_status = 'assigned' AND kind = 'status'"),
     )
     op.create_index(

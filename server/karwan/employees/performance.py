@@ -1,0 +1,147 @@
+"""Delivery figures of drivers and branches. Each subquery reads one index range."""
+
+from collections.abc import Iterable
+from dataclasses import astuple, dataclass
+from datetime import timedelta
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Float, FromClause, Select, func, literal_column, select, true
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from karwan.branches.models import Branch
+from karwan.dates import DateRange, get_now
+from karwan.employees.schemas import DriverPerformance
+from karwan.rules import ASSIGNED_STATUSES, LIMITS, Role, Status
+from karwan.shipments.models import Shipment, StatusEvent
+from karwan.users.models import User
+
+SECONDS_PER_HOUR = 3600
+
+
+@dataclass(frozen=True)
+class DeliveryTotals:
+    delivered: int = 0
+    returned: int = 0
+    overdue: int = 0
+    # Deliveries that followed an assignment, which excludes counter pickups.
+    timed_delivery_count: int = 0
+    delivery_seconds: float = 0
+
+    @property
+    def completion_rate(self) -> float | None:
+        denominator = self.delivered + self.returned + self.overdue
+        return self.delivered / denominator if denominator else None
+
+    @property
+    def average_delivery_hours(self) -> float | None:
+        if not self.timed_delivery_count:
+            return None
+        return self.delivery_seconds / self.timed_delivery_count / SECONDS_PER_HOUR
+
+
+def sum_totals(totals: Iterable[DeliveryTotals]) -> DeliveryTotals:
+    return DeliveryTotals(*map(sum, zip(*map(astuple, totals), strict=True)))
+
+
+def select_closed(is_owner: ColumnElement[bool], date_range: DateRange) -> FromClause:
+    is_delivered = Shipment.status == Status.DELIVERED
+    # Two phones' clocks can put a delivery before its assignment.
+    seconds = func.greatest(func.date_part("epoch", Shipment.range_at - Shipment.assigned_at), 0)
+    return (
+        select(
+            func.count().filter(is_delivered).label("delivered"),
+            func.count().filter(~is_delivered).label("returned"),
+            func.count(Shipment.assigned_at).filter(is_delivered).label("timed_delivery_count"),
+            func.coalesce(func.sum(seconds).filter(is_delivered), 0, type_=Float).label("seconds"),
+        )
+        .where(
+            is_owner,
+            Shipment.status.in_([Status.DELIVERED, Status.RETURNED]),
+            date_range.contains(Shipment.range_at),
+        )
+        .lateral()
+    )
+
+
+def select_load(is_owner: ColumnElement[bool], date_range: DateRange) -> FromClause:
+    """An assignment made after `date_range` is not overdue in it."""
+    cutoff = min(get_now() - timedelta(hours=LIMITS.overdue_hours), date_range.end)
+    return (
+        select(
+            func.count().label("active_load"),
+            func.count().filter(Shipment.assigned_at < cutoff).label("overdue"),
+        )
+        .where(is_owner, Shipment.status.in_(ASSIGNED_STATUSES))
+        .lateral()
+    )
+
+
+def add_totals(
+    owners: Select[*tuple[Any, ...]], is_owner: ColumnElement[bool], date_range: DateRange
+) -> Select[*tuple[Any, ...]]:
+    closed = select_closed(is_owner, date_range)
+    load = select_load(is_owner, date_range)
+    return owners.join(closed, true()).join(load, true()).add_columns(*closed.c, *load.c)
+
+
+def read_totals(row: Any) -> DeliveryTotals:
+    return DeliveryTotals(
+        row.delivered, row.returned, row.overdue, row.timed_delivery_count, row.seconds
+    )
+
+
+async def load_branch_totals(
+    session: AsyncSession, date_range: DateRange, branch_id: UUID | None
+) -> dict[UUID, DeliveryTotals]:
+    """Totals of `branch_id` (None: every branch) as a destination, counter pickups included.
+
+    `sum_totals(result.values())` gives the figures of the whole scope.
+    """
+    branches = select(Branch.id).select_from(Branch)
+    if branch_id:
+        branches = branches.where(Branch.id == branch_id)
+    rows = await session.execute(
+        add_totals(branches, Shipment.dest_branch_id == Branch.id, date_range)
+    )
+    return {row.id: read_totals(row) for row in rows}
+
+
+async def load_driver_performance(
+    session: AsyncSession, date_range: DateRange, branch_id: UUID | None
+) -> list[DriverPerformance]:
+    """One row per driver of `branch_id` (None: every branch), and per other user with work."""
+    assigned = select(func.count(StatusEvent.shipment_id.distinct())).where(
+        StatusEvent.assignee_id == User.id,
+        literal_column("to_status = 'assigned' AND kind = 'status'"),
+        date_range.contains(StatusEvent.at),
+    )
+    users = (
+        select(User.id, User.name, User.role, User.branch_id, User.active)
+        .add_columns(assigned.scalar_subquery().label("assigned"))
+        .select_from(User)
+        .where(User.branch_id == branch_id if branch_id else User.branch_id.is_not(None))
+        .order_by(User.name, User.id)
+    )
+    items = []
+    for row in await session.execute(
+        add_totals(users, Shipment.assignee_id == User.id, date_range)
+    ):
+        totals = read_totals(row)
+        if row.role is Role.DRIVER or row.assigned or row.active_load or totals != DeliveryTotals():
+            items.append(
+                DriverPerformance(
+                    user_id=row.id,
+                    name=row.name,
+                    branch_id=row.branch_id,
+                    active=row.active,
+                    assigned=row.assigned,
+                    delivered=totals.delivered,
+                    returned=totals.returned,
+                    overdue=totals.overdue,
+                    active_load=row.active_load,
+                    completion_rate=totals.completion_rate,
+                    average_delivery_hours=totals.average_delivery_hours,
+                )
+            )
+    return items
