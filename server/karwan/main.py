@@ -8,12 +8,18 @@ from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 
 from karwan import health
+from karwan.batches.router import router as batches_router
 from karwan.database import create_engine
+from karwan.employees.router import router as employees_router
 from karwan.error_handlers import add_error_handlers
+from karwan.notifications.router import router as notifications_router
 from karwan.settings import Settings
 
 ROUTERS = [
     health.router,
+    batches_router,
+    employees_router,
+    notifications_router,
 ]
 
 

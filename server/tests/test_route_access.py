@@ -9,6 +9,7 @@ import pytest
 
 from karwan.main import create_api
 from karwan.rules import Role, Status
+from tests.factories import Factory
 
 PUBLIC = None
 EVERYONE = set(Role)
@@ -28,6 +29,23 @@ class Access:
 
 ACCESS = {
     "GET /health": Access(PUBLIC),
+    "GET /batches": Access(OPERATORS),
+    "POST /batches": Access(OPERATORS),
+    "GET /batches/{batch_id}": Access(OPERATORS),
+    "PUT /batches/{batch_id}": Access(OPERATORS),
+    "DELETE /batches/{batch_id}": Access(OPERATORS),
+    "POST /batches/{batch_id}/add": Access(OPERATORS, {"shipmentIds": [str(uuid4())]}),
+    "POST /batches/{batch_id}/remove": Access(OPERATORS, {"shipmentIds": [str(uuid4())]}),
+    "POST /batches/{batch_id}/dispatch": Access(OPERATORS),
+    "POST /batches/{batch_id}/receive": Access(OPERATORS),
+    "GET /employees": Access(MANAGER | ADMIN),
+    "GET /employees/performance": Access(MANAGER | ADMIN),
+    "POST /employees": Access(MANAGER),
+    "PUT /employees/{employee_id}": Access(
+        MANAGER, {"name": "Jawad", "phone": "0701112233", "active": True}
+    ),
+    "POST /notifications/read": Access(EVERYONE),
+    "POST /devices": Access(EVERYONE),
 }
 
 
@@ -35,8 +53,14 @@ async def create_arrived_shipment(factory, manager, destination):
     return await factory.create_shipment(manager, destination, status=Status.ARRIVED)
 
 
+async def create_driver(factory, manager, destination):
+    return await factory.create_user(Role.DRIVER, None, branch_id=manager.branch_id)
+
+
 # Path parameter -> a function that creates such a record for the manager's branch.
 RECORD_FACTORIES = {
+    "batch_id": Factory.create_batch,
+    "employee_id": create_driver,
     "shipment_id": create_arrived_shipment,
 }
 

@@ -1,8 +1,33 @@
 from datetime import datetime
+from typing import Annotated
 from uuid import UUID
 
+from pydantic import Field
+
 from karwan.batches.models import BatchState
-from karwan.schemas import ResponseSchema
+from karwan.rules import LIMITS
+from karwan.schemas import WITHOUT_NUL, Phone, QueuedRequest, ResponseSchema, limit_length
+from karwan.shipments.schemas import BulkResult
+
+
+class BatchUpdate(QueuedRequest):
+    vehicle_plate: Annotated[str, limit_length(0, LIMITS.name_length), WITHOUT_NUL] | None = None
+    driver_phone: Phone | None = None
+
+
+class BatchCreate(BatchUpdate):
+    id: UUID
+    dest_branch_id: UUID
+
+
+class BatchShipmentsRequest(QueuedRequest):
+    shipment_ids: Annotated[list[UUID], Field(min_length=1)]
+
+
+class BatchReceiveRequest(QueuedRequest):
+    shipment_ids: list[UUID] | None = Field(
+        default=None, description="The shipments that arrived; null means all of them."
+    )
 
 
 class BatchResponse(ResponseSchema):
@@ -17,3 +42,9 @@ class BatchResponse(ResponseSchema):
     created_at: datetime
     dispatched_at: datetime | None
     received_at: datetime | None
+
+
+class BatchResult(BulkResult):
+    """A shipment that is already in the requested state is neither changed nor skipped."""
+
+    batch: BatchResponse

@@ -15,6 +15,7 @@ from karwan.employees.schemas import DriverPerformance
 from karwan.rules import ASSIGNED_STATUSES, LIMITS, Role, Status
 from karwan.shipments.models import Shipment, StatusEvent
 from karwan.users.models import User
+from karwan.users.queries import match_staff
 
 SECONDS_PER_HOUR = 3600
 
@@ -120,7 +121,7 @@ async def load_driver_performance(
         select(User.id, User.name, User.role, User.branch_id, User.active)
         .add_columns(assigned.scalar_subquery().label("assigned"))
         .select_from(User)
-        .where(User.branch_id == branch_id if branch_id else User.branch_id.is_not(None))
+        .where(match_staff(branch_id))
         .order_by(User.name, User.id)
     )
     items = []

@@ -1,11 +1,22 @@
 from datetime import datetime
-from typing import Literal
+from typing import Annotated, Literal
 from uuid import UUID
 
-from karwan.notifications.models import NotificationKind
+from karwan.notifications.models import NotificationKind, Platform
 from karwan.payouts.models import PayoutState
 from karwan.rules import Status
-from karwan.schemas import ResponseSchema
+from karwan.schemas import WITHOUT_NUL, QueuedRequest, RequestSchema, ResponseSchema, limit_length
+
+DEVICE_TOKEN_MAX_LENGTH = 512
+
+
+class ReadRequest(QueuedRequest):
+    ids: list[UUID]
+
+
+class DeviceRequest(RequestSchema):
+    token: Annotated[str, limit_length(1, DEVICE_TOKEN_MAX_LENGTH), WITHOUT_NUL]
+    platform: Platform
 
 
 class NotificationParams(ResponseSchema):

@@ -1,13 +1,19 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import func, insert, literal, select
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import func, literal, select, update
+from sqlalchemy.dialects.postgresql import JSONB, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from karwan.auth.actor import Actor
-from karwan.notifications.models import Notification, NotificationKind
-from karwan.notifications.schemas import NotificationParams, NotificationTarget
+from karwan.notifications.models import Device, Notification, NotificationKind
+from karwan.notifications.schemas import (
+    DeviceRequest,
+    NotificationParams,
+    NotificationTarget,
+    ReadRequest,
+)
+from karwan.orm import match_ids
 from karwan.rules import Role
 from karwan.sync.changes import record_change
 from karwan.sync.models import Entity
@@ -45,3 +51,28 @@ async def notify(
     )
     for notification_id in notification_ids:
         record_change(session, Entity.NOTIFICATION, notification_id, [branch_id])
+
+
+async def mark_read(session: AsyncSession, actor: Actor, request: ReadRequest) -> None:
+    """Ids that are unknown, already read or another user's are ignored."""
+    notification_ids = await session.scalars(
+        update(Notification)
+        .where(
+            match_ids(Notification.id, request.ids),
+            Notification.user_id == actor.id,
+            Notification.read_at.is_(None),
+        )
+        .values(read_at=request.at)
+        .returning(Notification.id)
+    )
+    for notification_id in notification_ids:
+        record_change(session, Entity.NOTIFICATION, notification_id, [actor.branch_id])
+
+
+async def register_device(session: AsyncSession, actor: Actor, request: DeviceRequest) -> None:
+    values = {"user_id": actor.id, "platform": request.platform, "updated_at": func.now()}
+    await session.execute(
+        insert(Device)
+        .values(token=request.token, **values)
+        .on_conflict_do_update(index_elements=[Device.token], set_=values)
+    )
