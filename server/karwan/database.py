@@ -21,8 +21,12 @@ CONNECT_TIMEOUT_SECONDS = 5
 logger = structlog.get_logger()
 
 
+def get_dsn(settings: DatabaseSettings) -> str:
+    url = make_url(settings.database_url).set(drivername="postgresql")
+    return url.render_as_string(hide_password=False)
+
+
 def create_engine(settings: DatabaseSettings) -> AsyncEngine:
-    url = make_url(settings.database_url)
     return create_async_engine(
         "postgresql+asyncpg://",
         pool_size=settings.database_pool_size,
@@ -32,7 +36,7 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
         hide_parameters=True,
         connect_args={
             # asyncpg parses the URL itself, so libpq options such as sslmode work.
-            "dsn": url.set(drivername="postgresql").render_as_string(hide_password=False),
+            "dsn": get_dsn(settings),
             "timeout": CONNECT_TIMEOUT_SECONDS,
             # A generic plan cannot see how selective a branch, status or search term is.
             "server_settings": {

@@ -8,24 +8,36 @@ from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 
 from karwan import health
+from karwan.auth.router import router as auth_router
 from karwan.batches.router import router as batches_router
+from karwan.body_limit import BodyLimitMiddleware
 from karwan.database import create_engine
 from karwan.employees.router import router as employees_router
 from karwan.error_handlers import add_error_handlers
+from karwan.live.hub import LiveHub
+from karwan.live.router import router as live_router
+from karwan.logs import RequestLogMiddleware, configure_logging
 from karwan.notifications.router import router as notifications_router
 from karwan.settings import Settings
+from karwan.shipments.router import router as shipments_router
+from karwan.sync.router import router as sync_router
 
 ROUTERS = [
     health.router,
     batches_router,
     employees_router,
     notifications_router,
+    auth_router,
+    shipments_router,
+    sync_router,
+    live_router,
 ]
 
 
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
-    yield
+    async with app.state.live_hub.run():
+        yield
     await app.state.engine.dispose()
 
 
@@ -45,9 +57,12 @@ def create_api() -> FastAPI:
 
 def create_app(settings: Settings | None = None) -> FastAPI:
     settings = settings or Settings()
+    configure_logging(settings.log_level)
     app = create_api()
     app.state.settings = settings
     app.state.engine = create_engine(settings)
+    app.state.live_hub = LiveHub(settings)
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=5)
     if settings.cors_origins:
         app.add_middleware(
@@ -55,6 +70,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
             allow_origins=settings.cors_origins,
             allow_methods=["*"],
             allow_headers=["*"],
-            expose_headers=["Content-Disposition", "Retry-After"],
+            expose_headers=["Content-Disposition", "Retry-After", "X-Request-Id"],
         )
+    app.add_middleware(RequestLogMiddleware)
     return app

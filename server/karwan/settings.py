@@ -1,5 +1,5 @@
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Literal
 
 from fastapi import Depends
 from pydantic import Field, SecretStr, field_validator
@@ -29,7 +29,7 @@ class Settings(DatabaseSettings):
     sign_in_failures_per_address: int = Field(default=100, ge=1)
     cors_origins: list[str] = []
     upload_directory: Path = Path("uploads")
-    log_level: str = "INFO"
+    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
 
     @field_validator("secret_key")
     @classmethod

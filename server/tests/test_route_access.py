@@ -7,9 +7,10 @@ from uuid import uuid4
 
 import pytest
 
+from karwan.branches.models import Branch
 from karwan.main import create_api
 from karwan.rules import Role, Status
-from tests.factories import Factory
+from tests.factories import Factory, build_shipment_body
 
 PUBLIC = None
 EVERYONE = set(Role)
@@ -46,6 +47,34 @@ ACCESS = {
     ),
     "POST /notifications/read": Access(EVERYONE),
     "POST /devices": Access(EVERYONE),
+    "POST /auth/login": Access(PUBLIC),
+    "POST /auth/refresh": Access(PUBLIC),
+    "POST /auth/logout": Access(PUBLIC),
+    "POST /auth/password": Access(EVERYONE),
+    "GET /me": Access(EVERYONE),
+    "PATCH /me": Access(EVERYONE),
+    "GET /sync": Access(OPERATORS | ADMIN),
+    "GET /driver/assignments": Access(DRIVER),
+    "GET /shipments": Access(OPERATORS),
+    "POST /shipments": Access(OPERATORS),
+    "GET /shipments/lookup": Access(OPERATORS | DRIVER),
+    "POST /shipments/bulk-status": Access(OPERATORS),
+    "GET /shipments/{shipment_id}": Access(OPERATORS | DRIVER),
+    "PUT /shipments/{shipment_id}": Access(
+        OPERATORS, build_shipment_body(Branch(id=uuid4()), version=1)
+    ),
+    "POST /shipments/{shipment_id}/status": Access(
+        OPERATORS | DRIVER, {"to": "delivered", "version": 1}
+    ),
+    "POST /shipments/{shipment_id}/reassign": Access(
+        OPERATORS, {"version": 1, "assigneeId": str(uuid4())}
+    ),
+    "POST /shipments/{shipment_id}/pickup": Access(
+        OPERATORS, {"version": 1, "recipientName": "Farid"}
+    ),
+    "POST /shipments/{shipment_id}/notes": Access(OPERATORS, {"note": "Fragile"}),
+    "POST /shipments/{shipment_id}/failed-attempts": Access(OPERATORS | DRIVER, {"note": "Away"}),
+    "POST /shipments/{shipment_id}/return-state": Access(OPERATORS, {"to": "closed"}),
 }
 
 

@@ -1,16 +1,26 @@
 """Password hashing. A hash takes about 300 ms, so it runs off the event loop."""
 
-from passlib.hash import bcrypt_sha256
+from functools import cache
+
+from passlib.context import CryptContext
 from starlette.concurrency import run_in_threadpool
 
 from karwan.settings import DatabaseSettings
 
 
-async def hash_password(password: str, settings: DatabaseSettings) -> str:
+@cache
+def get_context(rounds: int) -> CryptContext:
     # Plain bcrypt stops at 72 bytes, which is 36 Dari letters.
-    hasher = bcrypt_sha256.using(rounds=settings.bcrypt_rounds)
-    return await run_in_threadpool(hasher.hash, password)
+    return CryptContext(schemes=["bcrypt_sha256"], bcrypt_sha256__rounds=rounds)
 
 
-async def verify_password(password: str, password_hash: str) -> bool:
-    return await run_in_threadpool(bcrypt_sha256.verify, password, password_hash)
+async def hash_password(password: str, settings: DatabaseSettings) -> str:
+    return await run_in_threadpool(get_context(settings.bcrypt_rounds).hash, password)
+
+
+async def verify_password(
+    password: str, password_hash: str | None, settings: DatabaseSettings
+) -> bool:
+    """Without a hash it fails in the same time, so timing does not reveal which accounts exist."""
+    context = get_context(settings.bcrypt_rounds)
+    return await run_in_threadpool(context.verify, password, password_hash)

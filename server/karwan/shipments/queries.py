@@ -3,9 +3,8 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import JSON, ColumnElement, Select, Text, cast, func, or_, select
+from sqlalchemy import JSON, ColumnElement, Select, Text, bindparam, cast, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.sql.expression import bindparam
 
 from karwan.auth.actor import Actor
 from karwan.payments.models import Payment

@@ -10,13 +10,22 @@ from sqlalchemy import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from karwan.auth.actor import Actor
-from karwan.errors import ErrorCode
+from karwan.errors import ErrorCode, RuleError
 from karwan.rules import EDITABLE_STATUSES, TRANSITIONS, ReturnState, Side, Status
 from karwan.shipments.locking import LockedShipment, append_events, update_shipments
 from karwan.shipments.models import EventKind, ReturnRecord, Shipment
 from karwan.shipments.schemas import ChangedShipment
 from karwan.sync.changes import record_change
 from karwan.sync.models import Entity
+
+REFUSAL_MESSAGES = {
+    ErrorCode.INVALID_TRANSITION: "this status does not allow the action",
+    ErrorCode.ORIGIN_ONLY: "only the origin branch may do this",
+    ErrorCode.DESTINATION_ONLY: "only the destination branch may do this",
+    ErrorCode.PAYMENT_DUE: "the receiver's amount is not fully paid",
+    ErrorCode.NOT_EDITABLE: "only a pending or waiting shipment can be edited",
+    ErrorCode.INVALID_RETURN_STATE: "`to` is not the next state of a return",
+}
 
 
 @dataclass(frozen=True)
@@ -28,6 +37,10 @@ class Transition:
     kind: EventKind = EventKind.STATUS
 
 
+def build_refusal(shipment: LockedShipment, reason: ErrorCode) -> RuleError:
+    return RuleError(reason, f"{shipment.code} is {shipment.status}: {REFUSAL_MESSAGES[reason]}")
+
+
 def check_side(actor: Actor, shipment: LockedShipment, side: Side) -> ErrorCode | None:
     if side is Side.ORIGIN and actor.branch_id != shipment.origin_branch_id:
         return ErrorCode.ORIGIN_ONLY
@@ -36,12 +49,22 @@ def check_side(actor: Actor, shipment: LockedShipment, side: Side) -> ErrorCode 
     return None
 
 
+def require_side(actor: Actor, shipment: LockedShipment, side: Side) -> None:
+    if reason := check_side(actor, shipment, side):
+        raise build_refusal(shipment, reason)
+
+
 def check_transition(actor: Actor, shipment: LockedShipment, to: Status) -> ErrorCode | None:
     """Return why the actor's branch cannot set `to`, or None when it can."""
     side = TRANSITIONS[shipment.status].get(to)
     if side is None:
         return ErrorCode.INVALID_TRANSITION
     return check_side(actor, shipment, side)
+
+
+def require_transition(actor: Actor, shipment: LockedShipment, to: Status) -> None:
+    if reason := check_transition(actor, shipment, to):
+        raise build_refusal(shipment, reason)
 
 
 def get_status_values(transition: Transition) -> dict[str, Any]:

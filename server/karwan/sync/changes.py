@@ -6,9 +6,12 @@ from uuid import UUID
 from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from karwan.rules import Permission
 from karwan.sync.models import Entity
 
 ADMIN_FEED_ID = UUID(int=0)
+FEED_PERMISSIONS = (Permission.OPERATE_SHIPMENTS, Permission.VIEW_ALL_BRANCHES)
+# A payload is the id of a feed that advanced, or of a user whose account changed.
 CHANGE_CHANNEL = "karwan_changes"
 
 # The counter rows stay locked until the commit, so positions become visible in order.
@@ -29,6 +32,8 @@ APPEND_CHANGES = text("""
         FROM pending JOIN advanced ON advanced.id = pending.feed_id
     )
     SELECT pg_notify(:channel, CAST(id AS text)) FROM advanced
+    UNION ALL
+    SELECT pg_notify(:channel, CAST(entity_id AS text)) FROM pending WHERE entity = 'user'
 """)
 
 

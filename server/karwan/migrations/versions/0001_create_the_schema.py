@@ -640,7 +640,8 @@ def upgrade() -> None:
             "range_at",
             sa.DateTime(timezone=True),
             sa.Computed(
-                "CASE WHEN status IN ('delivered', 'cancelled', 'returned') THEN status_at ELSE created_at END",
+                "CASE WHEN status IN ('delivered', 'cancelled', 'returned') "
+                "THEN status_at ELSE created_at END",
                 persisted=True,
             ),
             nullable=False,

@@ -1,0 +1,46 @@
+from collections import defaultdict
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from karwan.auth.actor import Actor
+from karwan.notifications.models import NotificationKind
+from karwan.notifications.schemas import NotificationParams, NotificationTarget
+from karwan.notifications.service import notify
+from karwan.rules import Role, Status
+from karwan.shipments.locking import LockedShipment
+
+
+def list_recipients(
+    actor: Actor, shipment: LockedShipment, status: Status
+) -> dict[UUID, NotificationKind]:
+    """Return the kind of notification for each branch that gets one."""
+    recipients = {}
+    if actor.role is Role.DRIVER:
+        recipients[actor.get_branch_id()] = NotificationKind.DRIVER_UPDATE
+    match status:
+        case Status.IN_TRANSIT:
+            recipients[shipment.dest_branch_id] = NotificationKind.SHIPMENTS_DISPATCHED
+        case Status.DELIVERED:
+            recipients[shipment.origin_branch_id] = NotificationKind.SHIPMENTS_DELIVERED
+        case Status.RETURNED:
+            recipients[shipment.origin_branch_id] = NotificationKind.SHIPMENTS_RETURNED
+    return recipients
+
+
+async def notify_status_change(
+    session: AsyncSession, actor: Actor, shipments: Sequence[LockedShipment], status: Status
+) -> None:
+    """Send each concerned branch one notification for the whole action."""
+    groups: defaultdict[tuple[UUID, NotificationKind], list[LockedShipment]] = defaultdict(list)
+    for shipment in shipments:
+        for recipient in list_recipients(actor, shipment, status).items():
+            groups[recipient].append(shipment)
+    for (branch_id, kind), group in groups.items():
+        params = NotificationParams(count=len(group), status=status, branch_id=actor.branch_id)
+        target = NotificationTarget(type="shipments")
+        if len(group) == 1:
+            params.code = group[0].code
+            target = NotificationTarget(type="shipment", id=group[0].id)
+        await notify(session, actor, branch_id=branch_id, kind=kind, params=params, target=target)

@@ -1,0 +1,93 @@
+"""What each synced collection holds for a user, and which part of it a snapshot includes."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, or_, select, true, union
+
+from karwan.auth.actor import Actor
+from karwan.batches.models import Batch
+from karwan.batches.queries import BATCH_ROWS
+from karwan.branches.models import Branch
+from karwan.dates import get_kabul_date
+from karwan.expenses.models import Expense
+from karwan.expenses.queries import EXPENSE_ROWS
+from karwan.handovers.models import Handover
+from karwan.handovers.queries import HANDOVER_ROWS
+from karwan.notifications.models import Notification
+from karwan.payments.models import Payment, PaymentState
+from karwan.rules import OPEN_STATUSES, ReturnState
+from karwan.shipments.models import ReturnRecord, Shipment
+from karwan.shipments.queries import SHIPMENT_DETAIL_ROWS, match_branch
+from karwan.sync.models import Entity
+from karwan.users.models import User
+
+
+@dataclass(frozen=True)
+class Collection:
+    name: str
+    id_column: SQLColumnExpression[UUID]
+    rows: Select[*tuple[Any, ...]]
+
+
+def get_collection(entity: Entity, actor: Actor) -> Collection | None:
+    """Return the rows of `entity` that the actor may read, or None when it is not synced."""
+    branch_id = actor.branch_id
+    match entity:
+        case Entity.BRANCH:
+            return Collection("branches", Branch.id, select(*Branch.__table__.columns))
+        case Entity.NOTIFICATION:
+            rows = select(*Notification.__table__.columns).where(Notification.user_id == actor.id)
+            return Collection("notifications", Notification.id, rows)
+        case Entity.USER if branch_id:
+            rows = select(*User.__table__.columns).where(User.branch_id == branch_id)
+            return Collection("users", User.id, rows)
+        case Entity.SHIPMENT if branch_id:
+            rows = SHIPMENT_DETAIL_ROWS.where(match_branch(branch_id))
+            return Collection("shipments", Shipment.id, rows)
+        case Entity.BATCH if branch_id:
+            is_own = or_(Batch.origin_branch_id == branch_id, Batch.dest_branch_id == branch_id)
+            return Collection("batches", Batch.id, BATCH_ROWS.where(is_own))
+        case Entity.EXPENSE if branch_id:
+            rows = EXPENSE_ROWS.where(Expense.branch_id == branch_id)
+            return Collection("expenses", Expense.id, rows)
+        case Entity.HANDOVER if branch_id:
+            rows = HANDOVER_ROWS.where(Handover.branch_id == branch_id)
+            return Collection("handovers", Handover.id, rows)
+        case _:
+            return None
+
+
+def build_snapshot_windows(since: datetime) -> dict[Entity, ColumnElement[bool]]:
+    """The collections that fit in a snapshot's first page. Shipments are paged separately."""
+    return {
+        Entity.BRANCH: true(),
+        Entity.USER: true(),
+        Entity.NOTIFICATION: Notification.created_at >= since,
+        Entity.BATCH: or_(Batch.received_at.is_(None), Batch.received_at >= since),
+        Entity.EXPENSE: or_(Expense.date >= get_kabul_date(since), Expense.created_at >= since),
+        Entity.HANDOVER: Handover.at >= since,
+    }
+
+
+def select_snapshot_shipment_ids(
+    branch_id: UUID, since: datetime, after_id: UUID | None
+) -> Select[UUID]:
+    """Shipments that are open, recently updated, being returned, or paid to a driver."""
+    sides = (Shipment.origin_branch_id == branch_id, Shipment.dest_branch_id == branch_id)
+    windows = (Shipment.status.in_(OPEN_STATUSES), Shipment.updated_at >= since)
+    ids = union(
+        *(select(Shipment.id).where(side, window) for side in sides for window in windows),
+        select(ReturnRecord.shipment_id)
+        .join(Shipment)
+        .where(ReturnRecord.state != ReturnState.CLOSED, match_branch(branch_id)),
+        select(Payment.shipment_id).where(
+            Payment.branch_id == branch_id,
+            Payment.is_driver_cash,
+            Payment.handover_id.is_(None),
+            Payment.state == PaymentState.RECORDED,
+        ),
+    ).subquery()
+    return select(ids.c.id).where(ids.c.id > after_id if after_id else true()).order_by(ids.c.id)

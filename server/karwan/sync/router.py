@@ -1,0 +1,23 @@
+from typing import Annotated
+
+from fastapi import Query
+
+from karwan.auth.actor import Actor
+from karwan.auth.dependencies import require_permission
+from karwan.database import Session
+from karwan.routing import create_router
+from karwan.sync import service
+from karwan.sync.changes import FEED_PERMISSIONS
+from karwan.sync.schemas import SyncPage
+
+router = create_router("sync")
+
+
+@router.get("/sync")
+async def pull_changes(
+    session: Session,
+    actor: Annotated[Actor, require_permission(*FEED_PERMISSIONS)],
+    cursor: Annotated[str, Query(pattern=service.CURSOR_PATTERN)] = "",
+) -> SyncPage:
+    """Without a cursor, start a snapshot. Repeat with the returned cursor while `hasMore`."""
+    return await service.read_page(session, actor, cursor)

@@ -1,0 +1,106 @@
+"""The read side of sync: a paged snapshot that continues into the change log.
+
+A cursor is a feed position, followed during a snapshot by the last shipment id sent. The
+position is always read before the records, so no record is older than its cursor.
+"""
+
+from collections import defaultdict
+from datetime import timedelta
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from karwan.auth.actor import Actor
+from karwan.dates import get_now
+from karwan.orm import match_ids
+from karwan.rules import LIMITS
+from karwan.sync.changes import get_feed_id
+from karwan.sync.collections import (
+    build_snapshot_windows,
+    get_collection,
+    select_snapshot_shipment_ids,
+)
+from karwan.sync.models import Change, Entity, Feed
+from karwan.sync.schemas import SyncPage
+
+PAGE_SIZE = 250
+CURSOR_PATTERN = r"^([0-9]{1,18}(_[0-9a-f]{32})?)?$"
+
+FEED_POSITION = select(Feed.position).where(Feed.id == bindparam("feed_id"))
+
+
+async def load_records(
+    session: AsyncSession, actor: Actor, ids_by_entity: dict[Entity, set[UUID]]
+) -> dict[str, Any]:
+    """Load current records. One that is gone or no longer visible counts as removed."""
+    records: dict[str, Any] = {"removed": {}}
+    for entity, ids in ids_by_entity.items():
+        if collection := get_collection(entity, actor):
+            statement = collection.rows.where(match_ids(collection.id_column, ids))
+            rows = (await session.execute(statement)).all()
+            records[collection.name] = rows
+            records["removed"][collection.name] = ids - {row.id for row in rows}
+    return records
+
+
+async def read_snapshot(
+    session: AsyncSession, actor: Actor, *, position: int, head: int, after_id: UUID | None = None
+) -> SyncPage:
+    since = get_now() - timedelta(days=LIMITS.cache_days)
+    shipment_ids: list[UUID] = []
+    if actor.branch_id:
+        statement = select_snapshot_shipment_ids(actor.branch_id, since, after_id)
+        shipment_ids = list(await session.scalars(statement.limit(PAGE_SIZE)))
+    records = await load_records(session, actor, {Entity.SHIPMENT: set(shipment_ids)})
+    if after_id is None:
+        for entity, window in build_snapshot_windows(since).items():
+            if collection := get_collection(entity, actor):
+                result = await session.execute(collection.rows.where(window))
+                records[collection.name] = result.all()
+
+    is_full = len(shipment_ids) == PAGE_SIZE
+    return SyncPage(
+        cursor=f"{position}_{shipment_ids[-1].hex}" if is_full else str(position),
+        has_more=is_full or position < head,
+        reset=after_id is None,
+        **records,
+    )
+
+
+async def read_changes(
+    session: AsyncSession, actor: Actor, *, position: int, head: int
+) -> SyncPage:
+    if position == head:
+        return SyncPage(cursor=str(position), has_more=False)
+    last_position = min(position + PAGE_SIZE, head)
+    result = await session.execute(
+        select(Change.entity, Change.entity_id).where(
+            Change.feed_id == get_feed_id(actor.branch_id),
+            Change.position.between(position + 1, last_position),
+        )
+    )
+    changes = result.all()
+    is_pruned = len(changes) < last_position - position
+    if is_pruned:
+        return await read_snapshot(session, actor, position=head, head=head)
+
+    ids_by_entity: defaultdict[Entity, set[UUID]] = defaultdict(set)
+    for entity, entity_id in changes:
+        ids_by_entity[entity].add(entity_id)
+    records = await load_records(session, actor, ids_by_entity)
+    return SyncPage(cursor=str(last_position), has_more=last_position < head, **records)
+
+
+async def read_page(session: AsyncSession, actor: Actor, cursor: str) -> SyncPage:
+    head = await session.scalar(FEED_POSITION, {"feed_id": get_feed_id(actor.branch_id)}) or 0
+    position, _, after_id = cursor.partition("_")
+    # A cursor beyond the head means that the database was restored from a backup.
+    if not cursor or int(position) > head:
+        return await read_snapshot(session, actor, position=head, head=head)
+    if after_id:
+        return await read_snapshot(
+            session, actor, position=int(position), head=head, after_id=UUID(after_id)
+        )
+    return await read_changes(session, actor, position=int(position), head=head)
