@@ -1,0 +1,76 @@
+import { isAwaitingDispatch } from './editing';
+import { getAmountsDue } from './money';
+import { getSideBlocker } from './permissions';
+
+/** Covers editing, deleting and changing the contents of `batch`. */
+export function getBatchEditBlocker(batch, user) {
+  return (
+    getSideBlocker(batch, 'origin', user) ??
+    (batch.state === 'open' ? null : 'batch_not_open')
+  );
+}
+
+export function getBatchAddBlocker(shipment, batch) {
+  if (batch.state !== 'open') {
+    return 'batch_not_open';
+  }
+  if (shipment.batchId === batch.id) {
+    return 'already_in_batch';
+  }
+  if (shipment.originBranchId !== batch.originBranchId) {
+    return 'origin_only';
+  }
+  if (shipment.destBranchId !== batch.destBranchId) {
+    return 'wrong_destination';
+  }
+  if (!isAwaitingDispatch(shipment)) {
+    return 'invalid_transition';
+  }
+  return shipment.batchId ? 'in_other_batch' : null;
+}
+
+export function getDispatchBlocker(batch, user) {
+  return (
+    getBatchEditBlocker(batch, user) ??
+    (batch.shipmentIds.length === 0 ? 'batch_empty' : null)
+  );
+}
+
+export function getReceiveBlocker(batch, user) {
+  return (
+    getSideBlocker(batch, 'destination', user) ??
+    (batch.state === 'open' ? 'batch_not_dispatched' : null)
+  );
+}
+
+export function getBatchReceiveBlocker(shipment, batch) {
+  if (!batch.shipmentIds.includes(shipment.id)) {
+    return 'not_in_batch';
+  }
+  if (batch.state === 'open') {
+    return 'batch_not_dispatched';
+  }
+  return shipment.status === 'in_transit' ? null : 'already_received';
+}
+
+export function summarizeShipments(shipments) {
+  const summary = {
+    count: shipments.length,
+    pieces: 0,
+    weightKg: 0,
+    receiverDue: 0,
+    senderDue: 0,
+    senderUnpaidCount: 0,
+    missingCount: 0,
+  };
+  shipments.forEach(shipment => {
+    const { receiver, sender } = getAmountsDue(shipment);
+    summary.pieces += shipment.pieces;
+    summary.weightKg += shipment.weightKg;
+    summary.receiverDue += receiver;
+    summary.senderDue += sender;
+    summary.senderUnpaidCount += sender > 0 ? 1 : 0;
+    summary.missingCount += shipment.isMissing ? 1 : 0;
+  });
+  return { ...summary, weightKg: Number(summary.weightKg.toFixed(3)) };
+}
