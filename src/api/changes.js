@@ -1,0 +1,3 @@
+export function getChanges(request, cursor) {
+  return request({ url: '/sync', params: { cursor } });
+}

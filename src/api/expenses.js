@@ -1,0 +1,42 @@
+import { FILE_TIMEOUT_MS } from '../config/network';
+
+export function listExpenses(request, params) {
+  return request({ url: '/expenses', params });
+}
+
+export function createExpense(request, data) {
+  return request({ method: 'post', url: '/expenses', data });
+}
+
+export function updateExpense(request, { id, ...data }) {
+  return request({ method: 'put', url: `/expenses/${id}`, data });
+}
+
+export function deleteExpense(request, { id }) {
+  return request({ method: 'delete', url: `/expenses/${id}` });
+}
+
+export function getReceipt(request, id) {
+  return request({
+    url: `/expenses/${id}/receipt`,
+    responseType: 'blob',
+    timeout: FILE_TIMEOUT_MS,
+  });
+}
+
+export function deleteReceipt(request, { id }) {
+  return request({ method: 'delete', url: `/expenses/${id}/receipt` });
+}
+
+/** Sends no Idempotency-Key: a repeated upload only replaces the file. */
+export function uploadReceipt(request, { id, file }) {
+  const data = new FormData();
+  data.append('file', file);
+  return request({
+    method: 'put',
+    url: `/expenses/${id}/receipt`,
+    data,
+    headers: { 'Content-Type': 'multipart/form-data' },
+    timeout: FILE_TIMEOUT_MS,
+  });
+}

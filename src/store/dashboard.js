@@ -1,0 +1,86 @@
+import { useMemo } from 'react';
+
+import * as reportsApi from '../api/reports';
+import { getAttentionItems } from '../domain/attention';
+import { createRangeMatcher } from '../domain/calendar';
+import { sumPayments } from '../domain/money';
+import { selectNewest } from '../domain/ordering';
+import { isRangeCached } from '../domain/retention';
+import { FINAL_STATUSES } from '../domain/rules';
+import { countByStatus, countDelivered } from '../domain/shipmentFilter';
+import { useBranchId, usePermission, useUser } from './currentUser';
+import { useFigures } from './figures';
+import { useAllShipments } from './recordStore';
+import { getNow, useToday } from './syncStore';
+
+export function useDashboardFigures(range) {
+  return useFigures('dashboard', reportsApi.getDashboard, range);
+}
+
+/** Returns the server's figures where the cache cannot answer for `range`. */
+function useUncachedFigures(range) {
+  const isAdministrator = usePermission('view_all_branches');
+  const isCached = isRangeCached(range, useToday()) && !isAdministrator;
+  const { data } = useFigures('dashboard', reportsApi.getDashboard, range, {
+    enabled: !isCached,
+  });
+  return { isAdministrator, figures: isCached ? undefined : data };
+}
+
+/** Counts come from the cache, so they include queued writes and work offline. */
+export function useStatusCounts({ from, to }) {
+  const shipments = useAllShipments();
+  const { isAdministrator, figures } = useUncachedFigures({ from, to });
+  return useMemo(() => {
+    if (isAdministrator) {
+      return figures?.statusCounts;
+    }
+    const counts = countByStatus(shipments, { from, to });
+    if (figures) {
+      FINAL_STATUSES.forEach(status => {
+        counts[status] = figures.statusCounts[status];
+      });
+    }
+    return counts;
+  }, [shipments, from, to, isAdministrator, figures]);
+}
+
+export function useDeliveredCount({ from, to }) {
+  const shipments = useAllShipments();
+  const branchId = useBranchId();
+  const { isAdministrator, figures } = useUncachedFigures({ from, to });
+  const cachedCount = useMemo(
+    () => countDelivered(shipments, { from, to }, branchId),
+    [shipments, from, to, branchId],
+  );
+  return figures || isAdministrator ? figures?.deliveredCount : cachedCount;
+}
+
+export function useUnsyncedRevenue({ from, to }) {
+  const shipments = useAllShipments();
+  return useMemo(() => {
+    const isInRange = createRangeMatcher({ from, to });
+    const payments = shipments
+      .filter(shipment => shipment.isQueued)
+      .flatMap(shipment => shipment.payments)
+      .filter(payment => isInRange(payment.at));
+    return sumPayments(payments).unsynced;
+  }, [shipments, from, to]);
+}
+
+export function useAttentionItems() {
+  const shipments = useAllShipments();
+  const user = useUser();
+  return useMemo(
+    () => (user ? getAttentionItems(shipments, { user, now: getNow() }) : []),
+    [shipments, user],
+  );
+}
+
+export function useRecentActivity(count) {
+  const shipments = useAllShipments();
+  return useMemo(
+    () => selectNewest(shipments, 'statusAt', count),
+    [shipments, count],
+  );
+}

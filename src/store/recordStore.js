@@ -1,0 +1,55 @@
+import { useMemo } from 'react';
+import { create } from 'zustand';
+
+import { compareNewestFirst, sortNewestFirst } from '../domain/ordering';
+import { createEmptyRecords } from '../sync/cache';
+
+/**
+ * The confirmed records with the queued writes applied, as one Map by id per
+ * collection, and `shipmentList`, which holds the shipments newest first.
+ */
+export const useRecordStore = create(() => ({
+  ...createEmptyRecords(),
+  shipmentList: [],
+}));
+
+/** Starts from the previous order, so that sorting has little to move. */
+function updateShipmentList(previous, shipments) {
+  if (shipments === previous.shipments) {
+    return previous.shipmentList;
+  }
+  const kept = previous.shipmentList
+    .map(shipment => shipments.get(shipment.id))
+    .filter(Boolean);
+  if (kept.length === shipments.size) {
+    return kept;
+  }
+  return Array.from(shipments.values())
+    .filter(shipment => !previous.shipments.has(shipment.id))
+    .concat(kept)
+    .sort(compareNewestFirst('createdAt'));
+}
+
+export function setRecords(records) {
+  useRecordStore.setState(previous => ({
+    ...records,
+    shipmentList: updateShipmentList(previous, records.shipments),
+  }));
+}
+
+export function clearRecords() {
+  setRecords(createEmptyRecords());
+}
+
+export function useAllShipments() {
+  return useRecordStore(state => state.shipmentList);
+}
+
+/** Returns one collection as a list, latest `dateField` first. */
+export function useRecordList(name, dateField) {
+  const records = useRecordStore(state => state[name]);
+  return useMemo(
+    () => sortNewestFirst(records.values(), dateField),
+    [records, dateField],
+  );
+}

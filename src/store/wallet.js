@@ -1,0 +1,50 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { withIdempotencyKey } from '../api/client';
+import * as walletApi from '../api/wallet';
+import { createId } from '../domain/identifiers';
+import { useSelectedBranchId } from './branches';
+import { request } from './connection';
+import { queryClient, usePagedQuery } from './queryClient';
+
+export function useWallet() {
+  return useQuery({
+    queryKey: ['wallet'],
+    queryFn: () => walletApi.getWallet(request),
+  });
+}
+
+export function useWalletEntries() {
+  return usePagedQuery('walletEntries', walletApi.listWalletEntries, {});
+}
+
+export function usePayouts({ state } = {}) {
+  const branchId = useSelectedBranchId();
+  return usePagedQuery('payouts', walletApi.listPayouts, { state, branchId });
+}
+
+/** A refusal, too, means that the figures on screen are stale. */
+async function refetchAfter(write) {
+  try {
+    return await write;
+  } finally {
+    queryClient.invalidateQueries();
+  }
+}
+
+/** @param payout.id The same for each attempt of one form: it has one effect. */
+export function requestPayout({ id = createId(), amount, note = '' }) {
+  return refetchAfter(
+    walletApi.requestPayout(withIdempotencyKey(request, id), {
+      id,
+      amount,
+      note,
+    }),
+  );
+}
+
+export function changePayoutState(id, to, note) {
+  return refetchAfter(
+    walletApi.changePayoutState(request, { id, to, note: note || null }),
+  );
+}
