@@ -1,0 +1,80 @@
+import asyncio
+import json
+import shlex
+
+import pytest
+from typer.testing import CliRunner
+
+from karwan import cli
+from tests.helpers import get_error
+
+CREATE_USER = "create-user --username Laila --name 'Laila Azizi' --phone 0701234567"
+PASSWORD_INPUT = "a long password\n" * 2
+
+
+@pytest.fixture
+def run_command(app, settings):
+    async def invoke(command_line, typed_input=PASSWORD_INPUT):
+        environment = {"DATABASE_URL": settings.database_url, "BCRYPT_ROUNDS": "4"}
+        return await asyncio.to_thread(
+            CliRunner().invoke, cli.app, shlex.split(command_line), typed_input, environment
+        )
+
+    return invoke
+
+
+async def sign_in(client, username):
+    body = {"identifier": username, "password": "a long password"}
+    return await client.post("/auth/login", json=body)
+
+
+async def test_migrate_is_repeatable(run_command):
+    assert (await run_command("migrate")).exit_code == 0
+
+
+async def test_new_branch_syncs_with_its_translations(run_command, kabul_manager):
+    await run_command("create-branch --code hea --name Herat --city Herat --dari-name هرات")
+
+    [branch] = (await kabul_manager.get("/sync?cursor=0")).json()["branches"]
+
+    assert branch["code"] == "HEA"
+    assert branch["translations"] == {"fa-AF": {"name": "هرات", "city": "Herat"}}
+
+
+async def test_created_user_can_sign_in(run_command, anonymous, kabul):
+    await run_command(f"{CREATE_USER} --role manager --branch kbl")
+
+    assert (await sign_in(anonymous, "laila")).json()["user"]["branchId"] == str(kabul.id)
+
+
+async def test_password_reset_signs_the_user_out(run_command, anonymous, kabul_manager):
+    await run_command(f"reset-password {kabul_manager.user.username}")
+
+    assert get_error(await kabul_manager.get("/me")) == (401, "invalid_token")
+    assert (await sign_in(anonymous, kabul_manager.user.username)).status_code == 200
+
+
+@pytest.mark.parametrize(
+    ("command_line", "expected_message"),
+    [
+        ("create-branch --code KBL --name A --city B", "code KBL already exists"),
+        ("create-branch --code TMP --name A --city B", "reserved"),
+        (f"{CREATE_USER} --role manager", "--branch"),
+        (f"{CREATE_USER} --role manager --branch XYZ", "branch XYZ not found"),
+        (f"{CREATE_USER} --role admin --password short", "at least 8 characters"),
+        ("reset-password nobody", "user nobody not found"),
+    ],
+)
+async def test_invalid_command_names_the_cause(run_command, kabul, command_line, expected_message):
+    result = await run_command(command_line)
+
+    assert result.exit_code != 0
+    assert expected_message in result.output
+
+
+async def test_exported_contract_has_unique_operation_ids(run_command, tmp_path):
+    await run_command(f"export-contract {tmp_path}/openapi.json {tmp_path}/rules.json")
+
+    paths = json.loads((tmp_path / "openapi.json").read_text())["paths"]
+    ids = [operation["operationId"] for path in paths.values() for operation in path.values()]
+    assert len(ids) == len(set(ids)) > 0

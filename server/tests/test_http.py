@@ -1,0 +1,124 @@
+"""Behavior common to all routes: settings, availability, body limit, compression, CORS, logs."""
+
+import json
+import socket
+
+import pytest
+from pydantic import ValidationError
+from sqlalchemy import text
+
+from karwan.body_limit import MAX_JSON_BYTES
+from karwan.logs import redact_phones
+from karwan.main import create_app
+from karwan.settings import Settings
+from tests.factories import ApiClient, build_shipment_body
+from tests.helpers import get_error
+
+JSON_HEADERS = {"Content-Type": "application/json"}
+TERMINATE_OTHER_CONNECTIONS = text("""
+    SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
+    WHERE datname = current_database() AND pid <> pg_backend_pid()
+""")
+
+
+@pytest.mark.parametrize("secret_key", [None, "short", "a" * 64])
+def test_startup_refuses_a_missing_or_weak_secret(monkeypatch, secret_key):
+    monkeypatch.delenv("SECRET_KEY", raising=False)
+    if secret_key:
+        monkeypatch.setenv("SECRET_KEY", secret_key)
+
+    with pytest.raises(ValidationError, match="secret_key"):
+        Settings(database_url="postgresql://localhost/karwan")
+
+
+async def test_health_reports_an_unreachable_database(settings):
+    with socket.socket() as refusing_socket:
+        refusing_socket.bind(("127.0.0.1", 0))
+        database_url = f"postgresql://127.0.0.1:{refusing_socket.getsockname()[1]}/karwan"
+        client = ApiClient(create_app(settings.model_copy(update={"database_url": database_url})))
+
+        assert get_error(await client.get("/health")) == (503, "service_unavailable")
+
+
+async def test_worker_recovers_after_losing_its_connections(factory, engine, settings):
+    worker = create_app(settings)
+    client = ApiClient(worker)
+    await client.get("/health")
+    await factory.execute(TERMINATE_OTHER_CONNECTIONS)
+    await engine.dispose()
+
+    status_codes = [(await client.get("/health")).status_code for _ in range(2)]
+
+    await worker.state.engine.dispose()
+    assert status_codes == [503, 200]
+
+
+async def test_failed_commit_is_not_acknowledged(kabul_manager, herat, monkeypatch):
+    async def lose_connection(session):
+        raise ConnectionResetError
+
+    with monkeypatch.context() as patch:
+        patch.setattr("sqlalchemy.ext.asyncio.AsyncSession.commit", lose_connection)
+        response = await kabul_manager.post("/shipments", json=build_shipment_body(herat))
+
+    assert get_error(response) == (503, "service_unavailable")
+    assert (await kabul_manager.get("/shipments")).json()["items"] == []
+
+
+async def test_oversized_body_is_refused_with_the_limit(anonymous):
+    response = await anonymous.post("/auth/login", json={"identifier": "a" * MAX_JSON_BYTES})
+
+    assert get_error(response) == (413, "payload_too_large")
+    assert response.json()["fields"] == {"body": {"code": "too_large", "limit": MAX_JSON_BYTES}}
+
+
+async def test_chunked_body_is_refused_at_the_limit(anonymous):
+    async def generate_endless_body():
+        while True:
+            yield b" " * 65536
+
+    response = await anonymous.post("/auth/login", content=generate_endless_body())
+
+    assert get_error(response) == (413, "payload_too_large")
+
+
+@pytest.mark.parametrize("content", [b"", b"{", b"[]", b"\xff\xfe\xfd"])
+async def test_malformed_body_is_a_validation_error(anonymous, content):
+    response = await anonymous.post("/auth/login", content=content, headers=JSON_HEADERS)
+
+    assert get_error(response) == (422, "validation_failed")
+
+
+async def test_unknown_path_has_the_error_shape(anonymous):
+    assert get_error(await anonymous.get("/unknown")) == (404, "not_found")
+
+
+async def test_responses_are_compressed(kabul_manager, create_shipment):
+    await create_shipment()
+
+    assert (await kabul_manager.get("/sync")).headers["Content-Encoding"] == "gzip"
+
+
+@pytest.mark.parametrize(
+    ("origin", "is_allowed"), [("https://preview.karwan.test", True), ("https://other.test", False)]
+)
+async def test_cors_allows_only_configured_origins(anonymous, origin, is_allowed):
+    response = await anonymous.get("/health", headers={"Origin": origin})
+
+    assert ("Access-Control-Allow-Origin" in response.headers) is is_allowed
+
+
+async def test_request_log_has_an_id_and_no_private_data(kabul_manager, capsys):
+    response = await kabul_manager.get("/shipments?search=0701234567")
+
+    line = capsys.readouterr().out
+    entry = json.loads(line)
+    assert (entry["route"], entry["request_id"]) == ("/shipments", response.headers["X-Request-Id"])
+    assert "0701234567" not in line
+    assert kabul_manager.access_token not in line
+
+
+def test_logged_exception_hides_phone_numbers():
+    event = redact_phones(None, "error", {"exception": "Failing row (+93701234567, 0701234567)"})
+
+    assert event["exception"] == "Failing row ([phone], [phone])"

@@ -1,0 +1,147 @@
+from datetime import datetime, timedelta
+
+import pytest
+
+from karwan.dates import get_now
+from karwan.rules import Status
+from tests.helpers import get_error, list_ids
+
+
+async def find_ids(client, **params):
+    return list_ids((await client.get("/shipments", params=params)).json()["items"])
+
+
+@pytest.fixture
+async def shipment(create_shipment):
+    await create_shipment()
+    return await create_shipment(
+        code="KBL-000123",
+        temp_code="TMP-7K2M9XQ4AB",
+        sender_name="كريم ګل",
+        receiver_name="Zarmina Sadat",
+        receiver_phone="+93771112233",
+    )
+
+
+@pytest.mark.parametrize(
+    "search",
+    [
+        "KBL-000123",
+        "kbl ۱۲۳",
+        "000123",
+        "tmp-7k2m9xq4ab",
+        "کریم گل",
+        "MINA sad",
+        "077 111",
+        "+93 77 111 2233",
+        "۰۷۷۱۱۱۲۲۳۳",
+    ],
+)
+async def test_search_finds_text_as_people_type_it(kabul_manager, shipment, search):
+    assert await find_ids(kabul_manager, search=search) == list_ids([shipment])
+
+
+@pytest.mark.parametrize("search", ["%", "_", "\\", "\0", "' OR 1=1 --"])
+async def test_search_treats_special_characters_as_text(kabul_manager, shipment, search):
+    assert await find_ids(kabul_manager, search=search) == []
+
+
+async def test_foreign_branch_finds_nothing(mazar_manager, shipment):
+    assert await find_ids(mazar_manager) == []
+    assert (await mazar_manager.get("/shipments/lookup?code=KBL-000123")).status_code == 404
+
+
+@pytest.mark.parametrize("code", ["KBL-000123", "kbl ۰۰۰۱۲۳", "tmp 7k2m9xq4ab"])
+async def test_destination_looks_up_a_code_or_its_alias(herat_manager, shipment, code):
+    response = await herat_manager.get("/shipments/lookup", params={"code": code})
+
+    assert response.json()["id"] == str(shipment.id)
+
+
+async def test_looks_up_a_tracking_token(kabul_manager, shipment):
+    response = await kabul_manager.get(f"/shipments/lookup?code={shipment.tracking_token}")
+
+    assert response.json()["id"] == str(shipment.id)
+
+
+@pytest.mark.parametrize("code", ["KBL-999999", "an unrelated QR code", ""])
+async def test_lookup_of_unknown_text_is_not_found(kabul_manager, code):
+    response = await kabul_manager.get("/shipments/lookup", params={"code": code})
+
+    assert get_error(response) == (404, "not_found")
+
+
+async def test_filters_by_several_statuses(kabul_manager, create_shipment):
+    await create_shipment()
+    waiting = await create_shipment(status=Status.WAITING)
+    arrived = await create_shipment(status=Status.ARRIVED)
+
+    found_ids = await find_ids(kabul_manager, status=["waiting", "arrived"])
+
+    assert found_ids == list_ids([arrived, waiting])
+
+
+async def test_local_delivery_is_listed_once_and_in_both_directions(
+    factory, herat, herat_manager, create_shipment
+):
+    incoming = await create_shipment()
+    local = await factory.create_shipment(herat_manager.user, herat)
+
+    assert await find_ids(herat_manager) == list_ids([local, incoming])
+    assert await find_ids(herat_manager, direction="incoming") == list_ids([local, incoming])
+    assert await find_ids(herat_manager, direction="outgoing") == list_ids([local])
+
+
+async def test_date_filter_uses_kabul_days(kabul_manager, create_shipment):
+    midnight = datetime.fromisoformat("2027-01-10T19:30:00Z")
+    before = await create_shipment(created_at=midnight - timedelta(seconds=1))
+    after = await create_shipment(created_at=midnight)
+
+    assert await find_ids(kabul_manager, to="2027-01-10") == list_ids([before])
+    assert await find_ids(kabul_manager, **{"from": "2027-01-11"}) == list_ids([after])
+
+
+async def test_date_filter_uses_the_closing_time_of_a_final_shipment(
+    kabul_manager, create_shipment
+):
+    times = {
+        "created_at": datetime.fromisoformat("2027-01-01T08:00:00Z"),
+        "status_at": datetime.fromisoformat("2027-01-05T08:00:00Z"),
+    }
+    await create_shipment(status=Status.ARRIVED, **times)
+    delivered = await create_shipment(status=Status.DELIVERED, **times)
+
+    assert await find_ids(kabul_manager, **{"from": "2027-01-05"}) == list_ids([delivered])
+
+
+async def test_pages_cover_both_directions_with_equal_times(
+    factory, kabul, herat, kabul_manager, herat_manager
+):
+    created_at = get_now()
+    shipments = [
+        *await factory.create_shipments(kabul_manager.user, herat, 4, created_at=created_at),
+        *await factory.create_shipments(herat_manager.user, kabul, 3, created_at=created_at),
+    ]
+
+    page = (await kabul_manager.get("/shipments?limit=2")).json()
+    found_ids = list_ids(page["items"])
+    while page["nextCursor"]:
+        page = (await kabul_manager.get(f"/shipments?limit=2&cursor={page['nextCursor']}")).json()
+        found_ids += list_ids(page["items"])
+
+    assert found_ids == sorted(list_ids(shipments), reverse=True)
+
+
+@pytest.mark.parametrize(
+    ("query", "field"),
+    [
+        ("cursor=text", "cursor"),
+        ("status=lost", "status"),
+        ("from=1405-10-21", "from"),
+        ("from=2027-01-02&to=2027-01-01", "from"),
+    ],
+)
+async def test_invalid_query_names_its_parameter(kabul_manager, query, field):
+    response = await kabul_manager.get(f"/shipments?{query}")
+
+    assert list(response.json()["fields"]) == [field]
