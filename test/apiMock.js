@@ -146,6 +146,11 @@ export function createApiMock(records = {}) {
       ]);
     },
 
+    /** For a `stub` that fails every request. */
+    throwError(status, code) {
+      throw new HttpError(status, code);
+    },
+
     failNext(pattern, status, code, details) {
       faults.push({
         pattern,

@@ -1,0 +1,52 @@
+import { buildShipment } from '../../test/factories';
+import { getRecentReceivers, suggestCustomers } from './customers';
+import { searchShipments } from './search';
+
+const shipment = buildShipment({
+  code: 'KBL-000123',
+  tempCode: 'TMP-7K2M9XQ4AB',
+  senderName: 'كريم',
+  senderPhone: '+93771112233',
+  receiverName: 'Mohammad Rahimi',
+});
+const shipments = [buildShipment({ code: 'KBL-000900' }), shipment];
+
+describe('searchShipments', () => {
+  test.each([
+    'کریم',
+    'kbl 000123',
+    'tmp-7k2m',
+    '۰۷۷ ۱۱۱',
+    '+93 77 111 2233',
+    '0093771112233',
+    'Mohamad Rahimi',
+  ])('finds the shipment by "%s"', query => {
+    expect(searchShipments(shipments, query)).toEqual([shipment]);
+  });
+
+  test('never answers a code with a similar code', () => {
+    expect(searchShipments(shipments, 'KBL-000124')).toEqual([]);
+  });
+});
+
+describe('customer suggestions', () => {
+  test("give a sender's latest details once", () => {
+    const history = [{ ...shipment, senderCity: 'Paghman' }, shipment];
+
+    expect(suggestCustomers(history, '۰۷۷۱', 'sender')).toMatchObject([
+      { phone: '+93771112233', city: 'Paghman' },
+    ]);
+  });
+
+  test('send a parcel for a former sender to the branch they sent from', () => {
+    expect(suggestCustomers(shipments, '2233', 'receiver')).toMatchObject([
+      { name: 'كريم', destBranchId: shipment.originBranchId },
+    ]);
+  });
+
+  test("list a sender's receivers", () => {
+    expect(getRecentReceivers(shipments, '0771112233')).toMatchObject([
+      { name: 'Mohammad Rahimi' },
+    ]);
+  });
+});
