@@ -40,7 +40,8 @@ def configure_logging(level: str) -> None:
     handler.setFormatter(
         structlog.stdlib.ProcessorFormatter(processor=renderer, foreign_pre_chain=processors)
     )
-    logging.getLogger("uvicorn").handlers = [handler]
+    for name in ("uvicorn", "celery"):
+        logging.getLogger(name).handlers = [handler]
     # Uvicorn's access log prints query strings, and a search query can be a phone number.
     logging.getLogger("uvicorn.access").disabled = True
 

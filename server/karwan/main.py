@@ -21,12 +21,14 @@ from karwan.notifications.router import router as notifications_router
 from karwan.settings import Settings
 from karwan.shipments.router import router as shipments_router
 from karwan.sync.router import router as sync_router
+from karwan.tracking.router import router as tracking_router
 
 ROUTERS = [
     health.router,
     batches_router,
     employees_router,
     notifications_router,
+    tracking_router,
     auth_router,
     shipments_router,
     sync_router,

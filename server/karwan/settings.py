@@ -18,6 +18,7 @@ class DatabaseSettings(BaseSettings):
     database_url: str = Field(pattern=r"^postgres(ql)?(\+asyncpg)?://")
     database_pool_size: int = Field(default=10, ge=1)
     bcrypt_rounds: int = Field(default=12, ge=4, le=31)
+    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
 
 
 class Settings(DatabaseSettings):
@@ -27,9 +28,9 @@ class Settings(DatabaseSettings):
     sign_in_window_seconds: int = Field(default=15 * 60, ge=1)
     sign_in_failures_per_account: int = Field(default=10, ge=1)
     sign_in_failures_per_address: int = Field(default=100, ge=1)
+    tracking_views_per_address: int = Field(default=600, ge=1)
     cors_origins: list[str] = []
     upload_directory: Path = Path("uploads")
-    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
 
     @field_validator("secret_key")
     @classmethod

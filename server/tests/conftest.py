@@ -11,6 +11,7 @@ from karwan.rules import Role
 from karwan.settings import Settings
 from tests.database import create_database, delete_all_rows
 from tests.factories import ApiClient, Factory
+from tests.smtp import SmtpServer
 
 
 @pytest.fixture(scope="session")
@@ -105,3 +106,10 @@ async def admin(factory):
 def create_shipment(factory, kabul_manager, herat):
     """Create a shipment from Kabul to Herat, with any column overridden."""
     return lambda **overrides: factory.create_shipment(kabul_manager.user, herat, **overrides)
+
+
+@pytest.fixture
+def smtp_server():
+    server = SmtpServer()
+    yield server
+    server.stop()

@@ -30,6 +30,7 @@ class Access:
 
 ACCESS = {
     "GET /health": Access(PUBLIC),
+    "GET /track/{tracking_token}": Access(PUBLIC),
     "GET /batches": Access(OPERATORS),
     "POST /batches": Access(OPERATORS),
     "GET /batches/{batch_id}": Access(OPERATORS),

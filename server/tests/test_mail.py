@@ -1,0 +1,154 @@
+import asyncio
+
+import pytest
+from sqlalchemy import func, select, update
+
+from karwan.database import open_transaction
+from karwan.mail.delivery import send_queued_mail
+from karwan.mail.models import MailMessage
+from karwan.mail.service import MailTemplate, queue_mail
+from karwan.mail.settings import MailSettings
+from karwan.rules import Language, Role
+from tests.smtp import HOST, REFUSED_ADDRESS
+
+PAYOUT = {"amount": 1500, "state": "approved", "note": "Rent", "actor_name": "Omar"}
+
+
+@pytest.fixture
+def queue_payout_mail(engine, kabul):
+    async def queue(role, branch=kabul, template=MailTemplate.PAYOUT_REQUESTED, **context):
+        async with open_transaction(engine) as session:
+            await queue_mail(
+                session,
+                template=template,
+                branch_id=branch.id,
+                roles=[role],
+                context=PAYOUT | context,
+            )
+
+    return queue
+
+
+@pytest.fixture
+def send_mail(engine, settings, smtp_server):
+    mail_settings = MailSettings(
+        database_url=settings.database_url,
+        smtp_host=HOST,
+        smtp_port=smtp_server.port,
+        smtp_security="none",
+        smtp_username=None,
+    )
+    return lambda: send_queued_mail(engine, mail_settings)
+
+
+@pytest.fixture
+async def administrator(factory):
+    return await factory.create_user(Role.ADMIN, None, email="admin@karwan.test")
+
+
+async def test_only_active_users_of_the_role_and_branch_get_mail(
+    factory, kabul, herat, administrator, queue_payout_mail
+):
+    await factory.create_user(Role.MANAGER, kabul, email="manager@karwan.test")
+    await factory.create_user(Role.MANAGER, kabul)
+    await factory.create_user(Role.MANAGER, kabul, email="inactive@karwan.test", active=False)
+    await factory.create_user(Role.MANAGER, herat, email="herat@karwan.test")
+
+    await queue_payout_mail(Role.MANAGER)
+
+    result = await factory.execute(select(MailMessage.recipient))
+    assert result.scalars().all() == ["manager@karwan.test"]
+
+
+@pytest.mark.parametrize(
+    ("language", "expected_subject"),
+    [
+        (Language.ENGLISH, "Payout of AFN 1,500: Approved"),
+        (Language.DARI, "برداشت ۱٬۵۰۰ افغانی: منظور شده"),
+        (Language.PASHTO, "د ۱٬۵۰۰ افغانۍ ایستل: منظور شوی"),
+    ],
+)
+async def test_mail_is_in_the_language_of_the_recipient(
+    factory, kabul, queue_payout_mail, send_mail, smtp_server, language, expected_subject
+):
+    smtp_server.start()
+    await factory.create_user(Role.MANAGER, kabul, email="manager@karwan.test", language=language)
+    await queue_payout_mail(Role.MANAGER, template=MailTemplate.PAYOUT_DECIDED, note=None)
+
+    await send_mail()
+
+    assert smtp_server.messages[0]["Subject"] == expected_subject
+
+
+async def test_note_stays_text_in_html(administrator, queue_payout_mail, send_mail, smtp_server):
+    smtp_server.start()
+    await queue_payout_mail(Role.ADMIN, note="<b>Rent</b>")
+
+    await send_mail()
+
+    assert "&lt;b&gt;Rent&lt;/b&gt;" in smtp_server.messages[0].get_body(["html"]).get_content()
+
+
+@pytest.mark.parametrize(
+    "branch_name",
+    ["Khost\r\nBcc: other@karwan.test", "=?utf-8?q?Khost=0ABcc:_other@karwan.test?="],
+)
+async def test_branch_name_cannot_add_a_header(
+    factory, administrator, queue_payout_mail, send_mail, smtp_server, branch_name
+):
+    smtp_server.start()
+    await queue_payout_mail(Role.ADMIN, await factory.create_branch("KHT", branch_name))
+
+    await send_mail()
+
+    assert smtp_server.recipients == [administrator.email]
+    assert "Bcc" not in smtp_server.messages[0]
+
+
+async def test_mail_goes_out_after_smtp_returns(
+    factory, administrator, queue_payout_mail, send_mail, smtp_server
+):
+    await queue_payout_mail(Role.ADMIN)
+    await send_mail()
+    smtp_server.start()
+    await factory.execute(update(MailMessage).values(next_attempt_at=func.now()))
+
+    await send_mail()
+
+    assert smtp_server.recipients == [administrator.email]
+
+
+async def test_failed_message_waits_before_its_retry(
+    factory, administrator, queue_payout_mail, send_mail
+):
+    await queue_payout_mail(Role.ADMIN)
+
+    await send_mail()
+    await send_mail()
+
+    assert (await factory.execute(select(MailMessage.attempt_count))).scalar_one() == 1
+
+
+async def test_refused_recipient_does_not_block_the_queue(
+    factory, kabul, administrator, queue_payout_mail, send_mail, smtp_server
+):
+    smtp_server.start()
+    await factory.create_user(Role.MANAGER, kabul, email=REFUSED_ADDRESS)
+    await queue_payout_mail(Role.MANAGER)
+    await queue_payout_mail(Role.ADMIN)
+
+    await send_mail()
+
+    assert smtp_server.recipients == [administrator.email]
+
+
+async def test_parallel_workers_send_each_message_once(
+    administrator, queue_payout_mail, send_mail, smtp_server
+):
+    smtp_server.start()
+    for _ in range(5):
+        await queue_payout_mail(Role.ADMIN)
+
+    await asyncio.gather(send_mail(), send_mail(), send_mail())
+
+    assert len(smtp_server.messages) == 5
