@@ -149,5 +149,9 @@ export function createApiClient({
 
 /** Returns a `request` whose writes have one effect however often they repeat. */
 export function withIdempotencyKey(request, key) {
-  return config => request({ headers: { 'Idempotency-Key': key }, ...config });
+  return config =>
+    request({
+      ...config,
+      headers: { ...config.headers, 'Idempotency-Key': key },
+    });
 }

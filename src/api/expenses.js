@@ -12,8 +12,8 @@ export function updateExpense(request, { id, ...data }) {
   return request({ method: 'put', url: `/expenses/${id}`, data });
 }
 
-export function deleteExpense(request, { id }) {
-  return request({ method: 'delete', url: `/expenses/${id}` });
+export function deleteExpense(request, { id, ...data }) {
+  return request({ method: 'delete', url: `/expenses/${id}`, data });
 }
 
 export function getReceipt(request, id) {
@@ -24,13 +24,13 @@ export function getReceipt(request, id) {
   });
 }
 
-export function deleteReceipt(request, { id }) {
-  return request({ method: 'delete', url: `/expenses/${id}/receipt` });
+export function deleteReceipt(request, { id, ...data }) {
+  return request({ method: 'delete', url: `/expenses/${id}/receipt`, data });
 }
 
-/** Sends no Idempotency-Key: a repeated upload only replaces the file. */
-export function uploadReceipt(request, { id, file }) {
+export function uploadReceipt(request, { id, file, at }) {
   const data = new FormData();
+  data.append('at', at);
   data.append('file', file);
   return request({
     method: 'put',

@@ -6,10 +6,8 @@ import {
   getDispatchBlocker,
   getReceiveBlocker,
 } from '../domain/batches';
-import { splitIntoChunks } from '../domain/chunks';
 import { throwIfBlocked } from '../domain/errors';
 import { createId } from '../domain/identifiers';
-import { LIMITS } from '../domain/rules';
 import { hasDirection } from '../domain/shipmentFilter';
 import { planAction } from '../domain/transitions';
 import { enqueue, requireRecord } from './connection';
@@ -55,11 +53,11 @@ function buildOperation(op, batch, fields, shipmentIds = batch.shipmentIds) {
   };
 }
 
-/** Builds as many operations as the size limit of one request needs. */
-function buildListOperations(op, batch, ids) {
-  return splitIntoChunks(ids, LIMITS.bulkSize).map(shipmentIds =>
-    buildOperation(op, batch, { shipmentIds }, shipmentIds),
-  );
+/** Builds no operation for an empty list. */
+function buildListOperations(op, batch, shipmentIds) {
+  return shipmentIds.length > 0
+    ? [buildOperation(op, batch, { shipmentIds }, shipmentIds)]
+    : [];
 }
 
 function planAddition(records, batch, shipmentIds) {
@@ -158,12 +156,9 @@ export async function receiveBatch(id, shipmentIds) {
     if (ids.length === 0 && batch.state === 'received') {
       return [];
     }
-    const isWholeBatch = ids.length === batch.shipmentIds.length;
-    if (isWholeBatch || ids.length === 0) {
-      const fields = { shipmentIds: isWholeBatch ? null : [] };
-      return buildOperation('receiveBatch', batch, fields, ids);
-    }
-    return buildListOperations('receiveBatch', batch, ids);
+    // Null also receives shipments that this phone has not pulled yet.
+    const fields = { shipmentIds: shipmentIds ? ids : null };
+    return buildOperation('receiveBatch', batch, fields, ids);
   });
   return counts;
 }

@@ -129,6 +129,19 @@ describe('expenses', () => {
     });
   });
 
+  test('sends the time of an offline deletion, which the server checks', async () => {
+    const expense = buildExpense();
+    const { api, network } = await startTestSession({ expenses: [expense] });
+    network.setConnected(false);
+    await deleteExpense(expense.id);
+    const [{ at }] = useSyncStore.getState().items;
+
+    network.setConnected(true);
+    await syncNow();
+
+    expect(api.listRequests('DELETE /expenses/:id')[0].body).toEqual({ at });
+  });
+
   test('deletes the local photo once the server has it', async () => {
     const { api, services } = await startTestSession();
     const image = { uri: 'file:///receipt.jpeg', fileSize: 1000 };

@@ -1,6 +1,4 @@
 import * as notificationsApi from '../api/notifications';
-import { splitIntoChunks } from '../domain/chunks';
-import { LIMITS } from '../domain/rules';
 import { enqueue, request } from './connection';
 import { createListeners } from './listeners';
 import { useRecordList } from './recordStore';
@@ -21,14 +19,11 @@ export function useUnreadCount() {
 
 export async function markNotificationsRead(notificationIds) {
   await enqueue(({ notifications }) => {
-    const unreadIds = notificationIds.filter(
-      id => !notifications.get(id)?.readAt,
-    );
-    return splitIntoChunks(unreadIds, LIMITS.bulkSize).map(ids => ({
-      op: 'markNotificationsRead',
-      payload: { ids },
-      summary: { count: ids.length },
-    }));
+    const ids = notificationIds.filter(id => !notifications.get(id)?.readAt);
+    const summary = { count: ids.length };
+    return ids.length > 0
+      ? [{ op: 'markNotificationsRead', payload: { ids }, summary }]
+      : [];
   });
 }
 

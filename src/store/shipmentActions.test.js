@@ -48,6 +48,21 @@ describe('createShipment', () => {
 });
 
 describe('updateShipment', () => {
+  test('corrects a refused booking together with its queued edit', async () => {
+    const { api, network } = await startTestSession();
+    network.setConnected(false);
+    const booking = await createShipment(buildShipmentValues());
+    await updateShipment(booking, { pieces: 2 });
+    api.failNext('POST /shipments', 422, 'validation_failed');
+    network.setConnected(true);
+    await syncNow();
+
+    await updateShipment(getShipment(booking.id), { pieces: 3 });
+    await syncNow();
+
+    expect(api.get('shipments', booking.id).pieces).toBe(3);
+  });
+
   test('refuses to change a charge after a payment', async () => {
     const shipment = buildShipment({ payments: [buildPayment()] });
     await startTestSession({ shipments: [shipment] });

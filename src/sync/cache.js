@@ -4,9 +4,10 @@ import { buildShipmentSearchKey } from '../domain/search';
 import { createCollection } from './collection';
 import { CACHE_PREFIX, createUserStorage } from './userStorage';
 
-// A batch holds up to hundreds of shipment ids, so fewer share a key.
+// A page can change shipments all over the cache, and each one rewrites its
+// chunk. A batch holds hundreds of shipment ids.
 const CHUNK_SIZES = {
-  shipments: 100,
+  shipments: 20,
   batches: 20,
   expenses: 100,
   handovers: 100,

@@ -1,7 +1,7 @@
 import { OPERATIONS } from './operations';
 
-// Each function returns the outbox items that one response changes, the
-// answered item first.
+// Each function returns the outbox items that one event changes, its own item
+// first.
 
 function listLaterItemsAtVersion(outbox, item, shipmentId, version) {
   return outbox
@@ -67,6 +67,26 @@ export function refuseItem(outbox, item, error) {
     ...recordAttempt(stale, error),
     state: 'dropped',
     currentStatus: error.current?.status ?? null,
+  }));
+}
+
+/**
+ * A correction also replaces the values of the record's later edits, which wait
+ * for the failed item and would otherwise undo it.
+ */
+export function requeueItem(outbox, item, correction) {
+  const isLaterEdit = later =>
+    later.sequence > item.sequence &&
+    later.state === 'queued' &&
+    later.payload.id === item.payload.id &&
+    OPERATIONS[later.op].correction;
+  const laterEdits = correction ? outbox.list().filter(isLaterEdit) : [];
+  return [item, ...laterEdits].map(requeued => ({
+    ...requeued,
+    payload: { ...requeued.payload, ...correction?.payload },
+    summary: { ...requeued.summary, ...correction?.summary },
+    state: 'queued',
+    lastError: null,
   }));
 }
 

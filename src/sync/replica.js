@@ -7,6 +7,7 @@ import {
   acknowledgeItem,
   recordAttempt,
   refuseItem,
+  requeueItem,
   settleItems,
 } from './outcomes';
 import { applyOverlay } from './overlay';
@@ -88,20 +89,14 @@ export function createReplica({ storage, user, files, listeners }) {
     return records;
   }
 
-  async function retryItem(id, { payload, summary } = {}) {
+  async function retryItem(id, correction) {
     const item = outbox.get(id);
-    if (item?.state !== 'failed') {
-      return;
+    if (item?.state === 'failed') {
+      await outbox.applyChange({
+        saved: requeueItem(outbox, item, correction),
+      });
+      rebuildRecords();
     }
-    const retried = {
-      ...item,
-      payload: { ...item.payload, ...payload },
-      summary: { ...item.summary, ...summary },
-      state: 'queued',
-      lastError: null,
-    };
-    await outbox.applyChange({ saved: [retried] });
-    rebuildRecords();
   }
 
   async function discardItem(id) {

@@ -24,6 +24,7 @@ export const EXPENSE_OPERATIONS = {
         ...payload,
         isCorrectable: expense.isCorrectable || state === 'failed',
       })),
+    provides: listExistsKeys,
     requires: listExistsKeys,
     correction: 'expense',
   },
@@ -33,9 +34,10 @@ export const EXPENSE_OPERATIONS = {
     requires: listStateKeys,
   },
   uploadReceipt: {
-    send: async (request, { id, image }, _item, files) =>
+    send: async (request, { id, image, at }, _item, files) =>
       expensesApi.uploadReceipt(request, {
         id,
+        at,
         file: await files.toUploadPart(image),
       }),
     overlay: (draft, { payload }) =>
