@@ -14,14 +14,20 @@ from karwan.body_limit import BodyLimitMiddleware
 from karwan.database import create_engine
 from karwan.employees.router import router as employees_router
 from karwan.error_handlers import add_error_handlers
+from karwan.expenses.router import router as expenses_router
+from karwan.handovers.router import router as handovers_router
 from karwan.live.hub import LiveHub
 from karwan.live.router import router as live_router
 from karwan.logs import RequestLogMiddleware, configure_logging
 from karwan.notifications.router import router as notifications_router
+from karwan.payments.router import router as payments_router
+from karwan.payouts.router import router as payouts_router
+from karwan.reports.router import router as reports_router
 from karwan.settings import Settings
 from karwan.shipments.router import router as shipments_router
 from karwan.sync.router import router as sync_router
 from karwan.tracking.router import router as tracking_router
+from karwan.wallet.router import router as wallet_router
 
 ROUTERS = [
     health.router,
@@ -33,6 +39,12 @@ ROUTERS = [
     shipments_router,
     sync_router,
     live_router,
+    payments_router,
+    wallet_router,
+    payouts_router,
+    expenses_router,
+    handovers_router,
+    reports_router,
 ]
 
 

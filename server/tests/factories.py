@@ -14,9 +14,10 @@ from karwan.auth.tokens import encode_token
 from karwan.batches.models import Batch
 from karwan.branches.models import Branch
 from karwan.database import open_transaction
-from karwan.dates import get_now
+from karwan.dates import get_now, get_today
+from karwan.expenses.models import Expense
 from karwan.payments.models import Payment, PaymentKind, PaymentMethod
-from karwan.rules import ASSIGNED_STATUSES, ReturnState, Role, Status
+from karwan.rules import ASSIGNED_STATUSES, ExpenseCategory, ReturnState, Role, Status
 from karwan.shipments.models import Payer, ReturnRecord, Shipment
 from karwan.shipments.search_key import build_shipment_search_key
 from karwan.users.models import User
@@ -163,6 +164,17 @@ class Factory:
             "created_at": get_now(),
         }
         return await self.save(Batch(**values | overrides))
+
+    async def create_expense(self, creator: User, **overrides: Any) -> Expense:
+        values = {
+            "branch_id": creator.branch_id,
+            "category": ExpenseCategory.FUEL,
+            "amount": 250,
+            "date": get_today(),
+            "created_by": creator.id,
+            "created_at": get_now(),
+        }
+        return await self.save(Expense(**values | overrides))
 
     async def create_payment(
         self, collector: User, shipment: Shipment, amount: int, **overrides: Any

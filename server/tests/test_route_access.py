@@ -26,6 +26,7 @@ class Access:
 
     roles: set[Role] | None
     body: dict[str, Any] = field(default_factory=dict)
+    files: dict[str, bytes] | None = None
 
 
 ACCESS = {
@@ -76,6 +77,30 @@ ACCESS = {
     "POST /shipments/{shipment_id}/notes": Access(OPERATORS, {"note": "Fragile"}),
     "POST /shipments/{shipment_id}/failed-attempts": Access(OPERATORS | DRIVER, {"note": "Away"}),
     "POST /shipments/{shipment_id}/return-state": Access(OPERATORS, {"to": "closed"}),
+    "GET /payments": Access(OPERATORS),
+    "POST /payments": Access(OPERATORS | DRIVER),
+    "POST /payments/{payment_id}/void": Access(MANAGER, {"reason": "Entered twice"}),
+    "GET /wallet": Access(MANAGER),
+    "GET /wallet/entries": Access(MANAGER),
+    "GET /payouts": Access(MANAGER | ADMIN),
+    "POST /payouts": Access(MANAGER),
+    "POST /payouts/{payout_id}/state": Access(ADMIN),
+    "GET /expenses": Access(OPERATORS),
+    "POST /expenses": Access(OPERATORS),
+    "PUT /expenses/{expense_id}": Access(
+        OPERATORS, {"category": "fuel", "amount": 250, "date": "2026-01-01"}
+    ),
+    "DELETE /expenses/{expense_id}": Access(OPERATORS),
+    "GET /expenses/{expense_id}/receipt": Access(OPERATORS),
+    "PUT /expenses/{expense_id}/receipt": Access(OPERATORS, files={"file": b"photo"}),
+    "DELETE /expenses/{expense_id}/receipt": Access(OPERATORS),
+    "GET /handovers": Access(OPERATORS),
+    "POST /handovers": Access(OPERATORS),
+    "GET /dashboard": Access(OPERATORS | ADMIN),
+    "GET /reports": Access(MANAGER | ADMIN),
+    "GET /reports/branches": Access(ADMIN),
+    "GET /reports/summary.csv": Access(MANAGER | ADMIN),
+    "GET /reports/payments.csv": Access(MANAGER | ADMIN),
 }
 
 
@@ -87,10 +112,21 @@ async def create_driver(factory, manager, destination):
     return await factory.create_user(Role.DRIVER, None, branch_id=manager.branch_id)
 
 
+async def create_payment(factory, manager, destination):
+    shipment = await factory.create_shipment(manager, destination, item_value=100)
+    return await factory.create_payment(manager, shipment, 100)
+
+
+async def create_expense(factory, manager, destination):
+    return await factory.create_expense(manager)
+
+
 # Path parameter -> a function that creates such a record for the manager's branch.
 RECORD_FACTORIES = {
     "batch_id": Factory.create_batch,
     "employee_id": create_driver,
+    "expense_id": create_expense,
+    "payment_id": create_payment,
     "shipment_id": create_arrived_shipment,
 }
 
@@ -106,7 +142,7 @@ OPERATIONS = {
 async def call_route(client, route, record_id=None):
     method, path = route.split()
     url = PATH_PARAMETER.sub(str(record_id or uuid4()), path)
-    return await client.request(method, url, json=ACCESS[route].body)
+    return await client.request(method, url, json=ACCESS[route].body, files=ACCESS[route].files)
 
 
 def test_every_route_has_an_access_entry():

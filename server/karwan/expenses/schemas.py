@@ -1,8 +1,25 @@
 import datetime as dt
 from uuid import UUID
 
+from fastapi import UploadFile
+
 from karwan.rules import ExpenseCategory
-from karwan.schemas import ResponseSchema
+from karwan.schemas import Day, Note, PositiveAmount, QueuedRequest, ResponseSchema
+
+
+class ExpenseUpdate(QueuedRequest):
+    category: ExpenseCategory
+    amount: PositiveAmount
+    date: Day
+    note: Note = ""
+
+
+class ExpenseCreate(ExpenseUpdate):
+    id: UUID
+
+
+class ReceiptUpload(QueuedRequest):
+    file: UploadFile
 
 
 class ExpenseResponse(ResponseSchema):

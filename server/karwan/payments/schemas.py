@@ -1,8 +1,33 @@
 from datetime import datetime
+from typing import Annotated
 from uuid import UUID
 
 from karwan.payments.models import PaymentKind, PaymentMethod, PaymentState
-from karwan.schemas import ResponseSchema
+from karwan.rules import LIMITS
+from karwan.schemas import (
+    WITHOUT_NUL,
+    PositiveAmount,
+    QueuedRequest,
+    RequestSchema,
+    RequiredNote,
+    ResponseSchema,
+    limit_length,
+)
+
+Reference = Annotated[str, limit_length(0, LIMITS.reference_max_length), WITHOUT_NUL]
+
+
+class PaymentCreate(QueuedRequest):
+    id: UUID
+    shipment_id: UUID
+    kind: PaymentKind
+    amount: PositiveAmount
+    method: PaymentMethod
+    reference: Reference | None = None
+
+
+class PaymentVoid(RequestSchema):
+    reason: RequiredNote
 
 
 class PaymentResponse(ResponseSchema):
@@ -20,3 +45,7 @@ class PaymentResponse(ResponseSchema):
     at: datetime
     state: PaymentState
     void_reason: str | None
+
+
+class PaymentListItem(PaymentResponse):
+    shipment_code: str

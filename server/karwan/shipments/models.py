@@ -34,11 +34,10 @@ class EventKind(StrEnum):
 
 
 def build_branch_indexes(branch_column: str) -> list[Index]:
-    """Indexes for one side's list, list by status, date totals and sync window."""
+    """Indexes for one side's list, list by status and sync window."""
     return [
         Index(None, branch_column, "created_at", "id"),
         Index(None, branch_column, "status", "created_at", "id"),
-        Index(None, branch_column, "status", "range_at", postgresql_include=["assigned_at"]),
         Index(None, branch_column, "updated_at"),
     ]
 
@@ -55,6 +54,15 @@ class Shipment(Base):
         ),
         *build_branch_indexes("origin_branch_id"),
         *build_branch_indexes("dest_branch_id"),
+        # Totals by status, and delivery performance, read only these two indexes.
+        Index(None, "origin_branch_id", "status", "range_at"),
+        Index(
+            None,
+            "dest_branch_id",
+            "status",
+            "range_at",
+            postgresql_include=["assigned_at", "origin_branch_id"],
+        ),
         Index(None, "batch_id", postgresql_where=text("batch_id IS NOT NULL")),
         Index(
             None,

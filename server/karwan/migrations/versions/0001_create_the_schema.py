@@ -703,7 +703,7 @@ def upgrade() -> None:
         "shipments",
         ["dest_branch_id", "status", "range_at"],
         unique=False,
-        postgresql_include=["assigned_at"],
+        postgresql_include=["assigned_at", "origin_branch_id"],
     )
     op.create_index(
         op.f("ix_shipments_dest_branch_id_updated_at"),
@@ -728,7 +728,6 @@ def upgrade() -> None:
         "shipments",
         ["origin_branch_id", "status", "range_at"],
         unique=False,
-        postgresql_include=["assigned_at"],
     )
     op.create_index(
         op.f("ix_shipments_origin_branch_id_updated_at"),
