@@ -1,9 +1,33 @@
 import asyncio
+from uuid import uuid4
 
-from tests.factories import build_shipment_body
+import pytest
+from fastapi import UploadFile
+
+from karwan.idempotency.service import IDEMPOTENT
+from karwan.main import create_app
+from karwan.routing import create_router
+from tests.factories import ApiClient, build_shipment_body
 from tests.helpers import get_error
 
 KEY = {"Idempotency-Key": "c1"}
+
+
+@pytest.fixture
+async def upload_client(settings, kabul_manager):
+    """A client for an app with a multipart route whose every real response differs."""
+    router = create_router("uploads")
+
+    @router.post("/uploads", dependencies=[IDEMPOTENT])
+    async def upload_file(file: UploadFile) -> dict[str, str]:
+        return {"id": str(uuid4()), "content": (await file.read()).decode()}
+
+    app = create_app(settings)
+    app.include_router(router)
+    client = ApiClient(app)
+    client.headers.update({"Authorization": kabul_manager.headers["Authorization"], **KEY})
+    yield client
+    await app.state.engine.dispose()
 
 
 async def count_shipments(client):
@@ -65,3 +89,25 @@ async def test_keys_belong_to_one_user(kabul_manager, kabul_supervisor, herat):
         await client.post("/shipments", json=build_shipment_body(herat), headers=KEY)
 
     assert await count_shipments(kabul_manager) == 2
+
+
+async def test_upload_replays_despite_a_new_multipart_boundary(upload_client):
+    first = await upload_client.post("/uploads", files={"file": b"photo"})
+
+    replay = await upload_client.post("/uploads", files={"file": b"photo"})
+
+    assert replay.json() == {"id": first.json()["id"], "content": "photo"}
+
+
+async def test_same_key_with_another_file_is_refused(upload_client):
+    await upload_client.post("/uploads", files={"file": b"photo"})
+
+    response = await upload_client.post("/uploads", files={"file": b"another photo"})
+
+    assert get_error(response) == (422, "idempotency_key_reused")
+
+
+async def test_urlencoded_body_on_an_upload_route_is_a_validation_error(upload_client):
+    response = await upload_client.post("/uploads", data={"file": "text"})
+
+    assert get_error(response) == (422, "validation_failed")

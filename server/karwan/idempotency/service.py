@@ -17,6 +17,8 @@ from karwan.errors import ErrorCode, RuleError
 from karwan.idempotency.models import IdempotencyRecord
 from karwan.settings import AppSettings, Settings
 
+FORM_CONTENT_TYPES = ("multipart/form-data", "application/x-www-form-urlencoded")
+
 IS_CLAIMED_RECORD = (IdempotencyRecord.user_id == bindparam("claim_user_id")) & (
     IdempotencyRecord.key == bindparam("claim_key")
 )
@@ -55,7 +57,7 @@ async def hash_request(request: Request, settings: Settings) -> bytes:
     digest = hmac.new(settings.secret_key.get_secret_value().encode(), digestmod="sha256")
     digest.update(f"{request.method} {request.url.path}\n".encode())
     content_type = request.headers.get("content-type", "").lower()
-    if not content_type.startswith("multipart/form-data"):
+    if not content_type.startswith(FORM_CONTENT_TYPES):
         digest.update(await request.body())
         return digest.digest()
     # A retry has another multipart boundary, so only the parts count.
