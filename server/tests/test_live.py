@@ -114,6 +114,18 @@ async def test_socket_closes_when_its_user_is_deactivated(subscribe, engine, kab
     assert await get_close_code(websocket) == 4401
 
 
+async def test_socket_closes_when_a_manager_deactivates_its_user(
+    subscribe, kabul_manager, kabul_supervisor
+):
+    websocket = await subscribe(kabul_supervisor)
+    user = kabul_supervisor.user
+
+    body = {"name": user.name, "phone": user.phone, "active": False}
+    await kabul_manager.put(f"/employees/{user.id}", json=body)
+
+    assert await get_close_code(websocket) == 4401
+
+
 async def test_updates_resume_after_the_listener_is_disconnected(
     subscribe, factory, kabul_manager, create_shipment
 ):

@@ -161,6 +161,11 @@ nav a {
   line-height: 40px;
   text-align: center;
 }
+@media (max-width: 359px) {
+  nav a {
+    padding-inline: 4px;
+  }
+}
 nav a[aria-current='true'] {
   background: #fff padding-box;
   color: var(--header);
@@ -230,9 +235,9 @@ h2 {
   background: var(--primary);
 }
 .route {
-  display: grid;
-  grid-template-columns: 1fr auto 1fr;
+  display: flex;
   gap: 12px;
+  justify-content: space-between;
   align-items: center;
   padding: 12px 16px;
   border-radius: 12px;
