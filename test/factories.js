@@ -81,9 +81,11 @@ export function buildShipmentValues(overrides) {
 /** A Pending shipment from Kabul to Herat. */
 export function buildShipment(overrides) {
   const createdAt = overrides?.createdAt ?? getTimestamp();
+  const id = overrides?.id ?? createId();
+  const payments = overrides?.payments ?? [];
   return {
     ...buildShipmentValues(),
-    id: createId(),
+    id,
     code: createCode('KBL-'),
     tempCode: null,
     trackingToken: createId(),
@@ -102,9 +104,9 @@ export function buildShipment(overrides) {
     createdAt,
     updatedAt: createdAt,
     version: 1,
-    payments: [],
     returnRecord: null,
     ...overrides,
+    payments: payments.map(payment => ({ ...payment, shipmentId: id })),
   };
 }
 

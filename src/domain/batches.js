@@ -2,10 +2,15 @@ import { isAwaitingDispatch } from './editing';
 import { getAmountsDue } from './money';
 import { getSideBlocker } from './permissions';
 
-/** Covers editing, deleting and changing the contents of `batch`. */
+/** The vehicle and its driver can also change after dispatch. */
+export function getBatchDetailsBlocker(batch, user) {
+  return getSideBlocker(batch, 'origin', user);
+}
+
+/** Covers deleting `batch` and changing its contents. */
 export function getBatchEditBlocker(batch, user) {
   return (
-    getSideBlocker(batch, 'origin', user) ??
+    getBatchDetailsBlocker(batch, user) ??
     (batch.state === 'open' ? null : 'batch_not_open')
   );
 }

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import {
   getBatchAddBlocker,
+  getBatchDetailsBlocker,
   getBatchEditBlocker,
   getDispatchBlocker,
   getReceiveBlocker,
@@ -103,7 +104,7 @@ export async function createBatch({
 }
 
 export function updateBatch(id, { vehiclePlate = null, driverPhone = null }) {
-  return enqueueForBatch(id, getBatchEditBlocker, batch =>
+  return enqueueForBatch(id, getBatchDetailsBlocker, batch =>
     buildOperation('updateBatch', batch, { vehiclePlate, driverPhone }),
   );
 }
