@@ -9,7 +9,7 @@ from sqlalchemy import exc, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from starlette.requests import HTTPConnection
 
-from karwan.errors import ServiceUnavailableError
+from karwan.errors import ApiError, ServiceUnavailableError
 from karwan.settings import DatabaseSettings
 from karwan.sync.changes import write_changes
 
@@ -77,7 +77,8 @@ async def get_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]
         async with open_transaction(connection.app.state.engine) as session:
             yield session
     except Exception as error:
-        if not is_transient_error(error):
+        # A refusal can have an OSError as its cause, as for an unreadable image.
+        if isinstance(error, ApiError) or not is_transient_error(error):
             raise
         logger.warning("database_unavailable", error_type=type(error).__name__)
         raise ServiceUnavailableError from error

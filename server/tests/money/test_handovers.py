@@ -1,0 +1,92 @@
+from uuid import uuid4
+
+import pytest
+
+from karwan.rules import Role
+from tests.helpers import get_error
+from tests.money.helpers import (
+    collect_payment,
+    get_entries,
+    get_items,
+    get_json,
+    post_handover,
+    post_void,
+)
+
+
+@pytest.fixture
+async def payments(herat_driver, shipment):
+    return [
+        await collect_payment(herat_driver, shipment, 500),
+        await collect_payment(herat_driver, shipment, 200, kind="shipping"),
+    ]
+
+
+async def test_handover_records_the_difference(herat_manager, payments):
+    handover = (await post_handover(herat_manager, payments, 650)).json()
+
+    assert (handover["expected"], handover["counted"], handover["difference"]) == (700, 650, -50)
+
+
+async def test_handover_writes_no_wallet_entry(herat_manager, payments):
+    (await post_handover(herat_manager, payments, 650)).raise_for_status()
+
+    assert await get_entries(herat_manager) == [("collection", 200), ("collection", 500)]
+
+
+async def test_handover_syncs_with_only_its_listed_payments_marked(herat_manager, payments):
+    cursor = (await get_json(herat_manager, "/sync"))["cursor"]
+
+    handover = (await post_handover(herat_manager, payments[:1], 500)).json()
+
+    changes = await get_json(herat_manager, "/sync", {"cursor": cursor})
+    assert changes["handovers"] == [handover]
+    synced_payments = changes["shipments"][0]["payments"]
+    assert [payment["handoverId"] for payment in synced_payments] == [handover["id"], None]
+
+
+async def test_payment_is_handed_over_once(herat_manager, payments):
+    await post_handover(herat_manager, payments[:1], 500)
+
+    response = await post_handover(herat_manager, payments, 700)
+
+    assert get_error(response) == (422, "payment_already_handed_over")
+
+
+async def test_payment_voided_in_the_meantime_is_not_expected(herat_manager, payments):
+    await post_void(herat_manager, payments[1])
+
+    handover = (await post_handover(herat_manager, payments, 700)).json()
+
+    assert (handover["expected"], handover["paymentCount"]) == (500, 1)
+
+
+async def test_counter_cash_cannot_be_handed_over(herat_manager, shipment):
+    payment = await collect_payment(herat_manager, shipment, 500)
+
+    response = await post_handover(herat_manager, [payment], 500)
+
+    assert list(response.json()["fields"]) == ["paymentIds"]
+
+
+async def test_cash_of_another_driver_is_refused(factory, herat, herat_manager, payments):
+    other_driver = await factory.create_user(Role.DRIVER, herat)
+
+    response = await post_handover(herat_manager, payments, 700, driverId=str(other_driver.id))
+
+    assert list(response.json()["fields"]) == ["paymentIds"]
+
+
+async def test_other_branch_cannot_take_the_cash(kabul_manager, payments):
+    response = await post_handover(kabul_manager, payments, 700)
+
+    assert list(response.json()["fields"]) == ["paymentIds"]
+
+
+async def test_history_is_filtered_by_driver(herat_manager, payments):
+    handover = (await post_handover(herat_manager, payments, 700)).json()
+
+    assert await get_items(herat_manager, "/handovers", {"driverId": handover["driverId"]}) == [
+        handover
+    ]
+    assert await get_items(herat_manager, "/handovers", {"driverId": str(uuid4())}) == []

@@ -1,0 +1,129 @@
+import pytest
+from sqlalchemy import select, update
+
+from karwan.mail.models import MailMessage
+from karwan.users.models import User
+from tests.helpers import get_error
+from tests.money.helpers import (
+    collect_payment,
+    get_entries,
+    get_items,
+    get_json,
+    post_payout,
+    post_payout_state,
+    post_void,
+)
+
+
+@pytest.fixture(autouse=True)
+async def payment(kabul_manager, create_shipment):
+    """Brings Kabul's wallet to 1,000."""
+    return await collect_payment(kabul_manager, await create_shipment(item_value=1000), 1000)
+
+
+@pytest.fixture
+async def payout(kabul_manager):
+    return (await post_payout(kabul_manager, 800)).raise_for_status().json()
+
+
+async def get_notifications(client):
+    notifications = (await get_json(client, "/sync"))["notifications"]
+    return [(item["kind"], item["params"]["state"]) for item in notifications]
+
+
+async def test_request_above_the_balance_is_refused(kabul_manager):
+    response = await post_payout(kabul_manager, 1200)
+
+    assert get_error(response) == (422, "insufficient_balance")
+    assert response.json()["fields"]["amount"]["limit"] == 1000
+
+
+async def test_request_reserves_its_amount(kabul_manager, payout):
+    assert payout["state"] == "requested"
+    assert await get_json(kabul_manager, "/wallet") == {"balance": 1000, "available": 200}
+
+
+@pytest.mark.parametrize(("amount", "expected_status"), [(200, 201), (201, 422)])
+async def test_next_request_is_limited_to_the_available_amount(
+    kabul_manager, payout, amount, expected_status
+):
+    assert (await post_payout(kabul_manager, amount)).status_code == expected_status
+
+
+async def test_approval_debits_the_wallet(kabul_manager, admin, payout):
+    await post_payout_state(admin, payout, "approved")
+
+    assert await get_json(kabul_manager, "/wallet") == {"balance": 200, "available": 200}
+
+
+async def test_rejection_releases_the_amount(kabul_manager, admin, payout):
+    await post_payout_state(admin, payout, "rejected")
+
+    assert await get_json(kabul_manager, "/wallet") == {"balance": 1000, "available": 1000}
+
+
+async def test_decision_is_recorded(admin, payout):
+    decided = (await post_payout_state(admin, payout, "rejected", note="Next week")).json()
+
+    assert (decided["decidedBy"], decided["decisionNote"]) == (str(admin.user.id), "Next week")
+
+
+async def test_marking_paid_moves_no_money(kabul_manager, admin, payout):
+    await post_payout_state(admin, payout, "approved")
+
+    response = await post_payout_state(admin, payout, "paid")
+
+    assert response.json()["state"] == "paid"
+    assert await get_entries(kabul_manager) == [("payout", -800), ("collection", 1000)]
+
+
+async def test_approval_checks_the_balance_again(kabul_manager, admin, payment, payout):
+    await post_void(kabul_manager, payment)
+
+    response = await post_payout_state(admin, payout, "approved")
+
+    assert get_error(response) == (422, "insufficient_balance")
+
+
+@pytest.mark.parametrize(
+    "states", [["paid"], ["rejected", "approved"], ["approved", "rejected"], ["rejected", "paid"]]
+)
+async def test_state_out_of_order_is_refused(admin, payout, states):
+    responses = [await post_payout_state(admin, payout, state) for state in states]
+
+    assert get_error(responses[-1]) == (422, "invalid_payout_state")
+
+
+async def test_request_notifies_the_administrators(admin, kabul_manager, payout):
+    assert await get_notifications(admin) == [("payout_requested", "requested")]
+    assert await get_notifications(kabul_manager) == []
+
+
+async def test_decision_notifies_only_the_managers(admin, kabul_manager, kabul_supervisor, payout):
+    await post_payout_state(admin, payout, "approved")
+
+    assert await get_notifications(kabul_manager) == [("payout_decided", "approved")]
+    assert await get_notifications(kabul_supervisor) == []
+
+
+async def test_request_and_decision_queue_mail(factory, kabul_manager, admin):
+    await factory.execute(update(User).values(email=User.username + "@karwan.test"))
+
+    await post_payout_state(admin, (await post_payout(kabul_manager, 800)).json(), "approved")
+
+    messages = await factory.execute(select(MailMessage.template, MailMessage.recipient))
+    assert dict(messages.all()) == {
+        "payout_requested": f"{admin.user.username}@karwan.test",
+        "payout_decided": f"{kabul_manager.user.username}@karwan.test",
+    }
+
+
+async def test_manager_lists_only_their_branch(kabul_manager, herat_manager, payout):
+    assert await get_items(kabul_manager, "/payouts") == [payout]
+    assert await get_items(herat_manager, "/payouts") == []
+
+
+async def test_administrator_filters_the_queue_by_state(kabul_manager, admin, payout):
+    await post_payout_state(admin, (await post_payout(kabul_manager, 100)).json(), "approved")
+
+    assert await get_items(admin, "/payouts", {"state": "requested"}) == [payout]
