@@ -83,12 +83,12 @@ async def test_update_refuses_a_taken_phone(herat_manager, herat_driver):
     assert response.json()["code"] == "phone_taken"
 
 
-async def test_update_replaces_the_password(factory, herat_manager, herat_driver):
+async def test_update_replaces_the_password(factory, herat_manager, herat_driver, settings):
     await put_employee(herat_manager, herat_driver.user, password="another password")
 
     statement = select(User.password_hash).where(User.id == herat_driver.user.id)
     password_hash = (await factory.execute(statement)).scalar_one()
-    assert await verify_password("another password", password_hash)
+    assert await verify_password("another password", password_hash, settings)
 
 
 async def test_manager_cannot_edit_a_manager(herat_manager):
