@@ -7,7 +7,6 @@ from PIL import Image
 from karwan.dates import get_now
 from karwan.rules import LIMITS
 from tests.helpers import get_error
-from tests.money.helpers import get_error
 
 
 def build_image(image_format="PNG", color="white"):
