@@ -2,7 +2,7 @@
 import 'react-native-get-random-values';
 
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, BackHandler } from 'react-native';
 
 import { name as appName } from './app.json';
 import App from './src/App';
@@ -41,6 +41,7 @@ const services = {
   imagePicker,
   links,
   vibrate,
+  backHandler: BackHandler,
 };
 
 function Root() {

@@ -1,0 +1,77 @@
+const { execFileSync, spawn } = require('node:child_process');
+const { randomBytes } = require('node:crypto');
+const { once } = require('node:events');
+const path = require('node:path');
+const { setTimeout: waitForDelay } = require('node:timers/promises');
+
+const SERVER_DIRECTORY = path.join(__dirname, '../../server');
+const STARTUP_TIMEOUT_MS = 90_000;
+const POLL_INTERVAL_MS = 200;
+
+const API_COMMAND = ['uvicorn', '--factory', 'karwan.main:create_app'];
+
+/** Runs `command` in the server's Poetry environment, with `environment` added. */
+function runServerCommand(command, environment = {}, stdio = 'inherit') {
+  execFileSync('poetry', ['-C', SERVER_DIRECTORY, 'run', ...command], {
+    env: { ...process.env, ...environment },
+    stdio,
+  });
+}
+
+function migrateAndSeed(environment, stdio) {
+  runServerCommand(['karwan', 'migrate'], environment, stdio);
+  runServerCommand(['python', '../dev/demo_data'], environment, stdio);
+}
+
+async function waitUntilHealthy(serverUrl) {
+  const deadline = Date.now() + STARTUP_TIMEOUT_MS;
+  while (Date.now() < deadline) {
+    const response = await fetch(`${serverUrl}/health`).catch(() => null);
+    if (response?.ok) {
+      return;
+    }
+    await waitForDelay(POLL_INTERVAL_MS);
+  }
+  throw new Error(
+    `GET ${serverUrl}/health did not succeed within ${STARTUP_TIMEOUT_MS} ms`,
+  );
+}
+
+/** Starts an API for tests on a free loopback port. Resolves with `{url, stop}`. */
+async function startTestApi(environment) {
+  const { default: getPort } = await import('get-port');
+  const port = await getPort({ host: '127.0.0.1' });
+  const options = ['--port', String(port), '--log-level', 'warning'];
+  const api = spawn(
+    'poetry',
+    ['-C', SERVER_DIRECTORY, 'run', ...API_COMMAND, ...options],
+    {
+      env: {
+        ...process.env,
+        SECRET_KEY: randomBytes(32).toString('hex'),
+        LOG_LEVEL: 'WARNING',
+        ...environment,
+      },
+      stdio: 'inherit',
+    },
+  );
+  const exit = once(api, 'exit');
+  const url = `http://127.0.0.1:${port}`;
+  async function stop() {
+    api.kill();
+    await exit;
+  }
+  await waitUntilHealthy(url).catch(async error => {
+    await stop();
+    throw error;
+  });
+  return { url, stop };
+}
+
+module.exports = {
+  API_COMMAND,
+  migrateAndSeed,
+  runServerCommand,
+  startTestApi,
+  waitUntilHealthy,
+};

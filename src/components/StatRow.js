@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+import { createThemedStyles, spacing } from '../theme';
+import AppText from './AppText';
+import Touchable from './Touchable';
+
+/** Figures side by side with dividers. `stats` is a list of `{label, value, tone?, onPress?}`. */
+export default function StatRow({ stats, variant = 'title' }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      {stats.map(({ label, value, tone, onPress }, index) => {
+        const Container = onPress ? Touchable : View;
+        return (
+          <Container
+            key={label}
+            {...(onPress && { onPress })}
+            style={[
+              styles.stat,
+              onPress && styles.pressableStat,
+              index > 0 && styles.divided,
+            ]}
+          >
+            <AppText
+              variant={value.length > 8 ? 'smallStrong' : variant}
+              tone={tone}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {value}
+            </AppText>
+            <AppText variant="caption" color="textSecondary" isCentered>
+              {label}
+            </AppText>
+          </Container>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row' },
+  stat: { flex: 1, alignItems: 'center', paddingHorizontal: spacing.xs },
+  pressableStat: { minHeight: 48 },
+  divided: { borderStartWidth: 1, borderColor: colors.border },
+}));

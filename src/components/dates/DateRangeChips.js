@@ -1,0 +1,34 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import { useFormatters, useTranslation } from '../../i18n';
+import Chip from '../Chip';
+import ChipRow from '../ChipRow';
+import { pickDateRange } from './DateRangeSheet';
+import { PRESET_DAY_COUNTS } from './useDateRange';
+
+/** Today, 7 days, 30 days and Custom. `dateRange` is the result of `useDateRange`. */
+export default function DateRangeChips({ dateRange }) {
+  const { t } = useTranslation();
+  const { formatDateRange } = useFormatters();
+  const { range, period, setPeriod } = dateRange;
+  const isCustom = !PRESET_DAY_COUNTS.includes(period);
+  return (
+    <ChipRow>
+      {PRESET_DAY_COUNTS.map(count => (
+        <Chip
+          key={count}
+          label={
+            count === 1 ? t('calendar.today') : t('calendar.dayCount', { count })
+          }
+          isSelected={period === count}
+          onPress={() => setPeriod(count)}
+        />
+      ))}
+      <Chip
+        icon={Calendar}
+        label={isCustom ? formatDateRange(range) : t('calendar.custom')}
+        isSelected={isCustom}
+        onPress={async () => setPeriod((await pickDateRange(range)) ?? period)}
+      />
+    </ChipRow>
+  );
+}

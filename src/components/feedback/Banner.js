@@ -1,0 +1,42 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Info from 'lucide-react-native/icons/info';
+import { StyleSheet, View } from 'react-native';
+import { TOUCH_TARGET, radius, spacing, useTheme } from '../../theme';
+import AppText from '../AppText';
+import Icon from '../Icon';
+import Touchable from '../Touchable';
+
+export default function Banner({
+  message,
+  icon = Info,
+  tone = 'warning',
+  onPress,
+}) {
+  const { tones } = useTheme();
+  const Container = onPress ? Touchable : View;
+  return (
+    <Container
+      {...(onPress ? { onPress } : { role: 'alert' })}
+      style={[styles.banner, { backgroundColor: tones[tone].fill }]}
+    >
+      <Icon icon={icon} size={18} tone={tone} />
+      <AppText variant="smallStrong" tone={tone} style={styles.message}>
+        {message}
+      </AppText>
+      {onPress && <Icon icon={ChevronRight} size={18} tone={tone} />}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.md,
+  },
+  message: { flex: 1 },
+});

@@ -1,0 +1,68 @@
+import { FlashList } from '@shopify/flash-list';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing, useTheme } from '../../theme';
+import { FAB_SIZE } from '../Fab';
+import useRefreshControl from './useRefreshControl';
+
+const getId = item => item.id;
+
+// Without this, a record that arrives at the top stays above the visible area.
+const FOLLOW_NEW_ROWS = { disabled: true };
+
+function RowGap() {
+  return <View style={styles.rowGap} />;
+}
+
+/**
+ * The padded, virtualized body of a list screen. `header` scrolls with the rows, and `placeholder`
+ * (a skeleton, empty state or error state) shows when there are none.
+ */
+export default function List({
+  header,
+  placeholder,
+  footer,
+  hasFab = false,
+  hasRowGaps = true,
+  isLoadingMore = false,
+  onRefresh,
+  ...listProps
+}) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(onRefresh);
+  const bottomSpace =
+    insets.bottom + spacing.lg + (hasFab ? FAB_SIZE + spacing.lg : 0);
+  return (
+    <FlashList
+      keyExtractor={getId}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={FOLLOW_NEW_ROWS}
+      refreshControl={refreshControl}
+      contentContainerStyle={styles.content}
+      ItemSeparatorComponent={hasRowGaps ? RowGap : undefined}
+      ListHeaderComponent={
+        <View style={[styles.header, header && styles.filledHeader]}>
+          {header}
+        </View>
+      }
+      ListEmptyComponent={placeholder}
+      ListFooterComponent={
+        <View style={[styles.footer, { paddingBottom: bottomSpace }]}>
+          {isLoadingMore && <ActivityIndicator color={colors.primary} />}
+          {footer}
+        </View>
+      }
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg },
+  header: { gap: spacing.md, paddingTop: spacing.md },
+  filledHeader: { paddingBottom: spacing.md },
+  rowGap: { height: 10 },
+  footer: { gap: spacing.md, paddingTop: spacing.md },
+});

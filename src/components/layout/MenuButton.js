@@ -1,0 +1,16 @@
+import Menu from 'lucide-react-native/icons/menu';
+import { useTranslation } from '../../i18n';
+import { showSheet } from '../../store/overlayStore';
+import MenuSheet from '../sheets/MenuSheet';
+import HeaderButton from './HeaderButton';
+
+export default function MenuButton() {
+  const { t } = useTranslation();
+  return (
+    <HeaderButton
+      icon={Menu}
+      label={t('menu.title')}
+      onPress={() => showSheet(MenuSheet)}
+    />
+  );
+}

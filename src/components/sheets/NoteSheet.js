@@ -1,0 +1,65 @@
+import { NOTE_FIELDS } from '../../domain/validation';
+import { showSheet } from '../../store/overlayStore';
+import Chip from '../Chip';
+import ChipRow from '../ChipRow';
+import FormError from '../forms/FormError';
+import FormField from '../forms/FormField';
+import useValidatedForm from '../forms/useValidatedForm';
+import Sheet from './Sheet';
+
+function NoteSheet({
+  title,
+  subtitle,
+  fieldLabel,
+  suggestions = [],
+  confirmLabel,
+  isDestructive = false,
+  onSubmit,
+  onClose,
+}) {
+  const form = useValidatedForm(NOTE_FIELDS, { note: '' });
+  const submit = form.createSubmitHandler(async ({ note }) => {
+    await onSubmit(note);
+    onClose(true);
+  });
+  return (
+    <Sheet
+      title={title}
+      subtitle={subtitle}
+      primaryAction={{
+        label: confirmLabel,
+        variant: isDestructive ? 'danger' : 'filled',
+        isLoading: form.isSubmitting,
+        onPress: submit,
+      }}
+    >
+      {suggestions.length > 0 && (
+        <ChipRow>
+          {suggestions.map(suggestion => (
+            <Chip
+              key={suggestion}
+              label={suggestion}
+              onPress={() => form.fillFields({ note: suggestion })}
+            />
+          ))}
+        </ChipRow>
+      )}
+      <FormField
+        form={form}
+        name="note"
+        label={fieldLabel}
+        kind="multiline"
+        autoFocus={suggestions.length === 0}
+      />
+      <FormError form={form} />
+    </Sheet>
+  );
+}
+
+/**
+ * Asks for a required note and passes it to `onSubmit`. The sheet stays open, with the text,
+ * when `onSubmit` rejects. Resolves with whether the note was submitted.
+ */
+export async function requestNote(options) {
+  return Boolean(await showSheet(NoteSheet, options));
+}

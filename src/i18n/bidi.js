@@ -1,0 +1,19 @@
+const LEFT_TO_RIGHT_ISOLATE = '\u2066';
+const FIRST_STRONG_ISOLATE = '\u2068';
+const POP_ISOLATE = '\u2069';
+const ARABIC_SCRIPT = /[\u0600-\u06FF]/;
+
+export function hasArabicScript(text) {
+  return ARABIC_SCRIPT.test(text);
+}
+
+/**
+ * Keeps the characters of `text` in their own order inside a line of the other direction.
+ * The marks are for display only: they must not reach a QR code, URL or file.
+ */
+export function isolateText(text, isRtl) {
+  if (hasArabicScript(text)) {
+    return FIRST_STRONG_ISOLATE + text + POP_ISOLATE;
+  }
+  return isRtl ? LEFT_TO_RIGHT_ISOLATE + text + POP_ISOLATE : text;
+}

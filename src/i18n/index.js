@@ -1,0 +1,7 @@
+export { useTranslation } from 'react-i18next';
+export {
+  default as FormattersProvider,
+  useFormatters,
+} from './FormattersProvider';
+export { default as i18n } from './i18n';
+export { LANGUAGES } from './languages';

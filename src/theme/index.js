@@ -1,0 +1,7 @@
+export * from './metrics';
+export * from './typography';
+export {
+  default as ThemeProvider,
+  createThemedStyles,
+  useTheme,
+} from './ThemeProvider';

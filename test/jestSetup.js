@@ -1,0 +1,9 @@
+import { act, cleanup, configure } from '@testing-library/react-native';
+import { endTestSession } from './session';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+configure({ asyncUtilTimeout: 5000 });

@@ -1,0 +1,110 @@
+import { randomUUID } from 'node:crypto';
+import axios from 'axios';
+import logins from '../../dev/logins.json';
+
+const DELIVERY_PATH = [
+  'pending',
+  'waiting',
+  'in_transit',
+  'arrived',
+  'assigned',
+  'out_for_delivery',
+  'delivered',
+];
+
+export function getPassword(username) {
+  return logins.find(login => login.username === username).password;
+}
+
+/** The demo company as other users act on it through the API. */
+export default class Company {
+  sessions = new Map();
+
+  constructor(serverUrl) {
+    this.serverUrl = serverUrl;
+  }
+
+  async getSession(username) {
+    if (!this.sessions.has(username)) {
+      const { data } = await axios.post(`${this.serverUrl}/auth/login`, {
+        identifier: username,
+        password: getPassword(username),
+      });
+      this.sessions.set(username, data);
+    }
+    return this.sessions.get(username);
+  }
+
+  async getUser(username) {
+    return (await this.getSession(username)).user;
+  }
+
+  /** `route` is a method and a path, such as 'POST /payments'. Resolves with the response body. */
+  async send(username, route, data) {
+    const [method, url] = route.split(' ');
+    const { accessToken } = await this.getSession(username);
+    const response = await axios({
+      baseURL: this.serverUrl,
+      method,
+      url,
+      data,
+      headers: { Authorization: `Bearer ${accessToken}` },
+      validateStatus: null,
+    });
+    if (response.status >= 400) {
+      throw new Error(
+        `${route} as ${username} returned ${response.status}: ${JSON.stringify(response.data)}`,
+      );
+    }
+    return response.data;
+  }
+
+  /**
+   * Books a shipment between two branches, named by their logins' prefix, and advances it to
+   * `status`. By default the receiver owes nothing. Other options override shipment fields.
+   */
+  async createShipment({
+    origin = 'kabul',
+    destination = 'herat',
+    status = 'pending',
+    ...fields
+  } = {}) {
+    let shipment = await this.send(`${origin}.manager`, 'POST /shipments', {
+      id: randomUUID(),
+      destBranchId: (await this.getUser(`${destination}.manager`)).branchId,
+      senderName: 'Karim Noori',
+      senderPhone: '+93798765432',
+      senderCity: 'Kabul',
+      receiverName: 'Zahra Ahmadi',
+      receiverPhone: '+93701234567',
+      receiverCity: 'Herat',
+      description: 'Phone parts',
+      pieces: 1,
+      weightKg: 2.5,
+      itemValue: 0,
+      shippingCharge: 200,
+      payer: 'sender',
+      ...fields,
+    });
+    for (const to of DELIVERY_PATH.slice(1, DELIVERY_PATH.indexOf(status) + 1)) {
+      const branch = ['waiting', 'in_transit'].includes(to) ? origin : destination;
+      const driver = to === 'assigned' && (await this.getUser(`${branch}.driver`));
+      shipment = await this.send(
+        `${branch}.manager`,
+        `POST /shipments/${shipment.id}/status`,
+        { to, version: shipment.version, assigneeId: driver?.id },
+      );
+    }
+    return shipment;
+  }
+
+  /** Records a cash payment; `fields` holds at least `kind` and `amount`. */
+  createPayment(username, shipment, fields) {
+    return this.send(username, 'POST /payments', {
+      id: randomUUID(),
+      shipmentId: shipment.id,
+      method: 'cash',
+      ...fields,
+    });
+  }
+}

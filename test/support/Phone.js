@@ -1,0 +1,104 @@
+import { expect } from '@playwright/test';
+import i18n from '../../src/i18n/i18n';
+import { LANGUAGES } from '../../src/i18n/languages';
+import { getPassword } from './Company';
+
+/** One phone that runs the preview: its screen, and the device panel's controls. */
+export default class Phone {
+  pageErrors = [];
+  tapCount = 0;
+
+  constructor(page, language) {
+    this.page = page;
+    this.screen = page.locator('#phone');
+    this.sheet = this.screen.getByRole('dialog');
+    this.language = language;
+    this.t = i18n.getFixedT(language);
+    page.on('pageerror', error => this.pageErrors.push(error.stack));
+  }
+
+  async launch(serverUrl) {
+    await this.page.goto(`${process.env.PREVIEW_URL}/?server=${serverUrl}`);
+    if (this.language !== 'en') {
+      await this.tap('Language');
+      await this.tap(LANGUAGES[this.language].nativeName, 'radio');
+    }
+  }
+
+  async submitSignIn(identifier, password) {
+    await this.fill(this.t('auth.identifier'), identifier);
+    await this.fill(this.t('auth.password'), password);
+    await this.tap(this.t('auth.signIn'));
+  }
+
+  /** Signs in and waits for the first sync. */
+  async signIn(username) {
+    await this.submitSignIn(username, getPassword(username));
+    await expect(this.getText(this.t('common.live'))).toBeVisible();
+  }
+
+  /** Finds visible text that contains `text`, or matches it when it is a RegExp. */
+  getText(text, options) {
+    return this.screen.getByText(text, options).filter({ visible: true });
+  }
+
+  /** Finds a control by its whole accessible name, or by a RegExp. An open sheet hides the screen's. */
+  getControl(name, role = 'button') {
+    return this.screen.getByRole(role, { name, exact: true });
+  }
+
+  getField(label) {
+    return this.screen.getByLabel(label, { exact: true }).filter({ visible: true });
+  }
+
+  /** Finds the card or row whose text contains `text`. */
+  getRow(text, role = 'button') {
+    return this.screen.getByRole(role).filter({ hasText: text });
+  }
+
+  /** `target` is a locator or the name for `getControl`. */
+  async tap(target, role) {
+    this.tapCount += 1;
+    await (target.click ? target : this.getControl(target, role)).click();
+  }
+
+  async longPress(locator) {
+    await locator.click({ delay: 800 });
+  }
+
+  async fill(label, text) {
+    await this.getField(label).fill(text);
+  }
+
+  /** Opens the menu item of a route, such as 'Shipments'. */
+  async openRoute(route) {
+    await this.tap(this.t('menu.title'));
+    await this.tap(this.t(`menu.routes.${route}`));
+    await expect(this.sheet).toBeHidden();
+  }
+
+  async goBack() {
+    await this.tap(this.t('common.back'));
+  }
+
+  /** Calls a function of `window.device` (see dev/index.js). */
+  callDevice(name, ...parameters) {
+    return this.page.evaluate(
+      call => window.device[call.name](...call.parameters),
+      { name, parameters },
+    );
+  }
+
+  getDeviceState() {
+    return this.callDevice('getState');
+  }
+
+  setAirplaneMode(isAirplaneMode) {
+    return this.callDevice('setState', { isAirplaneMode });
+  }
+
+  /** Waits for an open scanner and shows it a code. */
+  async scan(text) {
+    await expect.poll(() => this.callDevice('scanCode', text)).toBe(true);
+  }
+}

@@ -1,0 +1,18 @@
+import { expect, test } from '@playwright/test';
+import path from 'node:path';
+import { TOUCH_TARGET, TRANSITION_DURATION } from '../../src/theme/metrics';
+import findScreenDefects from './findScreenDefects';
+
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
+
+/** Saves screenshots/<language>-<width>/<name>.png, and fails on the defects that code can detect. */
+export default async function captureScreen({ page, screen }, name) {
+  await page.waitForTimeout(TRANSITION_DURATION * 2);
+  await page.evaluate(() => document.fonts.ready);
+  const variant = test.info().project.name.replace('screenshots-', '');
+  await page.screenshot({
+    path: path.join(OUTPUT_DIRECTORY, variant, `${name}.png`),
+  });
+  const defects = await screen.evaluate(findScreenDefects, TOUCH_TARGET);
+  expect.soft(defects, `defects on ${name}`).toEqual([]);
+}

@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import { migrateAndSeed } from '../../dev/stack/api';
+import {
+  createDatabaseIfAbsent,
+  getDatabaseUrl,
+  runSql,
+} from '../../dev/stack/database';
+
+const ACCOUNT_TABLES = ['branches', 'users'];
+
+export async function createTestDatabase(template) {
+  const name = `karwan_e2e_${randomUUID().replaceAll('-', '')}`;
+  await createDatabaseIfAbsent(name, template);
+  await runSql('postgres', `ALTER DATABASE ${name} SET synchronous_commit = off`);
+  return name;
+}
+
+/** Returns the server's environment for `database`, with cheap password hashes. */
+export function getServerEnvironment(database) {
+  return { DATABASE_URL: getDatabaseUrl(database), BCRYPT_ROUNDS: '4' };
+}
+
+async function listTables(database) {
+  const { rows } = await runSql(
+    database,
+    "SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'alembic_version'",
+  );
+  return rows.map(row => row.tablename);
+}
+
+/** Creates a database with the demo data, and a copy of each table in the schema `demo`. */
+export async function createTemplateDatabase() {
+  const database = await createTestDatabase();
+  migrateAndSeed(getServerEnvironment(database), 'pipe');
+  const copies = (await listTables(database)).map(
+    table => `CREATE TABLE demo.${table} AS TABLE ${table};`,
+  );
+  await runSql(database, `CREATE SCHEMA demo; ${copies.join(' ')}`);
+  return database;
+}
+
+/** Restores the demo branches and accounts, with their history only when `hasDemoHistory`. */
+export async function resetDatabase(database, { hasDemoHistory }) {
+  const tables = await listTables(database);
+  const setTriggers = action =>
+    tables.map(table => `ALTER TABLE ${table} ${action} TRIGGER USER;`).join(' ');
+  // Foreign keys are checked at the end of a statement, so one statement needs no table order.
+  const inserts = (hasDemoHistory ? tables : ACCOUNT_TABLES).map(
+    table =>
+      `restored_${table} AS (INSERT INTO ${table} OVERRIDING SYSTEM VALUE TABLE demo.${table})`,
+  );
+  const resetCounters = hasDemoHistory
+    ? ''
+    : 'UPDATE branches SET last_shipment_number = 0, last_batch_number = 0, wallet_balance = 0;';
+  await runSql(
+    database,
+    `${setTriggers('DISABLE')}
+     TRUNCATE ${tables.join(', ')};
+     WITH ${inserts.join(', ')} SELECT;
+     ${resetCounters}
+     ${setTriggers('ENABLE')}`,
+  );
+}
