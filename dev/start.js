@@ -3,7 +3,11 @@ const { existsSync, readFileSync, writeFileSync } = require('node:fs');
 const path = require('node:path');
 const { concurrently } = require('concurrently');
 const logins = require('./logins.json');
-const { API_COMMAND, migrateAndSeed, waitUntilHealthy } = require('./stack/api');
+const {
+  API_COMMAND,
+  migrateAndSeed,
+  waitUntilHealthy,
+} = require('./stack/api');
 const { createDatabaseIfAbsent, getDatabaseUrl } = require('./stack/database');
 const {
   PrerequisiteError,
@@ -30,7 +34,9 @@ const previewOrigins = ['localhost', '127.0.0.1'].map(
 /** The key is kept between runs, so that sessions survive a restart. */
 function loadSecretKey() {
   if (!existsSync(SECRET_PATH)) {
-    writeFileSync(SECRET_PATH, randomBytes(32).toString('hex'), { mode: 0o600 });
+    writeFileSync(SECRET_PATH, randomBytes(32).toString('hex'), {
+      mode: 0o600,
+    });
   }
   return readFileSync(SECRET_PATH, 'utf8');
 }

@@ -1,13 +1,25 @@
 import { defineConfig, transformWithOxc } from 'vite';
 
-const EXTENSIONS = ['.web.js', '.web.tsx', '.web.ts', '.mjs', '.js', '.tsx', '.ts', '.json'];
+const EXTENSIONS = [
+  '.web.js',
+  '.web.tsx',
+  '.web.ts',
+  '.mjs',
+  '.js',
+  '.tsx',
+  '.ts',
+  '.json',
+];
 
 /** React Native code keeps JSX in .js files, which Vite parses as plain JavaScript. */
 const jsxInJavaScript = {
   name: 'jsx-in-javascript',
   enforce: 'pre',
   transform: {
-    filter: { id: { include: /\.js$/, exclude: /\.vite\/|^\0/ }, code: /<\/|\/>/ },
+    filter: {
+      id: { include: /\.js$/, exclude: /\.vite\/|^\0/ },
+      code: /<\/|\/>/,
+    },
     handler: (code, id) => transformWithOxc(code, id, { lang: 'jsx' }),
   },
 };

@@ -1,5 +1,4 @@
-import { act, cleanup, configure } from '@testing-library/react-native';
-import { endTestSession } from './session';
+import { configure } from '@testing-library/react-native';
 
 jest.mock(
   'react-native-safe-area-context',

@@ -86,9 +86,15 @@ export default class Company {
       payer: 'sender',
       ...fields,
     });
-    for (const to of DELIVERY_PATH.slice(1, DELIVERY_PATH.indexOf(status) + 1)) {
-      const branch = ['waiting', 'in_transit'].includes(to) ? origin : destination;
-      const driver = to === 'assigned' && (await this.getUser(`${branch}.driver`));
+    for (const to of DELIVERY_PATH.slice(
+      1,
+      DELIVERY_PATH.indexOf(status) + 1,
+    )) {
+      const branch = ['waiting', 'in_transit'].includes(to)
+        ? origin
+        : destination;
+      const driver =
+        to === 'assigned' && (await this.getUser(`${branch}.driver`));
       shipment = await this.send(
         `${branch}.manager`,
         `POST /shipments/${shipment.id}/status`,

@@ -48,7 +48,9 @@ export default class Phone {
   }
 
   getField(label) {
-    return this.screen.getByLabel(label, { exact: true }).filter({ visible: true });
+    return this.screen
+      .getByLabel(label, { exact: true })
+      .filter({ visible: true });
   }
 
   /** Finds the card or row whose text contains `text`. */

@@ -26,7 +26,9 @@ export default function findScreenDefects(root, minTargetSize) {
       scrollsSideways(element.parentElement));
   const defects = [];
 
-  for (const control of findVisible('[tabindex="0"], button, input, textarea')) {
+  for (const control of findVisible(
+    '[tabindex="0"], button, input, textarea',
+  )) {
     const { width, height } = control.getBoundingClientRect();
     const name = getName(control);
     if (!name) {
@@ -36,7 +38,9 @@ export default function findScreenDefects(root, minTargetSize) {
       defects.push(`no role: ${name}`);
     }
     if (Math.round(width) < minWidth || Math.round(height) < minTargetSize) {
-      defects.push(`target of ${Math.round(width)}x${Math.round(height)}: ${name}`);
+      defects.push(
+        `target of ${Math.round(width)}x${Math.round(height)}: ${name}`,
+      );
     }
   }
 

@@ -11,7 +11,10 @@ const ACCOUNT_TABLES = ['branches', 'users'];
 export async function createTestDatabase(template) {
   const name = `karwan_e2e_${randomUUID().replaceAll('-', '')}`;
   await createDatabaseIfAbsent(name, template);
-  await runSql('postgres', `ALTER DATABASE ${name} SET synchronous_commit = off`);
+  await runSql(
+    'postgres',
+    `ALTER DATABASE ${name} SET synchronous_commit = off`,
+  );
   return name;
 }
 
@@ -43,7 +46,9 @@ export async function createTemplateDatabase() {
 export async function resetDatabase(database, { hasDemoHistory }) {
   const tables = await listTables(database);
   const setTriggers = action =>
-    tables.map(table => `ALTER TABLE ${table} ${action} TRIGGER USER;`).join(' ');
+    tables
+      .map(table => `ALTER TABLE ${table} ${action} TRIGGER USER;`)
+      .join(' ');
   // Foreign keys are checked at the end of a statement, so one statement needs no table order.
   const inserts = (hasDemoHistory ? tables : ACCOUNT_TABLES).map(
     table =>

@@ -15,7 +15,11 @@ import Card from '../Card';
 import Icon from '../Icon';
 
 const BRANCH_ACTIONS = [
-  { route: 'ShipmentForm', labelKey: 'shipments.newShipment', icon: PackagePlus },
+  {
+    route: 'ShipmentForm',
+    labelKey: 'shipments.newShipment',
+    icon: PackagePlus,
+  },
   { route: 'Scan', labelKey: 'common.scan', icon: ScanLine },
   { route: 'Shipments', labelKey: 'menu.routes.Shipments', icon: Boxes },
 ];

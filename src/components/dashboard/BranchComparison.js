@@ -18,7 +18,10 @@ function BranchRow({ figures, maxRevenue }) {
     useFormatters();
   const branch = useBranch(figures.branchId);
   return (
-    <Touchable onPress={() => selectBranch(figures.branchId)} style={styles.row}>
+    <Touchable
+      onPress={() => selectBranch(figures.branchId)}
+      style={styles.row}
+    >
       <Row isSpread>
         <AppText variant="strong" numberOfLines={1} style={styles.name}>
           {formatBranchName(branch)}
@@ -29,10 +32,22 @@ function BranchRow({ figures, maxRevenue }) {
       <StatRow
         variant="smallStrong"
         stats={[
-          { label: t('dashboard.metrics.booked'), value: formatNumber(figures.booked) },
-          { label: t('dashboard.metrics.delivered'), value: formatNumber(figures.delivered) },
-          { label: t('dashboard.completion'), value: formatPercent(figures.completionRate) },
-          { label: t('dashboard.balance'), value: formatNumber(figures.walletBalance) },
+          {
+            label: t('dashboard.metrics.booked'),
+            value: formatNumber(figures.booked),
+          },
+          {
+            label: t('dashboard.metrics.delivered'),
+            value: formatNumber(figures.delivered),
+          },
+          {
+            label: t('dashboard.completion'),
+            value: formatPercent(figures.completionRate),
+          },
+          {
+            label: t('dashboard.balance'),
+            value: formatNumber(figures.walletBalance),
+          },
         ]}
       />
     </Touchable>

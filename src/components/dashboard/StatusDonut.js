@@ -23,7 +23,11 @@ function getSegments(counts, total) {
   let start = 0;
   return STATUSES.filter(status => counts[status] > 0).map(status => {
     const length = (counts[status] / total) * CIRCUMFERENCE;
-    const segment = { status, start, length: Math.max(length - SEGMENT_GAP, 1) };
+    const segment = {
+      status,
+      start,
+      length: Math.max(length - SEGMENT_GAP, 1),
+    };
     start += length;
     return segment;
   });
@@ -55,7 +59,10 @@ export default function StatusDonut({ counts }) {
         </G>
       </Svg>
       <View style={styles.center}>
-        <AppText variant={total > 9999 ? 'code' : 'title'} allowFontScaling={false}>
+        <AppText
+          variant={total > 9999 ? 'code' : 'title'}
+          allowFontScaling={false}
+        >
           {formatNumber(total)}
         </AppText>
       </View>

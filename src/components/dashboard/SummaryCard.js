@@ -34,9 +34,14 @@ export default function SummaryCard({ range, query }) {
       <StatRow
         stats={[
           createStat('dashboard.delivered', deliveredCount, 'Shipments', {
-            filter: { ...getTileFilter('delivered', range), direction: 'incoming' },
+            filter: {
+              ...getTileFilter('delivered', range),
+              direction: 'incoming',
+            },
           }),
-          createStat('dashboard.revenue', revenue?.total, 'Payments', { range }),
+          createStat('dashboard.revenue', revenue?.total, 'Payments', {
+            range,
+          }),
           createStat('dashboard.wallet', walletBalance, 'Wallet'),
         ]}
       />
@@ -56,5 +61,9 @@ export default function SummaryCard({ range, query }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
+  card: {
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.md,
+  },
 });

@@ -17,7 +17,9 @@ export default function DateRangeChips({ dateRange }) {
         <Chip
           key={count}
           label={
-            count === 1 ? t('calendar.today') : t('calendar.dayCount', { count })
+            count === 1
+              ? t('calendar.today')
+              : t('calendar.dayCount', { count })
           }
           isSelected={period === count}
           onPress={() => setPeriod(count)}

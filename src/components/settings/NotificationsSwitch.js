@@ -17,7 +17,10 @@ export default function NotificationsSwitch() {
 
   async function setEnabled(isEnabled) {
     await updatePreferences({ areNotificationsEnabled: isEnabled });
-    if (!isEnabled || (await permissions.request('notifications')) === 'granted') {
+    if (
+      !isEnabled ||
+      (await permissions.request('notifications')) === 'granted'
+    ) {
       return;
     }
     const shouldOpenSettings = await requestConfirmation({

@@ -6,7 +6,11 @@ import {
   Pressable,
   View,
 } from 'react-native';
-import { Directions, GestureDetector, useFlingGesture } from 'react-native-gesture-handler';
+import {
+  Directions,
+  GestureDetector,
+  useFlingGesture,
+} from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n';
 import { useServices } from '../../services/ServicesProvider';
@@ -67,7 +71,10 @@ export default function SheetFrame({ sheet, isTop }) {
     }
   }, [backHandler, dismiss, isTop]);
 
-  const swipeDown = useFlingGesture({ direction: Directions.DOWN, onActivate: dismiss });
+  const swipeDown = useFlingGesture({
+    direction: Directions.DOWN,
+    onActivate: dismiss,
+  });
   const translateY = progress.interpolate({
     inputRange: [0, 1],
     outputRange: [SLIDE_DISTANCE, 0],

@@ -44,7 +44,13 @@ function AmountDue({ shipment }) {
  * A shipment in a list. A boolean `isSelected` shows the selection strip. The handlers receive the
  * shipment; keep them stable, so that a change to one shipment renders one card.
  */
-function ShipmentCard({ shipment, isSelected, onPress, onLongPress, children }) {
+function ShipmentCard({
+  shipment,
+  isSelected,
+  onPress,
+  onLongPress,
+  children,
+}) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { formatCode, formatWeight, joinParts } = useFormatters();

@@ -132,7 +132,11 @@ export default function SignInScreen() {
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { backgroundColor: colors.card },
   header: { backgroundColor: colors.header },
-  brand: { gap: spacing.xs, paddingTop: spacing.xl, paddingHorizontal: spacing.xl },
+  brand: {
+    gap: spacing.xs,
+    paddingTop: spacing.xl,
+    paddingHorizontal: spacing.xl,
+  },
   name: { flex: 1 },
   languageButton: {
     minHeight: TOUCH_TARGET,
@@ -144,7 +148,16 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.headerField,
   },
   // The overlap hides the header's edge on fractional pixel densities.
-  hero: { width: '100%', aspectRatio: 390 / 220, marginTop: spacing.md, marginBottom: -1 },
+  hero: {
+    width: '100%',
+    aspectRatio: 390 / 220,
+    marginTop: spacing.md,
+    marginBottom: -1,
+  },
   form: { gap: spacing.lg, padding: spacing.xl },
-  submitButton: { minHeight: 54, marginTop: spacing.sm, borderRadius: radius.pill },
+  submitButton: {
+    minHeight: 54,
+    marginTop: spacing.sm,
+    borderRadius: radius.pill,
+  },
 }));

@@ -35,7 +35,11 @@ function OverviewCard({ range, query }) {
           value: 'status',
           label: t('dashboard.status'),
           content: (
-            <StatusOverview counts={counts} figures={query.data} range={range} />
+            <StatusOverview
+              counts={counts}
+              figures={query.data}
+              range={range}
+            />
           ),
         },
         {
@@ -61,7 +65,9 @@ export default function DashboardScreen() {
   return (
     <Screen>
       <DashboardHeader />
-      <ScrollContent onRefresh={() => Promise.all([syncNow(), query.refetch()])}>
+      <ScrollContent
+        onRefresh={() => Promise.all([syncNow(), query.refetch()])}
+      >
         <ActionCards />
         <SyncBanner />
         <DateRangeChips dateRange={dateRange} />

@@ -32,7 +32,11 @@ export default function ChangePasswordScreen({ navigation }) {
 
   return (
     <Screen>
-      <Header title={t('settings.changePassword')} hasCloseIcon actions={null} />
+      <Header
+        title={t('settings.changePassword')}
+        hasCloseIcon
+        actions={null}
+      />
       <ScrollContent>
         <Card>
           <FormField

@@ -37,7 +37,10 @@ function AccountCard({ user }) {
         <Column isFlexible>
           <AppText variant="title">{user.name}</AppText>
           <AppText variant="small" color="textSecondary">
-            {joinParts(t(`common.roles.${user.role}`), formatBranchName(branch))}
+            {joinParts(
+              t(`common.roles.${user.role}`),
+              formatBranchName(branch),
+            )}
           </AppText>
           <AppText variant="small" color="textSecondary">
             {formatPhone(user.phone)}

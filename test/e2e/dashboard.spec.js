@@ -1,0 +1,50 @@
+import { expect, test } from '../support/fixtures';
+
+test('a payment at the branch raises its revenue without a refresh', async ({
+  company,
+  openPhone,
+}) => {
+  const shipment = await company.createShipment();
+  const phone = await openPhone('kabul.manager');
+
+  await company.createPayment('kabul.supervisor', shipment, {
+    kind: 'shipping',
+    amount: 200,
+  });
+
+  await expect(phone.getControl('200 Revenue, AFN')).toBeVisible();
+});
+
+test('the last figures stay readable after an offline restart, with their time', async ({
+  company,
+  openPhone,
+}) => {
+  const shipment = await company.createShipment();
+  await company.createPayment('kabul.manager', shipment, {
+    kind: 'shipping',
+    amount: 200,
+  });
+  const phone = await openPhone('kabul.manager');
+  await expect(phone.getControl('200 Wallet, AFN')).toBeVisible();
+  await phone.setAirplaneMode(true);
+
+  await phone.page.reload();
+
+  await expect(phone.getControl('200 Wallet, AFN')).toBeVisible();
+  await expect(phone.getText(/Figures as of Today \d\d:\d\d/)).toBeVisible();
+});
+
+test('an administrator switches from all branches to one', async ({
+  company,
+  openPhone,
+}) => {
+  await company.createShipment({ origin: 'kabul', destination: 'herat' });
+  await company.createShipment({ origin: 'kabul', destination: 'kabul' });
+  const phone = await openPhone('admin');
+  await expect(phone.getText('Pending').locator('..')).toHaveText('2Pending');
+
+  await phone.tap(/All branches/);
+  await phone.tap(/Herat/, 'radio');
+
+  await expect(phone.getText('Pending').locator('..')).toHaveText('1Pending');
+});

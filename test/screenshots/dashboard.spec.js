@@ -1,0 +1,63 @@
+import { getPassword } from '../support/Company';
+import captureScreen from '../support/captureScreen';
+import { expect, test } from '../support/fixtures';
+
+test('manager', async ({ openPhone }) => {
+  const phone = await openPhone('kabul.manager');
+  const { t } = phone;
+  await captureScreen(phone, 'dashboard');
+
+  await phone.tap(t('menu.title'));
+  await captureScreen(phone, 'menu');
+  await phone.callDevice('pressBack');
+
+  await phone.tap(t('calendar.custom'));
+  await captureScreen(phone, 'date-range');
+  await phone.callDevice('pressBack');
+
+  await phone.tap(t('dashboard.lastDays'), 'tab');
+  await phone.tap(t('dashboard.recentActivity'), 'tab');
+  await captureScreen(phone, 'dashboard-chart');
+
+  await phone.setAirplaneMode(true);
+  await phone.page.reload();
+  await expect(phone.getControl(t('dashboard.status'), 'tab')).toBeVisible();
+  await captureScreen(phone, 'dashboard-offline');
+});
+
+test('supervisor', async ({ openPhone }) => {
+  const phone = await openPhone('kabul.supervisor');
+  await phone.tap(phone.t('menu.title'));
+  await captureScreen(phone, 'menu-supervisor');
+});
+
+test('administrator', async ({ openPhone }) => {
+  const phone = await openPhone('admin');
+  const { t } = phone;
+  await captureScreen(phone, 'dashboard-administrator');
+
+  await phone.getRow(t('dashboard.completion')).last().scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'dashboard-branch-comparison');
+
+  await phone.tap(phone.getRow(t('dashboard.allBranches')));
+  await captureScreen(phone, 'branch-switcher');
+});
+
+test('empty branch', async ({ openPhone }) => {
+  await captureScreen(await openPhone('jalalabad.manager'), 'dashboard-empty');
+});
+
+test('first sync', async ({ openPhone }) => {
+  const phone = await openPhone();
+  const heldRequest = new Promise(resolve => {
+    phone.page.route('**/sync*', resolve, { times: 1 });
+  });
+  await phone.submitSignIn('kabul.manager', getPassword('kabul.manager'));
+  const syncRequest = await heldRequest;
+  await captureScreen(phone, 'dashboard-loading');
+
+  await phone.page.route('**/sync*', request => request.abort());
+  await syncRequest.abort();
+  await expect(phone.getControl(phone.t('common.retry'))).toBeVisible();
+  await captureScreen(phone, 'dashboard-error');
+});
