@@ -23,12 +23,16 @@ export function getServerEnvironment(database) {
   return { DATABASE_URL: getDatabaseUrl(database), BCRYPT_ROUNDS: '4' };
 }
 
+/** Returns `{name, columns}` for each table; `columns` lists the ones that an INSERT can set. */
 async function listTables(database) {
   const { rows } = await runSql(
     database,
-    "SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'alembic_version'",
+    `SELECT table_name AS name, string_agg(quote_ident(column_name), ', ') AS columns
+     FROM information_schema.columns
+     WHERE table_schema = 'public' AND table_name <> 'alembic_version' AND is_generated = 'NEVER'
+     GROUP BY table_name`,
   );
-  return rows.map(row => row.tablename);
+  return rows;
 }
 
 /** Creates a database with the demo data, and a copy of each table in the schema `demo`. */
@@ -36,7 +40,7 @@ export async function createTemplateDatabase() {
   const database = await createTestDatabase();
   migrateAndSeed(getServerEnvironment(database), 'pipe');
   const copies = (await listTables(database)).map(
-    table => `CREATE TABLE demo.${table} AS TABLE ${table};`,
+    ({ name }) => `CREATE TABLE demo.${name} AS TABLE ${name};`,
   );
   await runSql(database, `CREATE SCHEMA demo; ${copies.join(' ')}`);
   return database;
@@ -47,20 +51,22 @@ export async function resetDatabase(database, { hasDemoHistory }) {
   const tables = await listTables(database);
   const setTriggers = action =>
     tables
-      .map(table => `ALTER TABLE ${table} ${action} TRIGGER USER;`)
+      .map(({ name }) => `ALTER TABLE ${name} ${action} TRIGGER USER;`)
       .join(' ');
   // Foreign keys are checked at the end of a statement, so one statement needs no table order.
-  const inserts = (hasDemoHistory ? tables : ACCOUNT_TABLES).map(
-    table =>
-      `restored_${table} AS (INSERT INTO ${table} OVERRIDING SYSTEM VALUE TABLE demo.${table})`,
-  );
+  const inserts = tables
+    .filter(({ name }) => hasDemoHistory || ACCOUNT_TABLES.includes(name))
+    .map(
+      ({ name, columns }) =>
+        `restored_${name} AS (INSERT INTO ${name} (${columns}) OVERRIDING SYSTEM VALUE SELECT ${columns} FROM demo.${name})`,
+    );
   const resetCounters = hasDemoHistory
     ? ''
     : 'UPDATE branches SET last_shipment_number = 0, last_batch_number = 0, wallet_balance = 0;';
   await runSql(
     database,
     `${setTriggers('DISABLE')}
-     TRUNCATE ${tables.join(', ')};
+     TRUNCATE ${tables.map(({ name }) => name).join(', ')};
      WITH ${inserts.join(', ')} SELECT;
      ${resetCounters}
      ${setTriggers('ENABLE')}`,
