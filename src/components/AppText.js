@@ -1,11 +1,25 @@
 import { StyleSheet, Text } from 'react-native';
-import { hasArabicScript } from '../i18n/bidi';
+import { hasArabicScript, splitByScript } from '../i18n/bidi';
 import {
   MAX_FONT_SCALE,
   arabicScriptTextStyles,
   latinTextStyles,
   useTheme,
 } from '../theme';
+
+/** Mulish has no Arabic letters, so a Dari name in an English line is set in Vazirmatn. */
+function applyScriptFonts(text, variant) {
+  const { fontFamily } = arabicScriptTextStyles[variant];
+  return splitByScript(text).map((run, index) =>
+    hasArabicScript(run) ? (
+      <Text key={index} style={{ fontFamily }}>
+        {run}
+      </Text>
+    ) : (
+      run
+    ),
+  );
+}
 
 /** `color` names a theme colour. `tone` names a status or meaning and takes precedence. */
 export default function AppText({
@@ -18,23 +32,23 @@ export default function AppText({
   ...textProps
 }) {
   const { colors, tones, isRtl } = useTheme();
-  const textStyles =
-    isRtl || hasArabicScript(children)
-      ? arabicScriptTextStyles
-      : latinTextStyles;
+  const textStyles = isRtl ? arabicScriptTextStyles : latinTextStyles;
+  const isMixed =
+    !isRtl && typeof children === 'string' && hasArabicScript(children);
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         textStyles[variant],
+        isMixed && { lineHeight: arabicScriptTextStyles[variant].lineHeight },
         { color: tone ? tones[tone].text : colors[color] },
         isRtl ? styles.rtl : styles.ltr,
         isCentered && styles.centered,
         style,
       ]}
     >
-      {children}
+      {isMixed ? applyScriptFonts(children, variant) : children}
     </Text>
   );
 }

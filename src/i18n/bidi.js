@@ -2,6 +2,11 @@ const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_ISOLATE = '\u2069';
 const ARABIC_SCRIPT = /[\u0600-\u06FF]/;
+const ARABIC_SCRIPT_RUN = /([\u0600-\u06FF][\u0600-\u06FF\u200C ]*)/;
+
+export function splitByScript(text) {
+  return text.split(ARABIC_SCRIPT_RUN);
+}
 
 export function hasArabicScript(text) {
   return ARABIC_SCRIPT.test(text);

@@ -10,7 +10,7 @@ export default async function setUpTestRun() {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'karwan-preview-'));
   const viteConfig = {
     configFile: path.join(__dirname, '../../dev/vite.config.mjs'),
-    logLevel: 'warn',
+    logLevel: 'error',
     build: { outDir: outputDirectory },
     preview: { host: '127.0.0.1', port: 0 },
   };

@@ -46,13 +46,15 @@ function Performance({ figures }) {
         <AppText variant="title">{formatPercent(completionRate)}</AppText>
       </Row>
       <ProgressBar ratio={completionRate} />
-      <AppText variant="caption" color="textSecondary">
-        {averageDeliveryHours == null
-          ? t('dashboard.noDriverDeliveries')
-          : t('dashboard.averageDelivery', {
-              hours: formatNumber(averageDeliveryHours, 1),
-            })}
-      </AppText>
+      {figures && (
+        <AppText variant="caption" color="textSecondary">
+          {averageDeliveryHours == null
+            ? t('dashboard.noDriverDeliveries')
+            : t('dashboard.averageDelivery', {
+                hours: formatNumber(averageDeliveryHours, 1),
+              })}
+        </AppText>
+      )}
     </Column>
   );
 }

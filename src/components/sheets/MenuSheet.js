@@ -15,7 +15,7 @@ export default function MenuSheet({ onClose }) {
 
   // Back from any menu destination leads to the dashboard, however deep the stack was.
   function openRoute(name) {
-    const [dashboardRoute] = navigation.getState().routes;
+    const [dashboardRoute] = navigation.getRootState().routes;
     onClose();
     navigation.reset({ index: 1, routes: [dashboardRoute, { name }] });
   }
