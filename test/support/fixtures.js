@@ -21,8 +21,6 @@ export const test = base.extend({
 
   /** One API and one database for each worker. */
   server: [
-    // Playwright requires a destructuring pattern here.
-    // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => {
       const database = await createTestDatabase(process.env.TEMPLATE_DATABASE);
       const uploadDirectory = path.join(tmpdir(), database);
