@@ -60,7 +60,10 @@ export async function renderApp({ preferences, services, ...options } = {}) {
 /** Waits for the enabled control named `name` (a string or a RegExp) and presses it. */
 export async function pressControl(name, role = 'button') {
   const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
+  // The handler may stay pending until a sheet closes, so its result is not awaited.
+  await act(async () => {
+    fireEvent.press(control);
+  });
 }
 
 export async function openRoute(route) {
