@@ -83,6 +83,14 @@ async def test_delivery_hours_run_from_the_last_assignment(create_assignment, lo
     assert (await load_driver()).average_delivery_hours == 3
 
 
+async def test_delivery_timed_before_its_assignment_takes_zero_hours(
+    create_assignment, load_driver
+):
+    await create_assignment(Status.DELIVERED, status_at=get_past_time(1), assigned_at=get_now())
+
+    assert (await load_driver()).average_delivery_hours == 0
+
+
 async def test_delivery_outside_the_range_is_not_counted(create_assignment, load_driver):
     await create_assignment(Status.DELIVERED, status_at=get_past_time(24 * 9))
 

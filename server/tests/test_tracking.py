@@ -161,6 +161,18 @@ async def test_unknown_tokens_count_towards_the_rate_limit(
     assert int(response.headers["Retry-After"]) > 0
 
 
+async def test_database_outage_shows_a_page(anonymous, shipment, monkeypatch):
+    async def lose_connection(session):
+        raise ConnectionResetError
+
+    monkeypatch.setattr("sqlalchemy.ext.asyncio.AsyncSession.commit", lose_connection)
+
+    response = await get_page(anonymous, shipment)
+
+    assert response.status_code == 503
+    assert "Tracking is unavailable right now" in response.text
+
+
 async def test_log_omits_the_token(anonymous, shipment, capsys):
     await get_page(anonymous, shipment)
 

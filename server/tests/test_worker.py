@@ -7,7 +7,7 @@ import sys
 from uuid import uuid4
 
 import pytest
-from redis import Redis
+from redis import Redis, RedisError
 from sqlalchemy import func, select, update
 
 from karwan.mail.models import MailMessage
@@ -23,7 +23,12 @@ TIMEOUT_SECONDS = 60
 def key_prefix():
     prefix = f"karwan-test-{uuid4().hex}:"
     with Redis.from_url(REDIS_URL) as redis:
-        redis.ping()
+        try:
+            redis.ping()
+        except RedisError:
+            if "REDIS_URL" in os.environ:
+                raise
+            pytest.skip("Redis is optional in development; set REDIS_URL to require this test")
         yield prefix
         for key in redis.scan_iter(f"{prefix}*"):
             redis.delete(key)

@@ -6,7 +6,7 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Float, FromClause, Select, func, literal_column, select, true
+from sqlalchemy import ColumnElement, FromClause, Select, func, literal_column, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from karwan.branches.models import Branch
@@ -45,22 +45,28 @@ def sum_totals(totals: Iterable[DeliveryTotals]) -> DeliveryTotals:
     return DeliveryTotals(*map(sum, zip(*map(astuple, totals), strict=True)))
 
 
-def select_closed(is_owner: ColumnElement[bool], date_range: DateRange) -> FromClause:
-    is_delivered = Shipment.status == Status.DELIVERED
+def match_closed(status: Status, date_range: DateRange) -> ColumnElement[bool]:
+    return (Shipment.status == status) & date_range.contains(Shipment.range_at)
+
+
+def select_delivered(is_owner: ColumnElement[bool], date_range: DateRange) -> FromClause:
     # Two phones' clocks can put a delivery before its assignment.
-    seconds = func.greatest(func.date_part("epoch", Shipment.range_at - Shipment.assigned_at), 0)
+    duration = func.greatest(Shipment.range_at - Shipment.assigned_at, timedelta())
     return (
         select(
-            func.count().filter(is_delivered).label("delivered"),
-            func.count().filter(~is_delivered).label("returned"),
-            func.count(Shipment.assigned_at).filter(is_delivered).label("timed_delivery_count"),
-            func.coalesce(func.sum(seconds).filter(is_delivered), 0, type_=Float).label("seconds"),
+            func.count().label("delivered"),
+            func.count(Shipment.assigned_at).label("timed_delivery_count"),
+            func.coalesce(func.date_part("epoch", func.sum(duration)), 0).label("seconds"),
         )
-        .where(
-            is_owner,
-            Shipment.status.in_([Status.DELIVERED, Status.RETURNED]),
-            date_range.contains(Shipment.range_at),
-        )
+        .where(is_owner, match_closed(Status.DELIVERED, date_range))
+        .lateral()
+    )
+
+
+def select_returned(is_owner: ColumnElement[bool], date_range: DateRange) -> FromClause:
+    return (
+        select(func.count().label("returned"))
+        .where(is_owner, match_closed(Status.RETURNED, date_range))
         .lateral()
     )
 
@@ -81,9 +87,10 @@ def select_load(is_owner: ColumnElement[bool], date_range: DateRange) -> FromCla
 def add_totals(
     owners: Select[*tuple[Any, ...]], is_owner: ColumnElement[bool], date_range: DateRange
 ) -> Select[*tuple[Any, ...]]:
-    closed = select_closed(is_owner, date_range)
-    load = select_load(is_owner, date_range)
-    return owners.join(closed, true()).join(load, true()).add_columns(*closed.c, *load.c)
+    for select_totals in (select_delivered, select_returned, select_load):
+        totals = select_totals(is_owner, date_range)
+        owners = owners.join(totals, true()).add_columns(*totals.c)
+    return owners
 
 
 def read_totals(row: Any) -> DeliveryTotals:

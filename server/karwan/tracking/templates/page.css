@@ -105,7 +105,7 @@ body {
     system-ui,
     'Noto Sans Arabic',
     sans-serif;
-  overflow-wrap: anywhere;
+  overflow-wrap: break-word;
 }
 [dir='rtl'] body {
   line-height: 1.75;
