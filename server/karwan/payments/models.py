@@ -30,7 +30,15 @@ class Payment(Base):
         CheckConstraint("method = 'cash' OR reference IS NOT NULL", name="online_reference"),
         CheckConstraint("(state = 'voided') = (void_reason IS NOT NULL)", name="void_reason"),
         Index(None, "shipment_id"),
-        Index(None, "branch_id", "at", "id", postgresql_include=["state", "kind", "amount"]),
+        Index(None, "branch_id", "at", "id"),
+        Index(
+            "ix_payments_revenue",
+            "branch_id",
+            "kind",
+            "at",
+            postgresql_include=["amount"],
+            postgresql_where=text("state = 'recorded'"),
+        ),
         Index(
             "ix_payments_driver_cash",
             "branch_id",

@@ -10,18 +10,19 @@ from sqlalchemy import (
     ARRAY,
     BigInteger,
     ColumnElement,
-    CompoundSelect,
     DateTime,
+    FromClause,
+    ScalarSelect,
     SQLColumnExpression,
+    Text,
     all_,
     and_,
     any_,
     bindparam,
     cast,
     func,
+    literal,
     select,
-    true,
-    union_all,
 )
 
 from karwan.branches.models import Branch
@@ -29,21 +30,17 @@ from karwan.dates import DateRange
 from karwan.expenses.models import Expense
 from karwan.orm import bind_ids
 from karwan.payments.models import Payment, PaymentKind, PaymentState
-from karwan.rules import FINAL_STATUSES, OPEN_STATUSES, Status
+from karwan.rules import Status
 from karwan.shipments.models import Shipment
 
 BRANCH_IDS = bind_ids("branch_ids")
 
 
-def build_parameters(
-    branches: Sequence[Branch], date_range: DateRange, periods: Sequence[DateRange]
-) -> dict[str, Any]:
+def build_parameters(branches: Sequence[Branch], periods: Sequence[DateRange]) -> dict[str, Any]:
     return {
         "branch_ids": [branch.id for branch in branches],
-        "start": date_range.start,
-        "end": date_range.end,
-        "first_day": date_range.first_day,
-        "last_day": date_range.last_day,
+        "first_day": periods[0].first_day,
+        "last_day": periods[-1].last_day,
         "starts": [period.start for period in periods],
         "ends": [period.end for period in periods],
     }
@@ -53,79 +50,73 @@ def sum_integers(column: SQLColumnExpression[Any]) -> ColumnElement[int]:
     return cast(func.coalesce(func.sum(column), 0), BigInteger)
 
 
-def select_status_counts(*conditions: ColumnElement[bool]) -> CompoundSelect[Any]:
-    """(status, count) rows to add up. A shipment between two of the branches counts once."""
-    is_outgoing = Shipment.origin_branch_id == any_(BRANCH_IDS)
-    is_incoming = and_(
-        Shipment.dest_branch_id == any_(BRANCH_IDS), Shipment.origin_branch_id != all_(BRANCH_IDS)
-    )
-    return union_all(
-        *(
-            select(Shipment.status, func.count()).where(side, condition).group_by(Shipment.status)
-            for side in (is_outgoing, is_incoming)
-            for condition in conditions
-        )
-    )
-
-
-IS_IN_RANGE = and_(Shipment.range_at >= bindparam("start"), Shipment.range_at < bindparam("end"))
-DASHBOARD_STATUS_COUNTS = select_status_counts(
-    Shipment.status.in_(OPEN_STATUSES), Shipment.status.in_(FINAL_STATUSES) & IS_IN_RANGE
-)
-# Listing every status lets the (branch, status, range_at) indexes seek to the range.
-REPORT_STATUS_COUNTS = select_status_counts(Shipment.status.in_(Status) & IS_IN_RANGE)
-
 # The bounds come from Python, so no row's timestamp has to be converted to a Kabul day.
-TIMESTAMPS = ARRAY(DateTime(timezone=True))
+STARTS = bindparam("starts", type_=ARRAY(DateTime(timezone=True)))
+ENDS = bindparam("ends", type_=ARRAY(DateTime(timezone=True)))
 PERIODS = (
-    func.unnest(bindparam("starts", type_=TIMESTAMPS), bindparam("ends", type_=TIMESTAMPS))
+    func.unnest(STARTS, ENDS)
     .table_valued("start_at", "end_at", with_ordinality="position")
     .render_derived("periods")
 )
 
 
-def match_period(timestamp: SQLColumnExpression[Any]) -> ColumnElement[bool]:
-    return and_(timestamp >= PERIODS.c.start_at, timestamp < PERIODS.c.end_at)
+def match_period(
+    timestamp: SQLColumnExpression[Any], periods: FromClause = PERIODS
+) -> ColumnElement[bool]:
+    return and_(timestamp >= periods.c.start_at, timestamp < periods.c.end_at)
 
 
-REVENUE = (
-    select(
-        func.sum(Payment.amount).filter(Payment.kind == PaymentKind.ITEM).label("item"),
-        func.sum(Payment.amount).label("total"),
+def select_revenue(kind: PaymentKind) -> ScalarSelect[int]:
+    return (
+        select(func.sum(Payment.amount))
+        .where(
+            Payment.branch_id == Branch.id,
+            Payment.kind == kind,
+            Payment.state == PaymentState.RECORDED,
+            match_period(Payment.at),
+        )
+        .correlate_except(Payment)
+        .scalar_subquery()
     )
-    .where(
-        Payment.branch_id == Branch.id,
-        Payment.state == PaymentState.RECORDED,
-        match_period(Payment.at),
-    )
-    .correlate_except(Payment)
-    .lateral("revenue")
+
+
+def count_shipments(*conditions: ColumnElement[bool]) -> ScalarSelect[int]:
+    return select(func.count()).where(*conditions).correlate_except(Shipment).scalar_subquery()
+
+
+# The nth period applies to the nth status.
+STATUS_PERIODS = (
+    func.unnest(literal(list(Status), ARRAY(Text)), STARTS, ENDS)
+    .table_valued("status", "start_at", "end_at")
+    .render_derived("status_periods")
 )
-BOOKED_COUNT = (
-    select(func.count())
-    .where(Shipment.origin_branch_id == Branch.id, match_period(Shipment.created_at))
-    .correlate_except(Shipment)
-    .scalar_subquery()
+IS_COUNTED = and_(
+    Shipment.status == STATUS_PERIODS.c.status, match_period(Shipment.range_at, STATUS_PERIODS)
 )
-DELIVERED_COUNT = (
-    select(func.count())
-    .where(
-        Shipment.dest_branch_id == Branch.id,
-        Shipment.status == Status.DELIVERED,
-        match_period(Shipment.range_at),
-    )
-    .correlate_except(Shipment)
-    .scalar_subquery()
+OUTGOING_COUNT = count_shipments(Shipment.origin_branch_id == any_(BRANCH_IDS), IS_COUNTED)
+# A shipment between two of the branches is already counted as outgoing.
+INCOMING_COUNT = count_shipments(
+    Shipment.dest_branch_id == any_(BRANCH_IDS),
+    Shipment.origin_branch_id != all_(BRANCH_IDS),
+    IS_COUNTED,
 )
-BRANCH_REVENUE = (
-    select(
-        sum_integers(REVENUE.c.item).label("item"), sum_integers(REVENUE.c.total).label("revenue")
-    )
-    .select_from(PERIODS)
-    .outerjoin(Branch, Branch.id == any_(BRANCH_IDS))
-    .join(REVENUE, true())
+STATUS_COUNTS = select(STATUS_PERIODS.c.status, OUTGOING_COUNT + INCOMING_COUNT)
+
+BOOKED_COUNT = count_shipments(
+    Shipment.origin_branch_id == Branch.id, match_period(Shipment.created_at)
+)
+DELIVERED_COUNT = count_shipments(
+    Shipment.dest_branch_id == Branch.id,
+    Shipment.status == Status.DELIVERED,
+    match_period(Shipment.range_at),
 )
 BOOKED = sum_integers(BOOKED_COUNT).label("booked")
+# The outer join keeps every period while the company has no branch.
+BRANCH_REVENUE = (
+    select(*(sum_integers(select_revenue(kind)).label(kind.value) for kind in PaymentKind))
+    .select_from(PERIODS)
+    .outerjoin(Branch, Branch.id == any_(BRANCH_IDS))
+)
 
 # One row per period, in the periods' order.
 REVENUE_BY_PERIOD = BRANCH_REVENUE.group_by(PERIODS.c.position).order_by(PERIODS.c.position)

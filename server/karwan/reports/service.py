@@ -4,11 +4,11 @@ from datetime import date, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Executable, select
+from sqlalchemy import Row, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from karwan.branches.models import Branch
-from karwan.dates import DateRange, get_today
+from karwan.dates import MAX_DATE, MIN_DATE, DateRange, get_today
 from karwan.employees.performance import load_branch_totals, sum_totals
 from karwan.reports import queries
 from karwan.reports.schemas import (
@@ -21,9 +21,10 @@ from karwan.reports.schemas import (
     ReportResponse,
     Revenue,
 )
-from karwan.rules import ExpenseCategory, Status
+from karwan.rules import FINAL_STATUSES, ExpenseCategory, Status
 
 CHART_DAY_COUNT = 14
+ALL_TIME = DateRange(MIN_DATE, MAX_DATE)
 
 
 async def load_branches(session: AsyncSession, branch_id: UUID | None) -> Sequence[Branch]:
@@ -35,16 +36,22 @@ async def load_branches(session: AsyncSession, branch_id: UUID | None) -> Sequen
 
 
 async def count_statuses(
-    session: AsyncSession, statement: Executable, parameters: dict[str, Any]
+    session: AsyncSession,
+    branches: Sequence[Branch],
+    *,
+    open_range: DateRange,
+    final_range: DateRange,
 ) -> dict[Status, int]:
-    counts = dict.fromkeys(Status, 0)
-    for status, shipment_count in await session.execute(statement, parameters):
-        counts[status] += shipment_count
-    return counts
+    periods = [final_range if status in FINAL_STATUSES else open_range for status in Status]
+    parameters = queries.build_parameters(branches, periods)
+    rows = await session.execute(queries.STATUS_COUNTS, parameters)
+    return {Status(status): shipment_count for status, shipment_count in rows}
 
 
-def build_revenue(*, item: int, total: int) -> Revenue:
-    return Revenue(shipping=total - item, item=item, total=total)
+def sum_revenue(rows: Sequence[Row[*tuple[Any, ...]]]) -> Revenue:
+    shipping = sum(row.shipping for row in rows)
+    item = sum(row.item for row in rows)
+    return Revenue(shipping=shipping, item=item, total=shipping + item)
 
 
 async def load_dashboard(
@@ -54,18 +61,25 @@ async def load_dashboard(
     today = get_today()
     days = DateRange(today - timedelta(days=CHART_DAY_COUNT - 1), today).list_days()
     periods = [date_range, *(DateRange(day, day) for day in days)]
-    parameters = queries.build_parameters(branches, date_range, periods)
+    parameters = queries.build_parameters(branches, periods)
     range_row, *day_rows = await session.execute(queries.ACTIVITY_BY_PERIOD, parameters)
     deliveries = sum_totals((await load_branch_totals(session, date_range, branch_id)).values())
     return DashboardResponse(
-        status_counts=await count_statuses(session, queries.DASHBOARD_STATUS_COUNTS, parameters),
+        status_counts=await count_statuses(
+            session, branches, open_range=ALL_TIME, final_range=date_range
+        ),
         delivered_count=range_row.delivered,
-        revenue=build_revenue(item=range_row.item, total=range_row.revenue),
+        revenue=sum_revenue([range_row]),
         wallet_balance=sum(branch.wallet_balance for branch in branches),
         completion_rate=deliveries.completion_rate,
         average_delivery_hours=deliveries.average_delivery_hours,
         days=[
-            DashboardDay(date=day, revenue=row.revenue, booked=row.booked, delivered=row.delivered)
+            DashboardDay(
+                date=day,
+                revenue=row.shipping + row.item,
+                booked=row.booked,
+                delivered=row.delivered,
+            )
             for day, row in zip(days, day_rows, strict=True)
         ],
     )
@@ -76,11 +90,9 @@ async def load_report(
 ) -> ReportResponse:
     days = date_range.list_days()
     periods = [DateRange(day, day) for day in days]
-    parameters = queries.build_parameters(branches, date_range, periods)
+    parameters = queries.build_parameters(branches, periods)
     day_rows = (await session.execute(queries.REVENUE_BY_PERIOD, parameters)).all()
-    revenue = build_revenue(
-        item=sum(row.item for row in day_rows), total=sum(row.revenue for row in day_rows)
-    )
+    revenue = sum_revenue(day_rows)
     expenses_by_day: Counter[date] = Counter()
     expenses_by_category = dict.fromkeys(ExpenseCategory, 0)
     expense_rows = await session.execute(queries.EXPENSES_BY_DAY_AND_CATEGORY, parameters)
@@ -89,12 +101,14 @@ async def load_report(
         expenses_by_category[category] += amount
     expenses = ExpenseTotals(total=expenses_by_day.total(), by_category=expenses_by_category)
     return ReportResponse(
-        status_counts=await count_statuses(session, queries.REPORT_STATUS_COUNTS, parameters),
+        status_counts=await count_statuses(
+            session, branches, open_range=date_range, final_range=date_range
+        ),
         revenue=revenue,
         expenses=expenses,
         net=revenue.total - expenses.total,
         days=[
-            ReportDay(date=day, revenue=row.revenue, expenses=expenses_by_day[day])
+            ReportDay(date=day, revenue=row.shipping + row.item, expenses=expenses_by_day[day])
             for day, row in zip(days, day_rows, strict=True)
         ],
     )
@@ -104,7 +118,7 @@ async def compare_branches(
     session: AsyncSession, date_range: DateRange
 ) -> BranchComparisonResponse:
     branches = await load_branches(session, None)
-    parameters = queries.build_parameters(branches, date_range, [date_range])
+    parameters = queries.build_parameters(branches, [date_range])
     deliveries = await load_branch_totals(session, date_range, None)
     return BranchComparisonResponse(
         items=[
@@ -112,7 +126,7 @@ async def compare_branches(
                 branch_id=row.id,
                 booked=row.booked,
                 delivered=deliveries[row.id].delivered,
-                revenue=row.revenue,
+                revenue=row.shipping + row.item,
                 expenses=row.expenses,
                 wallet_balance=row.wallet_balance,
                 completion_rate=deliveries[row.id].completion_rate,

@@ -825,7 +825,14 @@ def upgrade() -> None:
         "payments",
         ["branch_id", "at", "id"],
         unique=False,
-        postgresql_include=["state", "kind", "amount"],
+    )
+    op.create_index(
+        "ix_payments_revenue",
+        "payments",
+        ["branch_id", "kind", "at"],
+        unique=False,
+        postgresql_include=["amount"],
+        postgresql_where=sa.text("state = 'recorded'"),
     )
     op.create_index(
         "ix_payments_driver_cash",
