@@ -16,7 +16,7 @@ function sumPaid(shipment, kind) {
   );
 }
 
-function getPayingSide(shipment, kind) {
+export function getPayingSide(shipment, kind) {
   return kind === 'item' ? 'receiver' : shipment.payer;
 }
 
@@ -47,6 +47,21 @@ export function getDueParts(shipment, side) {
     kind =>
       amountsDue[kind] > 0 && (!side || getPayingSide(shipment, kind) === side),
   ).map(kind => ({ kind, amount: amountsDue[kind] }));
+}
+
+/** Splits `amount` over the due `parts`. A part payment settles shipping first. */
+export function allocateAmount(parts, amount) {
+  const shippingDue = sumAmounts(
+    parts.filter(({ kind }) => kind === 'shipping'),
+  );
+  const shipping = Math.min(amount, shippingDue);
+  const shares = { shipping, item: amount - shipping };
+  return parts
+    .map(part => ({
+      ...part,
+      amount: Math.min(part.amount, shares[part.kind]),
+    }))
+    .filter(part => part.amount > 0);
 }
 
 export function getRefundDue(shipment) {

@@ -23,6 +23,12 @@ export function getTransitionBlocker(shipment, to, user) {
   );
 }
 
+/** The delivery check as it will be once `parts` are collected. */
+export function getDeliveryBlockerAfterPayment(shipment, parts, user) {
+  const payments = [...shipment.payments, ...parts];
+  return getTransitionBlocker({ ...shipment, payments }, 'delivered', user);
+}
+
 export function getStatusOptions(shipment, user) {
   return getNextStatuses(shipment).map(to => ({
     to,

@@ -7,9 +7,10 @@ import {
   parseWeight,
   toAsciiDigits,
 } from './input';
-import { EXPENSE_CATEGORIES, LIMITS } from './rules';
+import { EXPENSE_CATEGORIES, LIMITS, PAYMENT_METHODS } from './rules';
 
-// A rule maps a field's text to {value} or {error: {code, limit?}}.
+// A rule maps a field's text to {value} or {error: {code, limit?}}. Its second
+// parameter holds the texts of the whole form.
 
 const MIN_WEIGHT_KG = 0.01;
 
@@ -148,6 +149,17 @@ export const PAYMENT_FIELDS = {
   reference: requireField(validateReference),
 };
 
+export const PAYMENT_METHOD_FIELDS = {
+  method: requireField(createChoiceRule(PAYMENT_METHODS)),
+  reference: (text, { method }) =>
+    method === 'online' ? PAYMENT_FIELDS.reference(text) : { value: null },
+};
+
+/** Returns the rule of an amount that cannot exceed `maxAmount`. */
+export function createAmountRule(maxAmount) {
+  return requireField(createIntegerRule(1, Math.min(maxAmount, LIMITS.amount)));
+}
+
 export const PAYOUT_FIELDS = { amount: requiredAmount, note: optionalNote };
 
 export const HANDOVER_FIELDS = {
@@ -187,7 +199,7 @@ export function parseForm(ruleSet, texts) {
   const values = {};
   const errors = {};
   Object.entries(ruleSet).forEach(([field, validate]) => {
-    const { value, error } = validate(texts[field]);
+    const { value, error } = validate(texts[field], texts);
     if (error) {
       errors[field] = error;
     } else {

@@ -94,6 +94,10 @@ export function requireShipment(records, id) {
   );
 }
 
+export function getShipment(id) {
+  return requireShipment(useRecordStore.getState(), id);
+}
+
 export function useShipmentTimeline(shipment) {
   const [stored, setStored] = useState(null);
 
