@@ -43,7 +43,7 @@ function loadSecretKey() {
 
 function listProcesses(env) {
   const processes = {
-    api: `${POETRY_RUN} ${API_COMMAND.join(' ')} --host ${apiHost} --port ${ports.API_PORT} --reload --reload-dir karwan`,
+    api: `${POETRY_RUN} ${API_COMMAND.join(' ')} --host ${apiHost} --port ${ports.API_PORT} --log-level warning --reload --reload-dir karwan`,
     metro: `react-native start --port ${ports.METRO_PORT} --no-interactive`,
     preview: `vite --config dev/vite.config.mjs --host 127.0.0.1 --port ${ports.PREVIEW_PORT} --strictPort --logLevel warn`,
     ...(process.env.REDIS_URL && {

@@ -33,6 +33,7 @@ export default defineConfig(({ command }) => ({
     extensions: EXTENSIONS,
   },
   optimizeDeps: {
+    include: ['react/jsx-runtime'],
     rolldownOptions: {
       moduleTypes: { '.js': 'jsx' },
       resolve: { extensions: EXTENSIONS },

@@ -94,6 +94,6 @@ export default function DayChart({ points, label, describePoint }) {
 
 const styles = StyleSheet.create({
   // The negative margins offset the room that the library keeps for its hidden axis labels.
-  plot: { height: CHART_HEIGHT, marginHorizontal: -16, marginBottom: -22 },
+  plot: { height: CHART_HEIGHT, marginHorizontal: -14, marginBottom: -22 },
   leftToRight: { flexDirection: 'row-reverse' },
 });
