@@ -1,6 +1,6 @@
 import { getAmountsDue } from './money';
 import { getSideBlocker } from './permissions';
-import { STATUSES, TRANSITIONS } from './rules';
+import { LIMITS, STATUSES, TRANSITIONS } from './rules';
 
 const REQUIRED_INPUTS = {
   assigned: 'assignee',
@@ -109,4 +109,11 @@ export function getBulkOptions(shipments, user) {
     to,
     count: planStatusChange(shipments, to, user).changed.length,
   })).filter(option => option.count > 0);
+}
+
+export function getBulkSizeBlocker(count, { isOnline }) {
+  if (count > LIMITS.bulkSize) {
+    return 'payload_too_large';
+  }
+  return !isOnline && count > LIMITS.offlineBulkSize ? 'offline' : null;
 }

@@ -1,6 +1,7 @@
 import { isValidDay } from './calendar';
 import {
   compactText,
+  normalizeCode,
   normalizePhone,
   parseAmount,
   parseNumber,
@@ -72,6 +73,11 @@ function acceptText(value) {
 function validatePhone(text) {
   const value = normalizePhone(text);
   return value ? { value } : createError('invalid_phone');
+}
+
+function validateCode(text) {
+  const value = normalizeCode(text);
+  return value ? { value } : createError('invalid_code');
 }
 
 function validateWeight(text) {
@@ -190,6 +196,8 @@ export const SIGN_IN_FIELDS = {
   identifier: requiredName,
   password: requiredText,
 };
+
+export const CODE_FIELDS = { code: requireField(validateCode) };
 
 export const NOTE_FIELDS = { note: requireField(validateNote) };
 

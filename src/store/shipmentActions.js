@@ -3,9 +3,9 @@ import { AppError, throwIfBlocked } from '../domain/errors';
 import { createId, createTempCode } from '../domain/identifiers';
 import { getDueParts } from '../domain/money';
 import { getReturnStep } from '../domain/returns';
-import { LIMITS } from '../domain/rules';
 import {
   getAssigneeBlocker,
+  getBulkSizeBlocker,
   getFailedAttemptBlocker,
   getInputBlocker,
   getNoteBlocker,
@@ -77,14 +77,6 @@ export function changeStatus(id, to, input = {}) {
   });
 }
 
-function getBulkSizeBlocker(count) {
-  if (count > LIMITS.bulkSize) {
-    return 'payload_too_large';
-  }
-  const isOffline = !useSyncStore.getState().isOnline;
-  return isOffline && count > LIMITS.offlineBulkSize ? 'offline' : null;
-}
-
 /** Changes the shipments that allow it. Resolves to {changed, skipped}. */
 export async function changeStatuses(ids, to, input = {}) {
   const payload = buildTransition(to, input);
@@ -93,7 +85,7 @@ export async function changeStatuses(ids, to, input = {}) {
     const shipments = ids.map(id => requireShipment(records, id));
     plan = planStatusChange(shipments, to, user);
     const count = plan.changed.length;
-    throwIfBlocked(getBulkSizeBlocker(count));
+    throwIfBlocked(getBulkSizeBlocker(count, useSyncStore.getState()));
     throwIfBlocked(getInputBlocker(payload, records.users));
     const versions = Object.fromEntries(
       plan.changed.map(({ id, version }) => [id, version]),

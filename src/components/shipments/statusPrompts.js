@@ -1,0 +1,55 @@
+import { i18n } from '../../i18n';
+import { pickDriver } from '../assignments/pickDriver';
+import { requestConfirmation } from '../sheets/ConfirmSheet';
+import { requestNote } from '../sheets/NoteSheet';
+
+const COMMON_REASONS = {
+  cancelled: ['senderRequest', 'mistake', 'prohibited'],
+  returned: ['refused', 'unreachable', 'unpaid', 'wrongAddress', 'damaged'],
+};
+
+async function promptForDriver({ subject, submit }) {
+  const assigneeId = await pickDriver({ subtitle: subject });
+  if (assigneeId) {
+    await submit({ assigneeId });
+  }
+}
+
+/** The note's sheet is also the confirmation of these final statuses. */
+function promptForNote({ to, count, subject, submit }) {
+  return requestNote({
+    title: i18n.t(`bulk.${to}.title`, { subject }),
+    subtitle: i18n.t(`bulk.${to}.message`),
+    fieldLabel: i18n.t(to === 'cancelled' ? 'common.note' : 'common.reason'),
+    suggestions: COMMON_REASONS[to].map(name => i18n.t(`bulk.reasons.${name}`)),
+    confirmLabel: i18n.t(`bulk.${to}.confirm`, { count }),
+    isDestructive: true,
+    onSubmit: note => submit({ note }),
+  });
+}
+
+async function promptForConfirmation({ subject, submit }) {
+  const isConfirmed = await requestConfirmation({
+    title: i18n.t('bulk.delivered.title', { subject }),
+    message: i18n.t('bulk.delivered.message'),
+    confirmLabel: i18n.t('bulk.delivered.confirm'),
+  });
+  if (isConfirmed) {
+    await submit();
+  }
+}
+
+const PROMPTS = {
+  assigned: promptForDriver,
+  delivered: promptForConfirmation,
+  cancelled: promptForNote,
+  returned: promptForNote,
+};
+
+/**
+ * Asks for what status `to` needs and passes it to `submit`, unless the user backs out.
+ * `subject` names the `count` shipments in the question.
+ */
+export function promptForStatus({ to, count, subject, submit }) {
+  return PROMPTS[to] ? PROMPTS[to]({ to, count, subject, submit }) : submit();
+}
