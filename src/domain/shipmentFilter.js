@@ -42,6 +42,11 @@ export function filterShipments(shipments, filter, context) {
   return searchShipments(matches, filter.search);
 }
 
+/** Tells whether `filter` narrows the list. An empty search or status list does not. */
+export function hasCriteria(filter) {
+  return Object.values(filter).some(value => value && value.length !== 0);
+}
+
 /** Open statuses ignore `range`, so an old undelivered parcel stays visible. */
 export function getTileFilter(status, range) {
   return isFinalStatus(status)

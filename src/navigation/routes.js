@@ -1,10 +1,14 @@
 import DashboardScreen from '../screens/dashboard/DashboardScreen';
+import ScanScreen from '../screens/scan/ScanScreen';
 import ChangePasswordScreen from '../screens/settings/ChangePasswordScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
+import ShipmentsScreen from '../screens/shipments/ShipmentsScreen';
 
 /** The screens of a signed-in user by route name. The first is the initial route. */
 export const SCREENS = {
   Dashboard: DashboardScreen,
+  Shipments: ShipmentsScreen,
+  Scan: ScanScreen,
   ChangePassword: ChangePasswordScreen,
   Settings: SettingsScreen,
 };

@@ -1,4 +1,5 @@
 import { throwIfBlocked } from '../../domain/errors';
+import { getAmountsDue } from '../../domain/money';
 import { LIMITS } from '../../domain/rules';
 import {
   getBulkSizeBlocker,
@@ -8,9 +9,12 @@ import {
 import { i18n } from '../../i18n';
 import { useUser } from '../../store/sessionStore';
 import { changeStatus, changeStatuses } from '../../store/shipmentActions';
+import { getShipment } from '../../store/shipments';
 import { useSyncStore } from '../../store/syncStore';
 import { showToast } from '../feedback/Toaster';
 import useAction from '../feedback/useAction';
+import { openCollectSheet } from '../payments/CollectSheet';
+import { requestConfirmation } from '../sheets/ConfirmSheet';
 import { showBulkResult } from './BulkResultSheet';
 import { promptForStatus } from './statusPrompts';
 
@@ -19,9 +23,22 @@ const SIZE_LIMITS = {
   offline: { key: 'bulk.overOfflineLimit', limit: LIMITS.offlineBulkSize },
 };
 
-async function requestSingleChange(shipment, to, user) {
-  throwIfBlocked(getTransitionBlocker(shipment, to, user));
-  const { id, code } = shipment;
+/** Resolves with whether a payment was queued. */
+async function offerCollection(shipment) {
+  const isAccepted = await requestConfirmation({
+    title: i18n.t('bulk.paymentDue.title'),
+    message: i18n.t('bulk.paymentDue.message', {
+      code: shipment.code,
+      amount: i18n.t('common.money', {
+        amount: getAmountsDue(shipment).receiver,
+      }),
+    }),
+    confirmLabel: i18n.t('bulk.paymentDue.collect'),
+  });
+  return isAccepted && openCollectSheet(shipment.id, { side: 'receiver' });
+}
+
+async function queueSingleChange({ id, code }, to) {
   let isQueued = false;
   await promptForStatus({
     to,
@@ -36,6 +53,23 @@ async function requestSingleChange(shipment, to, user) {
     },
   });
   return isQueued;
+}
+
+async function requestSingleChange(shipment, to, user) {
+  const blocker = getTransitionBlocker(shipment, to, user);
+  if (blocker !== 'payment_due') {
+    throwIfBlocked(blocker);
+    return queueSingleChange(shipment, to);
+  }
+  const isCollected = await offerCollection(shipment);
+  // The payment may be partial, or may have marked the shipment Delivered itself.
+  if (
+    isCollected &&
+    !getTransitionBlocker(getShipment(shipment.id), to, user)
+  ) {
+    await queueSingleChange(shipment, to);
+  }
+  return isCollected;
 }
 
 function reportBulkResult(plan, to) {
