@@ -1,5 +1,6 @@
 import DashboardScreen from '../screens/dashboard/DashboardScreen';
 import ScanScreen from '../screens/scan/ScanScreen';
+import PrinterSettingsScreen from '../screens/printing/PrinterSettingsScreen';
 import ChangePasswordScreen from '../screens/settings/ChangePasswordScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import ShipmentsScreen from '../screens/shipments/ShipmentsScreen';
@@ -10,5 +11,6 @@ export const SCREENS = {
   Shipments: ShipmentsScreen,
   Scan: ScanScreen,
   ChangePassword: ChangePasswordScreen,
+  PrinterSettings: PrinterSettingsScreen,
   Settings: SettingsScreen,
 };

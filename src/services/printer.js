@@ -1,9 +1,9 @@
 import { Linking, NativeEventEmitter, Platform } from 'react-native';
 
+import { DOTS_BY_PAPER_MM } from '../config/paper';
 import { createServiceError } from './serviceError';
 import { rejectAfterTimeout, waitForDelay } from './timing';
 
-const DOTS_BY_PAPER_MM = { 58: 384, 80: 576 };
 const IOS_STARTUP_DELAY_MS = 500;
 const DISCOVERY_TIMEOUT_MS = 35000;
 const CONNECT_TIMEOUT_MS = 15000;

@@ -1,0 +1,62 @@
+import { i18n, useFormatters, useTranslation } from '../../../i18n';
+import PaperHeader from '../paper/PaperHeader';
+import PaperRoute from '../paper/PaperRoute';
+import PaperRow from '../paper/PaperRow';
+import PaperText from '../paper/PaperText';
+import { buildListPages } from './ListPage';
+
+function ManifestHeader({ batch }) {
+  const { t } = useTranslation();
+  const { formatCode, formatFullDateTime, formatPhone } = useFormatters();
+  return (
+    <PaperHeader title={t('printing.documents.manifest')}>
+      {batch.code && (
+        <PaperText variant="code" isCentered>
+          {formatCode(batch.code)}
+        </PaperText>
+      )}
+      <PaperRoute record={batch} variant="title" />
+      <PaperRow
+        label={t('printing.manifest.vehicle')}
+        value={batch.vehiclePlate && formatCode(batch.vehiclePlate)}
+      />
+      <PaperRow
+        label={t('printing.manifest.driverPhone')}
+        value={batch.driverPhone && formatPhone(batch.driverPhone)}
+      />
+      <PaperRow
+        variant="small"
+        label={t('printing.manifest.dispatchedAt')}
+        value={batch.dispatchedAt && formatFullDateTime(batch.dispatchedAt)}
+      />
+    </PaperHeader>
+  );
+}
+
+function CargoDetails({ shipment }) {
+  const { t } = useTranslation();
+  const { formatWeight, joinParts } = useFormatters();
+  return (
+    <PaperRow
+      variant="small"
+      label={shipment.receiverName}
+      value={joinParts(
+        t('common.pieces', { count: shipment.pieces }),
+        formatWeight(shipment.weightKg),
+      )}
+    />
+  );
+}
+
+export function buildManifestPages({ batch, shipments }) {
+  return buildListPages({
+    header: <ManifestHeader batch={batch} />,
+    reference: batch.code ?? i18n.t('printing.documents.manifest'),
+    RowDetails: CargoDetails,
+    signatureLabels: [
+      i18n.t('printing.signatures.driver'),
+      i18n.t('printing.signatures.destination'),
+    ],
+    shipments,
+  });
+}
