@@ -1,4 +1,6 @@
 import DashboardScreen from '../screens/dashboard/DashboardScreen';
+import DayCloseScreen from '../screens/dayClose/DayCloseScreen';
+import DriverCashScreen from '../screens/driverCash/DriverCashScreen';
 import ScanScreen from '../screens/scan/ScanScreen';
 import PrinterSettingsScreen from '../screens/printing/PrinterSettingsScreen';
 import ChangePasswordScreen from '../screens/settings/ChangePasswordScreen';
@@ -10,6 +12,8 @@ export const SCREENS = {
   Dashboard: DashboardScreen,
   Shipments: ShipmentsScreen,
   Scan: ScanScreen,
+  DriverCash: DriverCashScreen,
+  DayClose: DayCloseScreen,
   ChangePassword: ChangePasswordScreen,
   PrinterSettings: PrinterSettingsScreen,
   Settings: SettingsScreen,

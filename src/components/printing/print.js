@@ -56,8 +56,13 @@ export function printRunSheet(driverId) {
   );
 }
 
-export function printDayClose(day) {
-  return runJob(createJob('dayClose', () => [<DayCloseReport day={day} />]));
+/** Without `counted`, the paper has a line on which to write the count. */
+export function printDayClose(day, counted = null) {
+  return runJob(
+    createJob('dayClose', () => [
+      <DayCloseReport day={day} counted={counted} />,
+    ]),
+  );
 }
 
 export function printTestPage() {

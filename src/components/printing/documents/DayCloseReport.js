@@ -17,9 +17,9 @@ function Section({ title, rows }) {
   );
 }
 
-export default function DayCloseReport({ day }) {
+export default function DayCloseReport({ day, counted }) {
   const { t } = useTranslation();
-  const { formatDay, formatMoney } = useFormatters();
+  const { formatDay, formatMoney, formatSignedNumber } = useFormatters();
   const { figures, drawerRows, outsideRows, shipmentRows } =
     useDayCloseSections(day);
   return (
@@ -37,6 +37,20 @@ export default function DayCloseReport({ day }) {
           label={t('dayClose.expected')}
           value={formatMoney(figures.cashOnHand)}
         />
+        {counted !== null && (
+          <>
+            <PaperRow
+              valueVariant="strong"
+              label={t('dayClose.counted')}
+              value={formatMoney(counted)}
+            />
+            <PaperRow
+              valueVariant="strong"
+              label={t('driverCash.difference')}
+              value={formatSignedNumber(counted - figures.cashOnHand)}
+            />
+          </>
+        )}
       </PaperSection>
       <Section title={t('dayClose.outside')} rows={outsideRows} />
       <Section title={t('dayClose.shipments')} rows={shipmentRows} />
@@ -49,7 +63,7 @@ export default function DayCloseReport({ day }) {
       )}
       <PaperFooter
         signatureLabels={[
-          t('dayClose.countedLine'),
+          ...(counted === null ? [t('dayClose.counted')] : []),
           t('printing.signatures.manager'),
         ]}
       />
