@@ -31,7 +31,8 @@ export default function DayChart({ points, label, describePoint }) {
     const barWidth = Math.min(bar.width, MAX_BAR_WIDTH);
     // A day with no value keeps a sliver, so that it can be seen and counted.
     const height = Math.max(bar.height, 2);
-    const isSelected = points[bar.dataIndex] === selectedPoint;
+    const point = points[bar.dataIndex];
+    const restingFill = point.value < 0 ? colors.danger : colors.primary;
     return (
       <Rect
         x={bar.x + (bar.width - barWidth) / 2}
@@ -39,7 +40,7 @@ export default function DayChart({ points, label, describePoint }) {
         width={barWidth}
         height={height}
         rx={Math.min(4, barWidth / 2, height / 2)}
-        fill={isSelected ? colors.accent : colors.primary}
+        fill={point === selectedPoint ? colors.accent : restingFill}
       />
     );
   }

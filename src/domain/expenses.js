@@ -1,6 +1,8 @@
 import { getKabulDay } from './calendar';
 import { sumAmounts } from './money';
-import { EXPENSE_CATEGORIES } from './rules';
+import { EXPENSE_CATEGORIES, LIMITS } from './rules';
+
+const PHOTO_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 
 /** Covers editing and deleting. A refused form stays open to correction. */
 export function getExpenseEditBlocker(expense, user, now) {
@@ -13,6 +15,13 @@ export function getExpenseEditBlocker(expense, user, now) {
 
 export function getExpenseDateBlocker(date, now) {
   return date > getKabulDay(now) ? 'future_date' : null;
+}
+
+export function getPhotoBlocker({ type, fileSize }) {
+  if (fileSize > LIMITS.photoBytes) {
+    return 'payload_too_large';
+  }
+  return PHOTO_TYPES.includes(type) ? null : 'unsupported_image';
 }
 
 /** `total` includes the queued expenses, whose part of it is `unsynced`. */

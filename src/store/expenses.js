@@ -2,15 +2,15 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import * as expensesApi from '../api/expenses';
-import { throwIfBlocked } from '../domain/errors';
+import { AppError, throwIfBlocked } from '../domain/errors';
 import {
   getExpenseDateBlocker,
   getExpenseEditBlocker,
+  getPhotoBlocker,
   sumExpenses,
 } from '../domain/expenses';
 import { createId } from '../domain/identifiers';
 import { sortNewestFirst } from '../domain/ordering';
-import { LIMITS } from '../domain/rules';
 import { EXPENSE_FIELDS, pickFields } from '../domain/validation';
 import {
   correctFailedForm,
@@ -20,7 +20,7 @@ import {
 } from './connection';
 import { NOT_PERSISTED, queryClient } from './queryClient';
 import { useRecordList, useRecordStore } from './recordStore';
-import { getNow } from './syncStore';
+import { discardItem, getNow, useSyncStore } from './syncStore';
 import { useRangeList } from './useRangeList';
 
 export function useExpenses({ from, to }) {
@@ -54,6 +54,25 @@ function findListedExpense(id) {
 export function useExpense(id) {
   const cached = useRecordStore(state => state.expenses.get(id));
   return cached ?? findListedExpense(id);
+}
+
+function selectFailedItems({ items }, expenseId) {
+  return items.filter(
+    item => item.state === 'failed' && item.summary?.expenseId === expenseId,
+  );
+}
+
+/** Returns the error with which the server refused a write of the expense. */
+export function useExpenseRefusal(id) {
+  return useSyncStore(state => selectFailedItems(state, id)[0]?.lastError);
+}
+
+function listFailedItems(expenseId) {
+  return selectFailedItems(useSyncStore.getState(), expenseId);
+}
+
+function discardItems(items) {
+  return Promise.all(items.map(item => discardItem(item.id)));
 }
 
 function readAsDataUri(blob) {
@@ -106,8 +125,11 @@ function buildReceiptOperations(expense, image) {
 }
 
 function readExpenseForm(values, image) {
-  throwIfBlocked(getExpenseDateBlocker(values.date, getNow()));
-  throwIfBlocked(image?.fileSize > LIMITS.photoBytes && 'payload_too_large');
+  const code = getExpenseDateBlocker(values.date, getNow());
+  if (code) {
+    throw new AppError(code, { fields: { date: { code } } });
+  }
+  throwIfBlocked(image && getPhotoBlocker(image));
   return { note: '', ...pickFields(EXPENSE_FIELDS, values) };
 }
 
@@ -131,6 +153,12 @@ function requireEditableExpense(records, id, user) {
 export async function updateExpense(id, values, image) {
   const fields = readExpenseForm(values, image);
   const summary = summarizeExpense({ id, ...fields });
+  if (image !== undefined) {
+    // The photo change would wait behind a refused upload, which it supersedes.
+    await discardItems(
+      listFailedItems(id).filter(item => item.op === 'uploadReceipt'),
+    );
+  }
   const isCorrected = await correctFailedForm(id, fields, summary);
   await enqueue((records, user) => {
     if (isCorrected) {
@@ -144,7 +172,13 @@ export async function updateExpense(id, values, image) {
   });
 }
 
+/** Also discards the expense's refused writes, which would block the deletion. */
 export async function deleteExpense(id) {
+  const failedItems = listFailedItems(id);
+  await discardItems(failedItems);
+  if (failedItems.some(item => item.op === 'createExpense')) {
+    return;
+  }
   await enqueue((records, user) => [
     buildOperation('deleteExpense', requireEditableExpense(records, id, user)),
   ]);

@@ -141,7 +141,11 @@ describe('expenses', () => {
 
   test('deletes the local photo once the server has it', async () => {
     const { api, services } = await startTestSession();
-    const image = { uri: 'file:///receipt.jpeg', fileSize: 1000 };
+    const image = {
+      uri: 'file:///receipt.jpeg',
+      type: 'image/jpeg',
+      fileSize: 1000,
+    };
 
     const { id } = await createExpense(getValues(), image);
     await syncNow();

@@ -27,6 +27,11 @@ export function useBranchPayments() {
   );
 }
 
+export function useUnsyncedPaymentTotal() {
+  const payments = useBranchPayments();
+  return useMemo(() => sumPayments(payments).unsynced, [payments]);
+}
+
 export function usePayments({ range: { from, to }, kind, method }) {
   const payments = useBranchPayments();
   const shipments = useRecordStore(state => state.shipments);
