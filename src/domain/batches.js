@@ -79,3 +79,24 @@ export function summarizeShipments(shipments) {
   });
   return { ...summary, weightKg: Number(summary.weightKg.toFixed(3)) };
 }
+
+/** Returns the members of `batch` that its destination can still receive. */
+export function getAwaitedShipments(shipments, batch) {
+  return shipments.filter(shipment => !getBatchReceiveBlocker(shipment, batch));
+}
+
+/** Moves the unreceived batches to the front and otherwise keeps the order. */
+export function sortActiveFirst(batches) {
+  return [
+    ...batches.filter(batch => batch.state !== 'received'),
+    ...batches.filter(batch => batch.state === 'received'),
+  ];
+}
+
+/** Moves the missing shipments to the front and otherwise keeps the order. */
+export function sortMissingFirst(shipments) {
+  return [
+    ...shipments.filter(shipment => shipment.isMissing),
+    ...shipments.filter(shipment => !shipment.isMissing),
+  ];
+}

@@ -16,3 +16,17 @@ export function getReturnStep(shipment, user) {
   const [to, side] = step;
   return { to, blocker: getSideBlocker(shipment, side, user) };
 }
+
+/** Groups returned `shipments` by the branch that sets their next state. */
+export function groupReturns(shipments, user) {
+  const groups = { ownBranch: [], otherBranch: [], closed: [] };
+  shipments.forEach(shipment => {
+    const step = getReturnStep(shipment, user);
+    if (step) {
+      groups[step.blocker ? 'otherBranch' : 'ownBranch'].push(shipment);
+    } else {
+      groups.closed.push(shipment);
+    }
+  });
+  return groups;
+}

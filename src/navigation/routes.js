@@ -1,3 +1,12 @@
+import AssignmentsScreen from '../screens/assignments/AssignmentsScreen';
+import DriverLoadScreen from '../screens/assignments/DriverLoadScreen';
+import BatchAddScanScreen from '../screens/batches/BatchAddScanScreen';
+import BatchAddScreen from '../screens/batches/BatchAddScreen';
+import BatchDetailScreen from '../screens/batches/BatchDetailScreen';
+import BatchReceiveScanScreen from '../screens/batches/BatchReceiveScanScreen';
+import BatchReceiveScreen from '../screens/batches/BatchReceiveScreen';
+import BatchRemoveScreen from '../screens/batches/BatchRemoveScreen';
+import BatchesScreen from '../screens/batches/BatchesScreen';
 import DashboardScreen from '../screens/dashboard/DashboardScreen';
 import DayCloseScreen from '../screens/dayClose/DayCloseScreen';
 import DriverCashScreen from '../screens/driverCash/DriverCashScreen';
@@ -7,6 +16,8 @@ import PaymentsScreen from '../screens/payments/PaymentsScreen';
 import PrinterSettingsScreen from '../screens/printing/PrinterSettingsScreen';
 import ReportsScreen from '../screens/reports/ReportsScreen';
 import ScanScreen from '../screens/scan/ScanScreen';
+import ReturnStartScreen from '../screens/returns/ReturnStartScreen';
+import ReturnsScreen from '../screens/returns/ReturnsScreen';
 import ChangePasswordScreen from '../screens/settings/ChangePasswordScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import ShipmentsScreen from '../screens/shipments/ShipmentsScreen';
@@ -26,6 +37,17 @@ export const SCREENS = {
   Expenses: ExpensesScreen,
   ExpenseForm: ExpenseFormScreen,
   Reports: ReportsScreen,
+  Batches: BatchesScreen,
+  BatchDetail: BatchDetailScreen,
+  BatchAdd: BatchAddScreen,
+  BatchAddScan: BatchAddScanScreen,
+  BatchRemove: BatchRemoveScreen,
+  BatchReceive: BatchReceiveScreen,
+  BatchReceiveScan: BatchReceiveScanScreen,
+  Assignments: AssignmentsScreen,
+  DriverLoad: DriverLoadScreen,
+  Returns: ReturnsScreen,
+  ReturnStart: ReturnStartScreen,
   ChangePassword: ChangePasswordScreen,
   PrinterSettings: PrinterSettingsScreen,
   Settings: SettingsScreen,

@@ -104,6 +104,35 @@ export default class Company {
     return shipment;
   }
 
+  /** Puts `shipments`, all booked at `origin` for one destination, in a batch, and advances it to `state`. */
+  async createBatch(
+    shipments,
+    { origin = 'kabul', state = 'open', ...fields } = {},
+  ) {
+    const username = `${origin}.manager`;
+    const batch = await this.send(username, 'POST /batches', {
+      id: randomUUID(),
+      destBranchId: shipments[0].destBranchId,
+      ...fields,
+    });
+    await this.send(username, `POST /batches/${batch.id}/add`, {
+      shipmentIds: shipments.map(({ id }) => id),
+    });
+    if (state === 'dispatched') {
+      await this.send(username, `POST /batches/${batch.id}/dispatch`, {});
+    }
+    return batch;
+  }
+
+  /** Books `count` shipments with the options of `createShipment`, in the order of their codes. */
+  async createShipments(count, options) {
+    const shipments = [];
+    while (shipments.length < count) {
+      shipments.push(await this.createShipment(options));
+    }
+    return shipments;
+  }
+
   /** Records a cash payment; `fields` holds at least `kind` and `amount`. */
   createPayment(username, shipment, fields) {
     return this.send(username, 'POST /payments', {

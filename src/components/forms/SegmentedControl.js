@@ -1,10 +1,23 @@
 import { View } from 'react-native';
+import { useFormatters } from '../../i18n';
 import { TOUCH_TARGET, createThemedStyles, radius, spacing } from '../../theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import Touchable from '../Touchable';
 
-/** One choice among two or three `options`, each `{value, label, icon?}`. */
+function OptionCount({ count }) {
+  const styles = useStyles();
+  const { formatNumber } = useFormatters();
+  return (
+    <View style={styles.count}>
+      <AppText variant="label" color="onPrimary">
+        {formatNumber(count)}
+      </AppText>
+    </View>
+  );
+}
+
+/** One choice among two or three `options`, each `{value, label, icon?, count?}`. */
 export default function SegmentedControl({
   label,
   options,
@@ -39,6 +52,7 @@ export default function SegmentedControl({
               >
                 {option.label}
               </AppText>
+              {option.count > 0 && <OptionCount count={option.count} />}
             </View>
           </Touchable>
         );
@@ -69,4 +83,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     boxShadow: `0 1px 3px ${colors.shadowStrong}`,
   },
   label: { flexShrink: 1 },
+  count: {
+    minWidth: 20,
+    alignItems: 'center',
+    paddingHorizontal: 5,
+    paddingVertical: 1,
+    borderRadius: radius.pill,
+    backgroundColor: colors.primary,
+  },
 }));

@@ -1,8 +1,10 @@
 import { useCallback, useState } from 'react';
 
+const toIdSet = records => new Set(records.map(({ id }) => id));
+
 /** A set of selected record ids. Its functions are stable, for memoized rows. */
-export default function useSelection() {
-  const [selectedIds, setSelectedIds] = useState(() => new Set());
+export default function useSelection(initialRecords = []) {
+  const [selectedIds, setSelectedIds] = useState(() => toIdSet(initialRecords));
 
   const toggleRecord = useCallback(({ id }) => {
     setSelectedIds(currentIds => {
@@ -14,7 +16,7 @@ export default function useSelection() {
     });
   }, []);
   const selectRecords = useCallback(
-    records => setSelectedIds(new Set(records.map(({ id }) => id))),
+    records => setSelectedIds(toIdSet(records)),
     [],
   );
   const clearSelection = useCallback(() => setSelectedIds(new Set()), []);

@@ -1,0 +1,135 @@
+import { FlashList } from '@shopify/flash-list';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useRef } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useFormatters, useTranslation } from '../../i18n';
+import { useBranch, useOwnBranch } from '../../store/branches';
+import { TOUCH_TARGET, spacing } from '../../theme';
+import AppText from '../AppText';
+import Icon from '../Icon';
+import IconButton from '../IconButton';
+import Column from '../layout/Column';
+import Row from '../layout/Row';
+
+const LOG_HEIGHT_RATIO = 0.2;
+const SHOW_NEWEST_ROW = { disabled: true };
+
+function useScanMessage({ code, shipment, refusal, isDuplicate }) {
+  const { t } = useTranslation();
+  const { formatBranchCity, formatError, joinParts } = useFormatters();
+  const ownBranch = useOwnBranch();
+  const origin = formatBranchCity(useBranch(shipment?.originBranchId));
+  const destination = formatBranchCity(useBranch(shipment?.destBranchId));
+
+  if (!refusal) {
+    return joinParts(
+      isDuplicate && t('batches.scan.duplicate'),
+      shipment.receiverName,
+      t('common.pieces', { count: shipment.pieces }),
+    );
+  }
+  if (!shipment) {
+    return t(
+      code ? `batches.scan.unknown.${refusal}` : 'batches.scan.notLabel',
+    );
+  }
+  const status = t(`status.${shipment.status}`);
+  switch (refusal) {
+    case 'not_in_batch':
+      return shipment.destBranchId === ownBranch?.id
+        ? t('batches.scan.otherDelivery', { origin, status })
+        : t('batches.scan.otherDestination', { destination });
+    case 'wrong_destination':
+      return t('batches.scan.wrongDestination', { destination });
+    case 'origin_only':
+      return t('batches.scan.wrongOrigin', { origin });
+    case 'invalid_transition':
+      return t('batches.scan.wrongStatus', { status });
+    default:
+      return formatError({ code: refusal });
+  }
+}
+
+function ScanRow({ entry, onUndo }) {
+  const { t } = useTranslation();
+  const { formatCode } = useFormatters();
+  const message = useScanMessage(entry);
+  const isRefused = Boolean(entry.refusal);
+  return (
+    <Row gap="md" style={styles.row}>
+      <Icon
+        icon={isRefused ? TriangleAlert : CircleCheck}
+        tone={isRefused ? 'waiting' : 'success'}
+        size={24}
+      />
+      <Column isFlexible accessible>
+        <AppText variant="smallStrong">
+          {entry.code ? formatCode(entry.code) : t('batches.scan.unknownCode')}
+        </AppText>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          tone={isRefused ? 'waiting' : undefined}
+          numberOfLines={2}
+        >
+          {message}
+        </AppText>
+      </Column>
+      {onUndo && !isRefused && (
+        <IconButton
+          icon={X}
+          size={18}
+          color="textSecondary"
+          label={t('batches.scan.undo', { code: entry.code })}
+          onPress={() => onUndo(entry.id)}
+        />
+      )}
+    </Row>
+  );
+}
+
+/** Shows the `entries` of `useScanLog`. `onUndo` receives the id of an accepted shipment. */
+export default function ScanLog({ entries, onUndo }) {
+  const { t } = useTranslation();
+  const listRef = useRef(null);
+  const height = useWindowDimensions().height * LOG_HEIGHT_RATIO;
+  const [newestEntry] = entries;
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0 });
+  }, [newestEntry]);
+
+  if (!newestEntry) {
+    return (
+      <View style={[styles.placeholder, { height }]}>
+        <Icon icon={ScanLine} size={28} color="textSecondary" />
+        <AppText variant="small" color="textSecondary" isCentered>
+          {t('batches.scan.empty')}
+        </AppText>
+      </View>
+    );
+  }
+  return (
+    <View style={{ height }}>
+      <FlashList
+        ref={listRef}
+        data={entries}
+        keyExtractor={entry => entry.id}
+        maintainVisibleContentPosition={SHOW_NEWEST_ROW}
+        renderItem={({ item }) => <ScanRow entry={item} onUndo={onUndo} />}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: TOUCH_TARGET },
+  placeholder: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+});
