@@ -3,6 +3,7 @@ const FIRST_STRONG_ISOLATE = '\u2068';
 const POP_ISOLATE = '\u2069';
 const ARABIC_SCRIPT = /[\u0600-\u06FF]/;
 const ARABIC_SCRIPT_RUN = /([\u0600-\u06FF][\u0600-\u06FF\u200C ]*)/;
+const BIDI_MARKS = /[\u061C\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
 
 export function splitByScript(text) {
   return text.split(ARABIC_SCRIPT_RUN);
@@ -21,4 +22,8 @@ export function isolateText(text, isRtl) {
     return FIRST_STRONG_ISOLATE + text + POP_ISOLATE;
   }
   return isRtl ? LEFT_TO_RIGHT_ISOLATE + text + POP_ISOLATE : text;
+}
+
+export function removeBidiMarks(text) {
+  return text.replace(BIDI_MARKS, '');
 }

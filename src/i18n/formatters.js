@@ -119,7 +119,7 @@ function createDateFormatters({ t, language, calendar, getNow }) {
   };
 }
 
-function createTextFormatters({ t, language }) {
+export function createTextFormatters({ t, language }) {
   const { isRtl } = LANGUAGES[language];
   const formatBranchField = field => branch =>
     branch?.translations[language]?.[field] ?? branch?.[field] ?? '';

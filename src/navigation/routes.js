@@ -20,6 +20,8 @@ import ReturnStartScreen from '../screens/returns/ReturnStartScreen';
 import ReturnsScreen from '../screens/returns/ReturnsScreen';
 import ChangePasswordScreen from '../screens/settings/ChangePasswordScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
+import ShipmentDetailScreen from '../screens/shipments/ShipmentDetailScreen';
+import ShipmentFormScreen from '../screens/shipments/ShipmentFormScreen';
 import ShipmentsScreen from '../screens/shipments/ShipmentsScreen';
 import PayoutsScreen from '../screens/wallet/PayoutsScreen';
 import WalletScreen from '../screens/wallet/WalletScreen';
@@ -28,6 +30,8 @@ import WalletScreen from '../screens/wallet/WalletScreen';
 export const SCREENS = {
   Dashboard: DashboardScreen,
   Shipments: ShipmentsScreen,
+  ShipmentDetail: ShipmentDetailScreen,
+  ShipmentForm: ShipmentFormScreen,
   Scan: ScanScreen,
   DriverCash: DriverCashScreen,
   DayClose: DayCloseScreen,

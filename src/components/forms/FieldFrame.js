@@ -10,14 +10,16 @@ export default function FieldFrame({
   error,
   hint,
   lockReason,
+  isLocked = Boolean(lockReason),
   isFocused = false,
+  frameRef,
   style,
   children,
 }) {
   const styles = useStyles();
   const note = lockReason ?? hint;
   return (
-    <View style={[styles.field, style]}>
+    <View ref={frameRef} style={[styles.field, style]}>
       <AppText variant="label" color="textSecondary" aria-hidden>
         {label}
       </AppText>
@@ -26,11 +28,11 @@ export default function FieldFrame({
           styles.box,
           isFocused && styles.focusedBox,
           error && styles.invalidBox,
-          lockReason && styles.lockedBox,
+          isLocked && styles.lockedBox,
         ]}
       >
         {children}
-        {lockReason && (
+        {isLocked && (
           <View style={styles.lock}>
             <Icon icon={Lock} size={16} color="textSecondary" />
           </View>

@@ -29,6 +29,7 @@ export default function FormSelect({
 
   return (
     <PickerField
+      ref={field.ref}
       label={label}
       valueLabel={options.find(({ value }) => value === field.value)?.label}
       placeholder={t('common.choose')}

@@ -13,13 +13,15 @@ export default function PickerField({
   placeholder,
   icon = ChevronDown,
   onPress,
+  ref,
   ...frameProps
 }) {
   const { joinParts } = useFormatters();
-  const isLocked = Boolean(frameProps.lockReason);
+  const isLocked = frameProps.isLocked ?? Boolean(frameProps.lockReason);
   return (
     <FieldFrame {...frameProps}>
       <Touchable
+        ref={ref}
         aria-label={joinParts(frameProps.label, valueLabel)}
         disabled={isLocked}
         onPress={onPress}

@@ -22,7 +22,10 @@ const KIND_PROPS = {
   password: { autoCapitalize: 'none', isLtr: true },
 };
 
-/** `kind` selects the keyboard and direction. A `lockReason` makes the field read-only and says why. */
+/**
+ * `kind` selects the keyboard and direction. A `lockReason` makes the field read-only and says why;
+ * `isLocked` alone is for a group of fields that shows its reason once.
+ */
 export default function TextField({
   label,
   kind = 'text',
@@ -31,6 +34,8 @@ export default function TextField({
   error,
   hint,
   lockReason,
+  isLocked = Boolean(lockReason),
+  frameRef,
   onFocus,
   onBlur,
   style,
@@ -47,7 +52,9 @@ export default function TextField({
       error={error}
       hint={hint}
       lockReason={lockReason}
-      isFocused={isFocused && !lockReason}
+      isLocked={isLocked}
+      isFocused={isFocused && !isLocked}
+      frameRef={frameRef}
       style={style}
     >
       {icon && (
@@ -57,8 +64,8 @@ export default function TextField({
       )}
       <AppTextInput
         aria-label={label}
-        readOnly={Boolean(lockReason)}
-        color={lockReason ? 'textSecondary' : 'text'}
+        readOnly={isLocked}
+        color={isLocked ? 'textSecondary' : 'text'}
         secureTextEntry={isPassword && !isRevealed}
         onFocus={() => {
           setIsFocused(true);

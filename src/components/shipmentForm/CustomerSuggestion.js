@@ -1,0 +1,43 @@
+import History from 'lucide-react-native/icons/history';
+
+import { useFormatters, useTranslation } from '../../i18n';
+import { TOUCH_TARGET, createThemedStyles, radius, spacing } from '../../theme';
+import AppText from '../AppText';
+import Icon from '../Icon';
+import Touchable from '../Touchable';
+import Column from '../layout/Column';
+
+export default function CustomerSuggestion({ customer, onPress }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { formatPhone, joinParts } = useFormatters();
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <Icon icon={History} size={18} color="primary" />
+      <Column isFlexible>
+        <AppText variant="smallStrong" numberOfLines={1}>
+          {customer.name}
+        </AppText>
+        <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+          {joinParts(formatPhone(customer.phone), customer.city)}
+        </AppText>
+      </Column>
+      <AppText variant="smallStrong" color="primary">
+        {t('shipmentForm.useCustomer')}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.md,
+    backgroundColor: colors.tint,
+  },
+}));

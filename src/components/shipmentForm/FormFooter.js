@@ -1,0 +1,51 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Printer from 'lucide-react-native/icons/printer';
+
+import { useTranslation } from '../../i18n';
+import Banner from '../feedback/Banner';
+import FormError from '../forms/FormError';
+import Footer from '../layout/Footer';
+import { printLabels } from '../printing/print';
+import ReceiverTotal from './ReceiverTotal';
+
+/** `onSave(values)` resolves with the shipment's id. `onReload` loads the form again. */
+export default function FormFooter({ form, lockReason, onSave, onReload }) {
+  const { t } = useTranslation();
+
+  async function saveAndPrint(values) {
+    printLabels([await onSave(values)]);
+  }
+
+  if (lockReason) {
+    return (
+      <Footer>
+        <Banner icon={Lock} tone="muted" message={lockReason} />
+      </Footer>
+    );
+  }
+  if (form.submitError?.code === 'version_conflict') {
+    return (
+      <Footer
+        primaryAction={{ label: t('shipmentForm.reload'), onPress: onReload }}
+      >
+        <FormError form={form} />
+      </Footer>
+    );
+  }
+  return (
+    <Footer
+      secondaryAction={{
+        label: t('common.save'),
+        onPress: form.createSubmitHandler(onSave),
+      }}
+      primaryAction={{
+        label: t('shipmentForm.saveAndPrint'),
+        icon: Printer,
+        onPress: form.createSubmitHandler(saveAndPrint),
+      }}
+    >
+      <FormError form={form} />
+      <ReceiverTotal form={form} />
+    </Footer>
+  );
+}

@@ -1,0 +1,83 @@
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+
+import Card from '../../components/Card';
+import TabbedCard from '../../components/TabbedCard';
+import Banner from '../../components/feedback/Banner';
+import SyncBanner from '../../components/feedback/SyncBanner';
+import Header from '../../components/layout/Header';
+import Screen from '../../components/layout/Screen';
+import ScrollContent from '../../components/layout/ScrollContent';
+import ShipmentPayments from '../../components/payments/ShipmentPayments';
+import ReturnProgress from '../../components/returns/ReturnProgress';
+import ArrivalCard from '../../components/shipmentDetail/ArrivalCard';
+import BalanceCard from '../../components/shipmentDetail/BalanceCard';
+import BatchLink from '../../components/shipmentDetail/BatchLink';
+import BookedCard from '../../components/shipmentDetail/BookedCard';
+import DetailFooter from '../../components/shipmentDetail/DetailFooter';
+import HeaderActions from '../../components/shipmentDetail/HeaderActions';
+import PartiesCard from '../../components/shipmentDetail/PartiesCard';
+import ShipmentFacts from '../../components/shipmentDetail/ShipmentFacts';
+import ShipmentPlaceholder from '../../components/shipmentDetail/ShipmentPlaceholder';
+import SummaryCard from '../../components/shipmentDetail/SummaryCard';
+import Timeline from '../../components/shipmentDetail/Timeline';
+import { getPickupBlocker } from '../../domain/transitions';
+import { useFormatters, useTranslation } from '../../i18n';
+import { useUser } from '../../store/sessionStore';
+import { useShipment } from '../../store/shipments';
+import { syncNow } from '../../store/syncStore';
+
+export default function ShipmentDetailScreen({ route }) {
+  const { shipmentId, isNew } = route.params;
+  const { t } = useTranslation();
+  const { formatCode } = useFormatters();
+  const user = useUser();
+  const query = useShipment(shipmentId);
+  const { shipment } = query;
+
+  if (!shipment || !user) {
+    return (
+      <Screen>
+        <Header title={t('shipmentDetail.title')} />
+        <ShipmentPlaceholder query={query} />
+      </Screen>
+    );
+  }
+
+  const tabs = [
+    { value: 'timeline', content: <Timeline shipment={shipment} /> },
+    { value: 'payments', content: <ShipmentPayments shipment={shipment} /> },
+    { value: 'details', content: <ShipmentFacts shipment={shipment} /> },
+  ].map(tab => ({ ...tab, label: t(`shipmentDetail.tabs.${tab.value}`) }));
+
+  return (
+    <Screen>
+      <Header
+        title={formatCode(shipment.code)}
+        actions={<HeaderActions shipment={shipment} user={user} />}
+      />
+      <ScrollContent key={shipment.id} onRefresh={syncNow}>
+        <SyncBanner />
+        {isNew && shipment.status === 'pending' && (
+          <BookedCard shipment={shipment} />
+        )}
+        <SummaryCard shipment={shipment} />
+        {shipment.notes !== '' && (
+          <Banner icon={StickyNote} tone="neutral" message={shipment.notes} />
+        )}
+        <BalanceCard shipment={shipment} />
+        {shipment.returnRecord && (
+          <Card title={t('shipmentDetail.return')}>
+            <ReturnProgress shipment={shipment} />
+          </Card>
+        )}
+        {!getPickupBlocker(shipment, user) && (
+          <ArrivalCard shipment={shipment} />
+        )}
+        <PartiesCard shipment={shipment} />
+        <BatchLink batchId={shipment.batchId} />
+        <TabbedCard tabs={tabs} />
+      </ScrollContent>
+      <DetailFooter shipment={shipment} user={user} />
+    </Screen>
+  );
+}
