@@ -10,14 +10,14 @@ export default function Chip({
   icon,
   hasMenu = false,
   isSelected = false,
-  onPress,
+  ...touchableProps
 }) {
   const styles = useStyles();
   const color = isSelected ? 'onPrimary' : 'text';
   return (
     <Touchable
       aria-selected={isSelected}
-      onPress={onPress}
+      {...touchableProps}
       style={styles.target}
     >
       <View style={[styles.chip, isSelected && styles.selectedChip]}>

@@ -29,16 +29,21 @@ export function findShipmentByCode(shipments, text) {
  */
 export function createScanDeduplicator() {
   const lastSeenAt = new Map();
+  const getKey = text => extractLookupKey(text) ?? text;
+  const isInView = key =>
+    Date.now() - (lastSeenAt.get(key) ?? -Infinity) <= REPEAT_INTERVAL_MS;
   return {
     accept(text) {
-      const key = extractLookupKey(text) ?? text;
-      const now = Date.now();
-      const elapsedMs = now - (lastSeenAt.get(key) ?? -Infinity);
-      lastSeenAt.set(key, now);
-      return elapsedMs > REPEAT_INTERVAL_MS;
+      const key = getKey(text);
+      const isNew = !isInView(key);
+      lastSeenAt.set(key, Date.now());
+      return isNew;
     },
-    reset() {
-      lastSeenAt.clear();
+    /** Keeps a code that is still in view suppressed, without accepting a new one. */
+    extend(text) {
+      if (isInView(getKey(text))) {
+        lastSeenAt.set(getKey(text), Date.now());
+      }
     },
   };
 }

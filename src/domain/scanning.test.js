@@ -39,6 +39,25 @@ describe('createScanDeduplicator', () => {
     expect(accepted).toEqual(['KBL-000123', 'KBL-000124']);
   });
 
+  test('suppresses a code that stayed in view during a slow lookup', () => {
+    const { accept, extend } = createScanDeduplicator();
+    accept('KBL-000123');
+
+    jest.advanceTimersByTime(1500);
+    extend('KBL-000123');
+    jest.advanceTimersByTime(1500);
+
+    expect(accept('KBL-000123')).toBe(false);
+  });
+
+  test('accepts a code that first appeared during a lookup', () => {
+    const { accept, extend } = createScanDeduplicator();
+
+    extend('KBL-000124');
+
+    expect(accept('KBL-000124')).toBe(true);
+  });
+
   test('accepts a code again after it was out of view', () => {
     const { accept } = createScanDeduplicator();
     accept('KBL-000123');

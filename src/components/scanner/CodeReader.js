@@ -13,7 +13,9 @@ export default function CodeReader({ isTorchOn, isPaused, onCode }) {
   );
 
   function handleCode(text) {
-    if (!isPaused && !isCovered && deduplicator.accept(text)) {
+    if (isPaused || isCovered) {
+      deduplicator.extend(text);
+    } else if (deduplicator.accept(text)) {
       onCode(text);
     }
   }

@@ -1,7 +1,9 @@
+import Printer from 'lucide-react-native/icons/printer';
 import { useMemo } from 'react';
 import { useTranslation } from '../../i18n';
 import { useShipmentsById } from '../../store/shipments';
 import Footer from '../layout/Footer';
+import { printLabels } from '../printing/print';
 import { pickBulkStatus } from './BulkStatusSheet';
 import useStatusChange from './useStatusChange';
 
@@ -10,6 +12,7 @@ export default function SelectionFooter({ selectedIds, onStatusChanged }) {
   const requestStatusChange = useStatusChange();
   const shipmentIds = useMemo(() => [...selectedIds], [selectedIds]);
   const shipments = useShipmentsById(shipmentIds);
+  const isDisabled = shipments.length === 0;
 
   async function changeStatus() {
     const to = await pickBulkStatus(shipments);
@@ -20,7 +23,17 @@ export default function SelectionFooter({ selectedIds, onStatusChanged }) {
 
   return (
     <Footer
-      primaryAction={{ label: t('bulk.changeStatus'), onPress: changeStatus }}
+      secondaryAction={{
+        label: t('bulk.printLabels'),
+        icon: Printer,
+        isDisabled,
+        onPress: () => printLabels(shipments.map(({ id }) => id)),
+      }}
+      primaryAction={{
+        label: t('bulk.changeStatus'),
+        isDisabled,
+        onPress: changeStatus,
+      }}
     />
   );
 }

@@ -38,6 +38,8 @@ function StatusFilterChip({ filter, onChange }) {
 export default function ShipmentFilters({ filter, onChange, onClear }) {
   const { t } = useTranslation();
   const totalCount = useAllShipments().length;
+  const attentionLabel =
+    filter.attention && t(`shipments.attention.${filter.attention}`);
   return (
     <ChipRow>
       <Chip
@@ -45,10 +47,11 @@ export default function ShipmentFilters({ filter, onChange, onClear }) {
         isSelected={!hasCriteria(filter)}
         onPress={onClear}
       />
-      {filter.attention && (
+      {attentionLabel && (
         <Chip
           icon={X}
-          label={t(`shipments.attention.${filter.attention}`)}
+          label={attentionLabel}
+          aria-label={t('shipments.removeFilter', { name: attentionLabel })}
           isSelected
           onPress={() => onChange({ attention: undefined })}
         />

@@ -87,6 +87,7 @@ function Placeholder({ isBranchEmpty, isLoading, onCreate, onClear }) {
 function ShipmentList({
   shipments,
   filter,
+  isSelecting,
   selectedIds,
   onToggle,
   onFilterChange,
@@ -107,7 +108,6 @@ function ShipmentList({
   );
   const matchCount = shipments.length + history.items.length;
   const isFiltered = hasCriteria(filter);
-  const isSelecting = selectedIds.size > 0;
   const isBranchEmpty = !useHasShipments() && !isFiltered && matchCount === 0;
 
   useEffect(() => {

@@ -1,36 +1,17 @@
-import { useFocusEffect } from '@react-navigation/native';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { showToast } from '../../components/feedback/Toaster';
 import SearchField from '../../components/forms/SearchField';
 import Header from '../../components/layout/Header';
 import HeaderButton from '../../components/layout/HeaderButton';
+import MenuButton from '../../components/layout/MenuButton';
 import Screen from '../../components/layout/Screen';
 import SelectionFooter from '../../components/shipments/SelectionFooter';
 import ShipmentList from '../../components/shipments/ShipmentList';
-import useSelection from '../../components/shipments/useSelection';
+import useSelectionMode from '../../components/shipments/useSelectionMode';
 import { LIMITS } from '../../domain/rules';
 import { useTranslation } from '../../i18n';
-import { useServices } from '../../services/ServicesProvider';
 import { useShipmentList } from '../../store/shipments';
-
-/** While `isEnabled`, Android's back button calls `onBack` instead of leaving the screen. */
-function useBackOverride(isEnabled, onBack) {
-  const { backHandler } = useServices();
-  useFocusEffect(
-    useCallback(() => {
-      if (isEnabled) {
-        const listener = backHandler.addEventListener(
-          'hardwareBackPress',
-          () => {
-            onBack();
-            return true;
-          },
-        );
-        return () => listener.remove();
-      }
-    }, [backHandler, isEnabled, onBack]),
-  );
-}
 
 export default function ShipmentsScreen({ navigation, route }) {
   const { t } = useTranslation();
@@ -40,11 +21,8 @@ export default function ShipmentsScreen({ navigation, route }) {
   const search = useDeferredValue(searchText.trim());
   const filter = useMemo(() => ({ ...criteria, search }), [criteria, search]);
   const shipments = useShipmentList(filter);
-  const { selectedIds, toggleRecord, selectRecords, clearSelection } =
-    useSelection();
-  const isSelecting = selectedIds.size > 0;
-
-  useBackOverride(isSelecting, clearSelection);
+  const selection = useSelectionMode();
+  const { isSelecting, selectedIds } = selection;
 
   const changeFilter = useCallback(
     changes => navigation.setParams({ filter: { ...criteria, ...changes } }),
@@ -57,16 +35,16 @@ export default function ShipmentsScreen({ navigation, route }) {
 
   function selectAll() {
     const limit = LIMITS.bulkSize;
-    selectRecords(shipments.slice(0, limit));
+    selection.selectRecords(shipments.slice(0, limit));
     if (shipments.length > limit) {
       showToast(t('bulk.selectedUpToLimit', { limit }), 'info');
     }
   }
 
-  const selectionHeaderProps = isSelecting && {
+  const selectionHeaderProps = {
     title: t('common.selectedCount', { count: selectedIds.size }),
     hasCloseIcon: true,
-    onBack: clearSelection,
+    onBack: selection.endSelection,
     actions: (
       <HeaderButton
         label={t('common.selectAll')}
@@ -75,10 +53,25 @@ export default function ShipmentsScreen({ navigation, route }) {
       />
     ),
   };
+  const listHeaderProps = {
+    title: t('menu.routes.Shipments'),
+    actions: (
+      <>
+        {shipments.length > 0 && (
+          <HeaderButton
+            icon={ListChecks}
+            label={t('bulk.selectShipments')}
+            onPress={selection.startSelection}
+          />
+        )}
+        <MenuButton />
+      </>
+    ),
+  };
 
   return (
     <Screen>
-      <Header title={t('menu.routes.Shipments')} {...selectionHeaderProps}>
+      <Header {...(isSelecting ? selectionHeaderProps : listHeaderProps)}>
         <SearchField
           value={searchText}
           placeholder={t('shipments.searchPlaceholder')}
@@ -89,15 +82,16 @@ export default function ShipmentsScreen({ navigation, route }) {
       <ShipmentList
         shipments={shipments}
         filter={filter}
+        isSelecting={isSelecting}
         selectedIds={selectedIds}
-        onToggle={toggleRecord}
+        onToggle={selection.toggleRecord}
         onFilterChange={changeFilter}
         onFilterClear={clearFilter}
       />
       {isSelecting && (
         <SelectionFooter
           selectedIds={selectedIds}
-          onStatusChanged={clearSelection}
+          onStatusChanged={selection.endSelection}
         />
       )}
     </Screen>

@@ -1,0 +1,42 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useServices } from '../../services/ServicesProvider';
+import useSelection from './useSelection';
+
+/**
+ * A `useSelection` for a list that also browses. `startSelection` or a first selected record starts
+ * the mode. Android's back button ends it before it leaves the screen.
+ */
+export default function useSelectionMode() {
+  const { backHandler } = useServices();
+  const { clearSelection, ...selection } = useSelection();
+  const [isStarted, setIsStarted] = useState(false);
+  const isSelecting = isStarted || selection.selectedIds.size > 0;
+
+  const endSelection = useCallback(() => {
+    setIsStarted(false);
+    clearSelection();
+  }, [clearSelection]);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (isSelecting) {
+        const listener = backHandler.addEventListener(
+          'hardwareBackPress',
+          () => {
+            endSelection();
+            return true;
+          },
+        );
+        return () => listener.remove();
+      }
+    }, [backHandler, isSelecting, endSelection]),
+  );
+
+  return {
+    ...selection,
+    isSelecting,
+    startSelection: () => setIsStarted(true),
+    endSelection,
+  };
+}
