@@ -23,9 +23,12 @@ function getPayingSideAtBranch(shipment, user) {
 /**
  * Returns the most likely next action of `user`'s branch, or null when it has none.
  *
- * @returns {{type: 'pickup'|'printReceipt'}|{type: 'collect', side: string}|{type: 'changeStatus', to: string}|null}
+ * @returns {{type: 'correct'|'pickup'|'printReceipt'}|{type: 'collect', side: string}|{type: 'changeStatus', to: string}|null}
  */
 export function getPrimaryAction(shipment, user) {
+  if (shipment.isCorrectable) {
+    return { type: 'correct' };
+  }
   if (getCollectBlocker(shipment)) {
     return null;
   }

@@ -103,4 +103,13 @@ export default class Phone {
   async scan(text) {
     await expect.poll(() => this.callDevice('scanCode', text)).toBe(true);
   }
+
+  /** From the Dashboard, scans `code` and waits for the shipment's detail. */
+  async openShipment(code) {
+    await this.tap(this.t('common.scan'));
+    await this.scan(code);
+    await expect(
+      this.getControl(this.t('shipmentDetail.qrCode'), 'img'),
+    ).toBeVisible();
+  }
 }

@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
 import Handshake from 'lucide-react-native/icons/handshake';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Printer from 'lucide-react-native/icons/printer';
 
 import { getAmountsDue } from '../../domain/money';
@@ -16,6 +18,7 @@ import useActionPicker from './useActionPicker';
 
 export default function DetailFooter({ shipment, user }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const requestStatusChange = useStatusChange();
   const pickAction = useActionPicker(shipment);
   const statusOptions = getStatusOptions(shipment, user);
@@ -39,6 +42,13 @@ export default function DetailFooter({ shipment, user }) {
 
   function getButtonProps({ type, side, to }) {
     switch (type) {
+      case 'correct':
+        return {
+          label: t('shipmentDetail.correct'),
+          icon: Pencil,
+          onPress: () =>
+            navigation.navigate('ShipmentForm', { shipmentId: shipment.id }),
+        };
       case 'pickup':
         return {
           label: t('pickup.handOver'),

@@ -43,6 +43,8 @@ export default function ShipmentDetailScreen({ route }) {
     );
   }
 
+  const isJustBooked =
+    isNew && shipment.status === 'pending' && !shipment.hasSyncFailure;
   const tabs = [
     { value: 'timeline', content: <Timeline shipment={shipment} /> },
     { value: 'payments', content: <ShipmentPayments shipment={shipment} /> },
@@ -57,9 +59,7 @@ export default function ShipmentDetailScreen({ route }) {
       />
       <ScrollContent key={shipment.id} onRefresh={syncNow}>
         <SyncBanner />
-        {isNew && shipment.status === 'pending' && (
-          <BookedCard shipment={shipment} />
-        )}
+        {isJustBooked && <BookedCard shipment={shipment} />}
         <SummaryCard shipment={shipment} />
         {shipment.notes !== '' && (
           <Banner icon={StickyNote} tone="neutral" message={shipment.notes} />

@@ -1,0 +1,112 @@
+import captureScreen from '../support/captureScreen';
+import { test } from '../support/fixtures';
+
+test.use({ hasDemoHistory: false });
+
+const CASH_ON_DELIVERY = {
+  itemValue: 1500,
+  shippingCharge: 250,
+  payer: 'receiver',
+};
+
+async function openTab(phone, name) {
+  await phone.tap(phone.t(`shipmentDetail.tabs.${name}`), 'tab');
+  await phone.page.mouse.wheel(0, 2000);
+}
+
+test('out for delivery', async ({ company, openPhone }) => {
+  const shipment = await company.createShipment({
+    ...CASH_ON_DELIVERY,
+    status: 'out_for_delivery',
+  });
+  await company.createPayment('herat.manager', shipment, {
+    kind: 'item',
+    amount: 550,
+  });
+  const phone = await openPhone('herat.manager');
+  const { t } = phone;
+  await phone.openShipment(shipment.code);
+  await captureScreen(phone, 'shipment');
+
+  await phone.tap(t('shipmentDetail.changeStatus'));
+  await captureScreen(phone, 'shipment-change-status');
+  await phone.callDevice('pressBack');
+
+  await phone.tap(t('common.more'));
+  await captureScreen(phone, 'shipment-actions');
+  await phone.tap(t('shipmentDetail.actions.failedAttempt'));
+  await phone.tap(t('shipmentDetail.failedAttemptReasons.noAnswer'));
+  await captureScreen(phone, 'shipment-failed-attempt');
+  await phone.tap(t('common.save'));
+
+  for (const tab of ['timeline', 'payments', 'details']) {
+    await openTab(phone, tab);
+    await captureScreen(phone, `shipment-${tab}`);
+  }
+});
+
+test('at the counter', async ({ company, openPhone }) => {
+  const shipment = await company.createShipment({
+    ...CASH_ON_DELIVERY,
+    status: 'arrived',
+  });
+  const phone = await openPhone('herat.manager');
+  const { t } = phone;
+  await phone.openShipment(shipment.code);
+  await captureScreen(phone, 'shipment-arrived');
+
+  await phone.tap(new RegExp(t('pickup.tellReceiver')));
+  await phone.tap('دری', 'radio');
+  await captureScreen(phone, 'tell-receiver');
+  await phone.callDevice('pressBack');
+
+  await phone.setAirplaneMode(true);
+  await phone.tap(t('pickup.handOver'));
+  await captureScreen(phone, 'counter-pickup');
+  await phone.tap(t('pickup.collectAndHandOver', { amount: 1750 }));
+  await captureScreen(phone, 'shipment-delivered-offline');
+});
+
+test('long text, in the dark theme, at the origin', async ({
+  company,
+  openPhone,
+}) => {
+  const shipment = await company.createShipment({
+    status: 'arrived',
+    destination: 'mazar',
+    senderName: 'Haji Abdul Rahman Mohammadzai and Brothers Trading Company',
+    receiverName: 'حاجی محمد نعیم خان احمدزی و برادران، شرکت تجارتی',
+    description: 'Solar panels, batteries, inverters and mounting rails',
+    notes: 'Glass inside. Keep upright and call before delivery.',
+    pieces: 120,
+    weightKg: 12500.5,
+    itemValue: 12500000,
+    shippingCharge: 185000,
+  });
+  const phone = await openPhone('kabul.manager');
+  await phone.page.emulateMedia({ colorScheme: 'dark' });
+  await phone.openShipment(shipment.code);
+  await captureScreen(phone, 'shipment-long-text');
+
+  await phone.tap(phone.t('shipmentDetail.changeStatus'));
+  await captureScreen(phone, 'shipment-status-unavailable');
+});
+
+test('returned, with a refund due', async ({ company, openPhone }) => {
+  const shipment = await company.createShipment({
+    ...CASH_ON_DELIVERY,
+    status: 'arrived',
+  });
+  await company.createPayment('herat.manager', shipment, {
+    kind: 'item',
+    amount: 550,
+  });
+  await company.send('herat.manager', `POST /shipments/${shipment.id}/status`, {
+    to: 'returned',
+    version: shipment.version,
+    note: 'Wrong model',
+  });
+  const phone = await openPhone('herat.manager');
+  await phone.openShipment(shipment.code);
+  await captureScreen(phone, 'shipment-returned');
+});

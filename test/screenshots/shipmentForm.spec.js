@@ -1,0 +1,95 @@
+import captureScreen from '../support/captureScreen';
+import fillShipmentForm from '../support/fillShipmentForm';
+import { expect, test } from '../support/fixtures';
+
+test.use({ hasDemoHistory: false });
+
+async function openEditForm(phone, shipment) {
+  await phone.openShipment(shipment.code);
+  await phone.tap(phone.t('common.more'));
+  await phone.tap(phone.t('shipmentDetail.actions.edit'));
+}
+
+test('new shipment', async ({ company, openPhone }) => {
+  await company.createShipment({ senderName: 'Arghandab Mobile Shop' });
+  await company.createShipment({
+    senderName: 'Arghandab Mobile Shop',
+    receiverName: 'نجیب‌الله رحیمی',
+    receiverPhone: '+93772345678',
+    description: 'Chargers and cables',
+  });
+  const phone = await openPhone('kabul.manager');
+  const { t } = phone;
+  await phone.tap(t('shipments.newShipment'));
+  await captureScreen(phone, 'shipment-form');
+
+  await phone.tap(t('common.save'));
+  await captureScreen(phone, 'shipment-form-errors');
+
+  await phone.fill(t('shipmentForm.fields.senderPhone'), '079');
+  await phone.tap(/Arghandab/);
+  await captureScreen(phone, 'shipment-form-known-sender');
+
+  await phone.tap(/Zahra/);
+  await phone.fill(t('shipmentForm.fields.weightKg'), '4.5');
+  await phone.fill(t('shipmentForm.fields.shippingCharge'), '250');
+  await phone.fill(t('shipmentForm.fields.itemValue'), '1500');
+  await captureScreen(phone, 'shipment-form-charges');
+
+  await phone.tap('Phone parts');
+  await phone.tap(t('common.save'));
+  await expect(phone.getControl(/KBL-000003/, 'heading')).toBeVisible();
+  await captureScreen(phone, 'shipment-booked');
+});
+
+test('offline', async ({ openPhone }) => {
+  const phone = await openPhone('kabul.manager');
+  await phone.setAirplaneMode(true);
+  await phone.tap(phone.t('shipments.newShipment'));
+  await fillShipmentForm(phone);
+  await phone.tap(phone.t('common.save'));
+  await captureScreen(phone, 'shipment-booked-offline');
+});
+
+test('refused by the server', async ({ openPhone }) => {
+  const phone = await openPhone('kabul.manager');
+  const { t } = phone;
+  await phone.page.route('**/shipments', route =>
+    route.fulfill({
+      status: 422,
+      json: {
+        code: 'validation_failed',
+        fields: { senderPhone: { code: 'invalid_phone' } },
+      },
+    }),
+  );
+  await phone.tap(t('shipments.newShipment'));
+  await fillShipmentForm(phone);
+  await phone.tap(t('common.save'));
+  await expect(phone.getText(t('common.notSaved'))).toBeVisible();
+  await captureScreen(phone, 'shipment-refused');
+
+  await phone.tap(t('shipmentDetail.correct'));
+  await captureScreen(phone, 'shipment-form-refused');
+});
+
+test('locked', async ({ company, openPhone }) => {
+  const shipment = await company.createShipment({ status: 'delivered' });
+  const phone = await openPhone('kabul.manager');
+  await openEditForm(phone, shipment);
+  await captureScreen(phone, 'shipment-form-locked');
+});
+
+test('locked charges', async ({ company, openPhone }) => {
+  const shipment = await company.createShipment();
+  await company.createPayment('kabul.manager', shipment, {
+    kind: 'shipping',
+    amount: 200,
+  });
+  const phone = await openPhone('kabul.manager');
+  await openEditForm(phone, shipment);
+  await phone
+    .getField(phone.t('shipmentForm.fields.notes'))
+    .scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'shipment-form-charges-locked');
+});
