@@ -88,6 +88,29 @@ body {
   cursor: pointer;
 }
 
+#panel ul {
+  display: grid;
+  gap: 10px;
+  margin: 0;
+  padding: 0;
+  list-style: none;
+}
+
+#panel li {
+  display: grid;
+  gap: 4px;
+}
+
+#panel .notification {
+  display: grid;
+  border-radius: 10px;
+  text-align: start;
+}
+
+#panel .notification span {
+  font-family: 'Mulish-Regular';
+}
+
 #panel img {
   max-width: 100%;
   border: 1px solid #c9d4de;

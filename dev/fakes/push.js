@@ -1,4 +1,4 @@
-import { appendToDevice } from '../device';
+import { useDevice } from '../device';
 import { STORAGE_NAME } from '../settings';
 
 const handlers = new Set();
@@ -11,6 +11,20 @@ export function emitPushMessage(message) {
   }
 }
 
+function updateTray(update) {
+  useDevice.setState(state => ({
+    displayedNotifications: update(state.displayedNotifications),
+  }));
+}
+
+const omitNotification = (tray, id) => tray.filter(other => other.id !== id);
+
+/** Taps a displayed notification, which also removes it from the tray. */
+export function openNotification({ id, title, body, data }) {
+  updateTray(tray => omitNotification(tray, id));
+  emitPushMessage({ title, body, data, isOpened: true });
+}
+
 export const push = {
   register: async () => STORAGE_NAME,
   onMessage(handler) {
@@ -19,10 +33,16 @@ export const push = {
   },
   async setEnabled(shouldEnable) {
     isEnabled = shouldEnable;
+    if (!isEnabled) {
+      updateTray(() => []);
+    }
   },
   async display(notification) {
     if (isEnabled) {
-      appendToDevice('displayedNotifications', notification);
+      updateTray(tray => [
+        ...omitNotification(tray, notification.id),
+        notification,
+      ]);
     }
   },
 };

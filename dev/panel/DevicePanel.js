@@ -1,6 +1,8 @@
+import DriverSection from './DriverSection';
 import HardwareSection from './HardwareSection';
 import LoginsSection from './LoginsSection';
 import OutputSection from './OutputSection';
+import PushSection from './PushSection';
 import ScannerSection from './ScannerSection';
 
 export default function DevicePanel() {
@@ -9,6 +11,8 @@ export default function DevicePanel() {
       <LoginsSection />
       <HardwareSection />
       <ScannerSection />
+      <DriverSection />
+      <PushSection />
       <OutputSection />
     </>
   );

@@ -1,5 +1,10 @@
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
+/** @returns {Promise<Schemas['EmployeeList']>} */
+export function listEmployees(request, params) {
+  return request({ url: '/employees', params });
+}
+
 /**
  * @param {Schemas['EmployeeCreate']} data
  * @returns {Promise<Schemas['UserResponse']>}

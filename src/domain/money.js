@@ -148,3 +148,21 @@ export function listBranchPayments(shipments, branchId) {
   });
   return payments;
 }
+
+/**
+ * Compares a refused `payment` with what the server has recorded on `shipment`.
+ * `excess` is the part of it that nobody owes.
+ */
+export function assessRefusedPayment(shipment, { kind, amount }) {
+  const payments = shipment.payments.filter(
+    payment => payment.state === 'recorded' && payment.kind === kind,
+  );
+  const amountDue = getCollectBlocker(shipment)
+    ? 0
+    : getAmountsDue({ ...shipment, payments })[kind];
+  return {
+    amountDue,
+    excess: Math.max(0, amount - amountDue),
+    lastPayment: payments.at(-1),
+  };
+}

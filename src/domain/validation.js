@@ -1,4 +1,5 @@
 import { isValidDay } from './calendar';
+import { MANAGED_ROLES } from './employees';
 import {
   compactText,
   normalizeCode,
@@ -103,7 +104,7 @@ function validateUsername(text) {
   const value = toAsciiDigits(text).trim().toLowerCase();
   return /^[a-z][a-z0-9._-]*$/.test(value)
     ? checkLength(value, LIMITS.usernameMinLength, LIMITS.usernameMaxLength)
-    : createError('invalid');
+    : createError('invalid_username');
 }
 
 function validateNewPassword(text) {
@@ -177,15 +178,16 @@ export const EMPLOYEE_FIELDS = {
   name: requiredName,
   username: requireField(validateUsername),
   phone: requiredPhone,
-  role: requireField(createChoiceRule(['driver', 'supervisor'])),
+  role: requireField(createChoiceRule(MANAGED_ROLES)),
   password: requireField(validateNewPassword),
 };
 
 export const EMPLOYEE_UPDATE_FIELDS = {
   name: requiredName,
   phone: requiredPhone,
-  password: allowBlank(validateNewPassword, null),
 };
+
+export const PASSWORD_RESET_FIELDS = { password: EMPLOYEE_FIELDS.password };
 
 export const PASSWORD_FIELDS = {
   currentPassword: requiredText,

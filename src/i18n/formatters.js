@@ -138,7 +138,9 @@ export function createTextFormatters({ t, language }) {
     formatError: error => t([`errors.${error?.code}`, 'errors.unknown']),
     /** Takes a field error `{code, limit}` from `domain/validation` or the API. */
     formatFieldError: ({ code, limit }) =>
-      t([`fieldErrors.${code}`, 'fieldErrors.invalid'], { limit }),
+      t([`fieldErrors.${code}`, `errors.${code}`, 'fieldErrors.invalid'], {
+        limit,
+      }),
   };
 }
 

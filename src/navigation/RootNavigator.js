@@ -5,7 +5,9 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
+import PushListener from '../components/notifications/PushListener';
 import SheetHost from '../components/sheets/SheetHost';
+import SyncNoticeListener from '../components/outbox/SyncNoticeListener';
 import SignInScreen from '../screens/auth/SignInScreen';
 import { discardAllSheets } from '../store/overlayStore';
 import { useSessionStore, useUser } from '../store/sessionStore';
@@ -68,6 +70,9 @@ export default function RootNavigator() {
           )}
         </Stack.Navigator>
       </SheetHost>
+      {/* After the navigator, which must be ready for a notification that launched the app. */}
+      {user && <PushListener />}
+      {user && <SyncNoticeListener />}
     </NavigationContainer>
   );
 }

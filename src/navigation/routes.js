@@ -10,19 +10,24 @@ import BatchesScreen from '../screens/batches/BatchesScreen';
 import DashboardScreen from '../screens/dashboard/DashboardScreen';
 import DayCloseScreen from '../screens/dayClose/DayCloseScreen';
 import DriverCashScreen from '../screens/driverCash/DriverCashScreen';
+import EmployeeDetailScreen from '../screens/employees/EmployeeDetailScreen';
+import EmployeeFormScreen from '../screens/employees/EmployeeFormScreen';
+import EmployeesScreen from '../screens/employees/EmployeesScreen';
 import ExpenseFormScreen from '../screens/expenses/ExpenseFormScreen';
 import ExpensesScreen from '../screens/expenses/ExpensesScreen';
+import NotificationsScreen from '../screens/notifications/NotificationsScreen';
 import PaymentsScreen from '../screens/payments/PaymentsScreen';
 import PrinterSettingsScreen from '../screens/printing/PrinterSettingsScreen';
 import ReportsScreen from '../screens/reports/ReportsScreen';
-import ScanScreen from '../screens/scan/ScanScreen';
 import ReturnStartScreen from '../screens/returns/ReturnStartScreen';
 import ReturnsScreen from '../screens/returns/ReturnsScreen';
+import ScanScreen from '../screens/scan/ScanScreen';
 import ChangePasswordScreen from '../screens/settings/ChangePasswordScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
 import ShipmentDetailScreen from '../screens/shipments/ShipmentDetailScreen';
 import ShipmentFormScreen from '../screens/shipments/ShipmentFormScreen';
 import ShipmentsScreen from '../screens/shipments/ShipmentsScreen';
+import SyncScreen from '../screens/sync/SyncScreen';
 import PayoutsScreen from '../screens/wallet/PayoutsScreen';
 import WalletScreen from '../screens/wallet/WalletScreen';
 
@@ -55,4 +60,9 @@ export const SCREENS = {
   ChangePassword: ChangePasswordScreen,
   PrinterSettings: PrinterSettingsScreen,
   Settings: SettingsScreen,
+  Employees: EmployeesScreen,
+  EmployeeDetail: EmployeeDetailScreen,
+  EmployeeForm: EmployeeFormScreen,
+  Notifications: NotificationsScreen,
+  Sync: SyncScreen,
 };

@@ -14,6 +14,7 @@ export const usePreferencesStore = create(() => ({
   /** 'solar', 'gregorian', or null to follow the language. */
   calendar: null,
   areNotificationsEnabled: true,
+  hasAskedForNotifications: false,
   /** `{deviceId, name}` of the paired printer, or null. */
   printer: null,
   paperMm: 58,

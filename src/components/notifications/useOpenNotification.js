@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import { getNotificationRoute } from '../../navigation/notificationRoutes';
+import { markNotificationsRead } from '../../store/notifications';
+import { useUser } from '../../store/sessionStore';
+import useAction from '../feedback/useAction';
+
+/** Returns a function that opens a notification's record and marks it as read. A summary has no `id`. */
+export default function useOpenNotification() {
+  const navigation = useNavigation();
+  const user = useUser();
+  const { run } = useAction();
+  return notification => {
+    const { name, params } = getNotificationRoute(notification, user);
+    navigation.navigate(name, params);
+    if (notification.id) {
+      run(() => markNotificationsRead([notification.id]));
+    }
+  };
+}

@@ -1,0 +1,29 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useFormatters, useTranslation } from '../../i18n';
+import { subscribeToNotices } from '../../store/syncStore';
+import { showToast } from '../feedback/Toaster';
+import useItemDescription from './useItemDescription';
+
+/** Shows a toast, on any screen, when the server refuses, drops or skips a queued change. */
+export default function SyncNoticeListener() {
+  const { t } = useTranslation();
+  const { joinParts } = useFormatters();
+  const describeItem = useItemDescription();
+
+  const showNotice = useEffectEvent(item => {
+    const { title, code } = describeItem(item);
+    const change = joinParts(title, code);
+    if (item.state === 'skipped') {
+      const count = item.skipped.length;
+      showToast(t('sync.skipped.toast', { change, count }), 'info');
+    } else if (item.state === 'dropped' && item.currentStatus) {
+      const status = t(`status.${item.currentStatus}`);
+      showToast(t('sync.dropped.toast', { code, status }), 'info');
+    } else {
+      showToast(t('sync.failedToast', { change }), 'danger');
+    }
+  });
+
+  useEffect(() => subscribeToNotices(showNotice), []);
+  return null;
+}

@@ -1,0 +1,129 @@
+import Building2 from 'lucide-react-native/icons/building-2';
+import Users from 'lucide-react-native/icons/users';
+import Chip from '../../components/Chip';
+import ChipRow from '../../components/ChipRow';
+import Fab from '../../components/Fab';
+import DateRangeChips from '../../components/dates/DateRangeChips';
+import useDateRange from '../../components/dates/useDateRange';
+import DriverCard from '../../components/employees/DriverCard';
+import StaffCard from '../../components/employees/StaffCard';
+import Banner from '../../components/feedback/Banner';
+import EmptyState from '../../components/feedback/EmptyState';
+import QueryPlaceholder from '../../components/feedback/QueryPlaceholder';
+import StaleDataNote from '../../components/feedback/StaleDataNote';
+import SyncBanner from '../../components/feedback/SyncBanner';
+import SyncedPlaceholder from '../../components/feedback/SyncedPlaceholder';
+import Header from '../../components/layout/Header';
+import List from '../../components/layout/List';
+import Screen from '../../components/layout/Screen';
+import useBranchSwitcher from '../../components/useBranchSwitcher';
+import { groupEmployees } from '../../domain/employees';
+import { useTranslation } from '../../i18n';
+import {
+  useEmployeePerformance,
+  useOverseenEmployees,
+} from '../../store/employees';
+import { usePermission } from '../../store/sessionStore';
+import { syncNow } from '../../store/syncStore';
+
+const INITIAL_DAY_COUNT = 7;
+
+const getDriverId = ({ employee }) => employee.id;
+
+function BranchChip() {
+  const { label, openSwitcher } = useBranchSwitcher();
+  return (
+    <ChipRow>
+      <Chip icon={Building2} label={label} hasMenu onPress={openSwitcher} />
+    </ChipRow>
+  );
+}
+
+/** The names come from the cache, so the list stays when its figures cannot be read. */
+function FiguresNote({ query }) {
+  const { t } = useTranslation();
+  return query.error && !query.data ? (
+    <Banner message={t('employees.figuresFailed')} onPress={query.refetch} />
+  ) : (
+    <StaleDataNote query={query} />
+  );
+}
+
+export default function EmployeesScreen({ navigation }) {
+  const { t } = useTranslation();
+  const canManage = usePermission('manage_employees');
+  const canSwitchBranch = usePermission('view_all_branches');
+  const dateRange = useDateRange(INITIAL_DAY_COUNT);
+  const performanceQuery = useEmployeePerformance(dateRange.range);
+  const { employees, query: employeesQuery } = useOverseenEmployees();
+  const isLoading = performanceQuery.isPending;
+  const { drivers, officeStaff, inactiveStaff } = groupEmployees(
+    isLoading ? [] : employees,
+    performanceQuery.data,
+  );
+  const openForm = () => navigation.navigate('EmployeeForm');
+  const openEmployee = ({ id }) =>
+    navigation.navigate('EmployeeDetail', {
+      employeeId: id,
+      period: dateRange.period,
+    });
+  const pendingQuery = isLoading ? performanceQuery : employeesQuery;
+
+  return (
+    <Screen>
+      <Header title={t('menu.routes.Employees')} />
+      <List
+        data={drivers}
+        keyExtractor={getDriverId}
+        renderItem={({ item }) => (
+          <DriverCard {...item} onPress={openEmployee} />
+        )}
+        hasFab={canManage}
+        onRefresh={syncNow}
+        header={
+          <>
+            <SyncBanner />
+            {canSwitchBranch && <BranchChip />}
+            <DateRangeChips dateRange={dateRange} />
+            {drivers.length > 0 && <FiguresNote query={performanceQuery} />}
+          </>
+        }
+        placeholder={
+          pendingQuery && !pendingQuery.data ? (
+            <QueryPlaceholder query={pendingQuery} shape="card" count={4} />
+          ) : (
+            <SyncedPlaceholder shape="card" count={4}>
+              <EmptyState
+                icon={Users}
+                title={t('employees.emptyTitle')}
+                message={t('employees.emptyMessage')}
+                action={
+                  canManage && {
+                    label: t('employees.addDriver'),
+                    onPress: openForm,
+                  }
+                }
+                isCompact
+              />
+            </SyncedPlaceholder>
+          )
+        }
+        footer={
+          <>
+            <StaffCard
+              title={t('employees.officeStaff')}
+              employees={officeStaff}
+              onPress={openEmployee}
+            />
+            <StaffCard
+              title={t('employees.inactiveStaff')}
+              employees={inactiveStaff}
+              onPress={openEmployee}
+            />
+          </>
+        }
+      />
+      {canManage && <Fab label={t('employees.add')} onPress={openForm} />}
+    </Screen>
+  );
+}
