@@ -60,12 +60,14 @@ export default function useItemDescription() {
   const { formatBranchCity, joinParts } = useFormatters();
 
   function getTitle({ op, payload, summary }, { branches, users }) {
-    const stateNamespace =
-      op === 'changeReturnState' ? 'returns.states' : 'status';
+    const stateKey =
+      op === 'changeReturnState'
+        ? `returns.states.${payload.to}`
+        : `status.${payload.to}`;
     return t(`sync.operations.${op}`, {
       context: op === 'recordPayment' ? payload.method : undefined,
       count: summary.count,
-      state: payload.to && t(`${stateNamespace}.${payload.to}`),
+      state: payload.to && t(stateKey),
       city: formatBranchCity(branches.get(payload.destBranchId)),
       driver: users.get(payload.assigneeId)?.name,
     });
