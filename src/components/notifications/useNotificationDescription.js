@@ -5,13 +5,7 @@ import Truck from 'lucide-react-native/icons/truck';
 import { useFormatters, useTranslation } from '../../i18n';
 import { useBranches } from '../../store/branches';
 import { STATUS_ICONS } from '../StatusBadge';
-
-const PAYOUT_TONES = {
-  requested: 'warning',
-  approved: 'info',
-  paid: 'success',
-  rejected: 'danger',
-};
+import { PAYOUT_APPEARANCES } from '../wallet/PayoutBadge';
 
 function getAppearance({ kind, params: { status, state } }) {
   if (kind === 'shipments_missing') {
@@ -21,7 +15,7 @@ function getAppearance({ kind, params: { status, state } }) {
     return { icon: Truck, tone: 'in_transit' };
   }
   if (state) {
-    return { icon: Send, tone: PAYOUT_TONES[state] };
+    return { icon: Send, tone: PAYOUT_APPEARANCES[state].tone };
   }
   return { icon: STATUS_ICONS[status] ?? Bell, tone: status ?? 'neutral' };
 }

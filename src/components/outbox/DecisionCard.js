@@ -1,5 +1,9 @@
-import { useFormatters } from '../../i18n';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { StyleSheet } from 'react-native';
+import { useFormatters, useTranslation } from '../../i18n';
+import { spacing } from '../../theme';
 import AppText from '../AppText';
+import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import Card from '../Card';
 import Column from '../layout/Column';
@@ -14,8 +18,10 @@ export default function DecisionCard({
   message,
   primaryAction,
   secondaryAction,
+  retryAction,
   children,
 }) {
+  const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   return (
     <Card>
@@ -48,6 +54,19 @@ export default function DecisionCard({
         primaryAction={primaryAction}
         secondaryAction={secondaryAction}
       />
+      {retryAction && (
+        <Button
+          {...retryAction}
+          label={t('sync.retryUnchanged')}
+          icon={RefreshCw}
+          variant="text"
+          style={styles.retry}
+        />
+      )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  retry: { marginVertical: -spacing.sm },
+});

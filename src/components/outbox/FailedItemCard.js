@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useFormatters, useTranslation } from '../../i18n';
-import Button from '../Button';
 import DecisionCard from './DecisionCard';
 import useItemActions from './useItemActions';
 import useItemDescription from './useItemDescription';
@@ -41,15 +39,7 @@ export default function FailedItemCard({ item }) {
         confirmLabel: t('common.discard'),
         isDestructive: true,
       })}
-    >
-      {correction && (
-        <Button
-          {...retryAction}
-          label={t('sync.retryUnchanged')}
-          icon={RefreshCw}
-          variant="text"
-        />
-      )}
-    </DecisionCard>
+      retryAction={correction && retryAction}
+    />
   );
 }

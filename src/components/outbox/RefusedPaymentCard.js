@@ -1,9 +1,7 @@
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { assessRefusedPayment } from '../../domain/money';
 import { useFormatters, useTranslation } from '../../i18n';
 import { showSheet } from '../../store/overlayStore';
 import { useShipment } from '../../store/shipments';
-import Button from '../Button';
 import CorrectPaymentSheet from './CorrectPaymentSheet';
 import DecisionCard from './DecisionCard';
 import useItemActions from './useItemActions';
@@ -59,15 +57,7 @@ export default function RefusedPaymentCard({ item }) {
         message: t('sync.payment.dismissMessage'),
         confirmLabel: t('sync.payment.dismissConfirm'),
       })}
-    >
-      {excess === 0 && (
-        <Button
-          {...retryAction}
-          label={t('sync.retryUnchanged')}
-          icon={RefreshCw}
-          variant="text"
-        />
-      )}
-    </DecisionCard>
+      retryAction={excess === 0 && retryAction}
+    />
   );
 }

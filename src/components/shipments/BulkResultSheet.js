@@ -1,32 +1,12 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useState } from 'react';
-import { useFormatters, useTranslation } from '../../i18n';
+import { useTranslation } from '../../i18n';
 import { showSheet } from '../../store/overlayStore';
-import { useShipmentsById } from '../../store/shipments';
-import Button from '../Button';
-import ListRow from '../ListRow';
-import StatusBadge from '../StatusBadge';
 import Banner from '../feedback/Banner';
-import DividedRows from '../layout/DividedRows';
 import Sheet from '../sheets/Sheet';
-
-const PAGE_SIZE = 30;
-
-function SkippedRow({ id, code, reason }) {
-  const { formatCode, formatError } = useFormatters();
-  const [shipment] = useShipmentsById([id]);
-  return (
-    <ListRow
-      title={formatCode(code)}
-      subtitle={formatError({ code: reason })}
-      trailing={shipment && <StatusBadge status={shipment.status} />}
-    />
-  );
-}
+import SkippedList from './SkippedList';
 
 function BulkResultSheet({ plan: { changed, skipped }, to, onClose }) {
   const { t } = useTranslation();
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   return (
     <Sheet
       title={t('bulk.result', {
@@ -45,18 +25,7 @@ function BulkResultSheet({ plan: { changed, skipped }, to, onClose }) {
           })}
         />
       )}
-      <DividedRows>
-        {skipped.slice(0, visibleCount).map(entry => (
-          <SkippedRow key={entry.id} {...entry} />
-        ))}
-      </DividedRows>
-      {skipped.length > visibleCount && (
-        <Button
-          variant="text"
-          label={t('bulk.showMore')}
-          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
-        />
-      )}
+      <SkippedList entries={skipped} />
     </Sheet>
   );
 }

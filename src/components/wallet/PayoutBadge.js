@@ -5,7 +5,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useTranslation } from '../../i18n';
 import Badge from '../Badge';
 
-const APPEARANCES = {
+export const PAYOUT_APPEARANCES = {
   requested: { icon: Clock, tone: 'warning' },
   approved: { icon: Check, tone: 'info' },
   paid: { icon: CircleCheck, tone: 'success' },
@@ -14,5 +14,10 @@ const APPEARANCES = {
 
 export default function PayoutBadge({ state }) {
   const { t } = useTranslation();
-  return <Badge label={t(`payouts.states.${state}`)} {...APPEARANCES[state]} />;
+  return (
+    <Badge
+      label={t(`payouts.states.${state}`)}
+      {...PAYOUT_APPEARANCES[state]}
+    />
+  );
 }
