@@ -85,12 +85,17 @@ export function getAwaitedShipments(shipments, batch) {
   return shipments.filter(shipment => !getBatchReceiveBlocker(shipment, batch));
 }
 
-/** Moves the unreceived batches to the front and otherwise keeps the order. */
-export function sortActiveFirst(batches) {
-  return [
-    ...batches.filter(batch => batch.state !== 'received'),
-    ...batches.filter(batch => batch.state === 'received'),
-  ];
+/** The state that the branch acts on comes first. */
+const STATE_ORDERS = {
+  outgoing: ['open', 'dispatched', 'received'],
+  incoming: ['dispatched', 'open', 'received'],
+};
+
+/** Groups `batches` by state for the list of `direction`, and keeps their order in each state. */
+export function sortByState(batches, direction) {
+  return STATE_ORDERS[direction].flatMap(state =>
+    batches.filter(batch => batch.state === state),
+  );
 }
 
 /** Moves the missing shipments to the front and otherwise keeps the order. */

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import Printer from 'lucide-react-native/icons/printer';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Truck from 'lucide-react-native/icons/truck';
@@ -10,7 +9,6 @@ import {
 } from '../../domain/batches';
 import { useTranslation } from '../../i18n';
 import { useUser } from '../../store/sessionStore';
-import ButtonRow from '../ButtonRow';
 import Footer from '../layout/Footer';
 import { printManifest } from '../printing/print';
 
@@ -27,29 +25,24 @@ export default function BatchFooter({ batch, missingCount, onDispatch }) {
       icon: ScanLine,
       onPress: () => openRoute('BatchAddScan'),
     };
-    const selectAction = {
-      label: t('batches.selectToAdd'),
-      icon: ListChecks,
-      onPress: () => openRoute('BatchAdd'),
-    };
     if (getDispatchBlocker(batch, user)) {
+      const selectAction = {
+        label: t('batches.selectToAdd'),
+        onPress: () => openRoute('BatchAdd'),
+      };
       return (
         <Footer secondaryAction={selectAction} primaryAction={scanAction} />
       );
     }
     return (
       <Footer
+        secondaryAction={scanAction}
         primaryAction={{
           label: t('batches.dispatch'),
           icon: Truck,
           onPress: onDispatch,
         }}
-      >
-        <ButtonRow
-          secondaryAction={selectAction}
-          primaryAction={{ ...scanAction, variant: 'outlined' }}
-        />
-      </Footer>
+      />
     );
   }
   if (

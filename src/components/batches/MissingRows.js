@@ -1,20 +1,16 @@
 import PackageSearch from 'lucide-react-native/icons/package-search';
-import { useState } from 'react';
 import { useFormatters, useTranslation } from '../../i18n';
-import Button from '../Button';
 import ListRow from '../ListRow';
-import DividedRows from '../layout/DividedRows';
+import PagedRows from '../sheets/PagedRows';
 
-const PAGE_SIZE = 30;
-
-/** Names `shipments` inside a sheet, a page at a time because a sheet is not virtualized. */
+/** Describes `shipments` in a sheet, for someone who looks for them on the vehicle. */
 export default function MissingRows({ shipments }) {
   const { t } = useTranslation();
   const { formatCode, joinParts } = useFormatters();
-  const [rowCount, setRowCount] = useState(PAGE_SIZE);
   return (
-    <DividedRows>
-      {shipments.slice(0, rowCount).map(shipment => (
+    <PagedRows
+      items={shipments}
+      renderRow={shipment => (
         <ListRow
           key={shipment.id}
           icon={PackageSearch}
@@ -26,14 +22,7 @@ export default function MissingRows({ shipments }) {
             t('common.pieces', { count: shipment.pieces }),
           )}
         />
-      ))}
-      {shipments.length > rowCount && (
-        <Button
-          variant="text"
-          label={t('batches.showMore')}
-          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
-        />
       )}
-    </DividedRows>
+    />
   );
 }

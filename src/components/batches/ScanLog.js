@@ -73,7 +73,7 @@ function ScanRow({ entry, onUndo }) {
           variant="caption"
           color="textSecondary"
           tone={isRefused ? 'waiting' : undefined}
-          numberOfLines={2}
+          numberOfLines={isRefused ? 2 : 1}
         >
           {message}
         </AppText>
@@ -126,7 +126,7 @@ export default function ScanLog({ entries, onUndo }) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: TOUCH_TARGET },
+  row: { minHeight: TOUCH_TARGET + spacing.xs },
   placeholder: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,7 +1,8 @@
+import { StyleSheet, View } from 'react-native';
 import { NOTE_FIELDS } from '../../domain/validation';
 import { showSheet } from '../../store/overlayStore';
+import { spacing } from '../../theme';
 import Chip from '../Chip';
-import ChipRow from '../ChipRow';
 import FormError from '../forms/FormError';
 import FormField from '../forms/FormField';
 import useValidatedForm from '../forms/useValidatedForm';
@@ -34,7 +35,7 @@ function NoteSheet({
       }}
     >
       {suggestions.length > 0 && (
-        <ChipRow>
+        <View style={styles.suggestions}>
           {suggestions.map(suggestion => (
             <Chip
               key={suggestion}
@@ -42,7 +43,7 @@ function NoteSheet({
               onPress={() => form.fillFields({ note: suggestion })}
             />
           ))}
-        </ChipRow>
+        </View>
       )}
       <FormField
         form={form}
@@ -63,3 +64,11 @@ function NoteSheet({
 export async function requestNote(options) {
   return Boolean(await showSheet(NoteSheet, options));
 }
+
+const styles = StyleSheet.create({
+  suggestions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+  },
+});

@@ -11,20 +11,16 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import Users from 'lucide-react-native/icons/users';
-
-import { getDueParts, getCollectBlocker } from '../../domain/money';
+import { getCollectBlocker, getDueParts } from '../../domain/money';
 import {
   getFailedAttemptBlocker,
   getReassignBlocker,
   getTransitionBlocker,
 } from '../../domain/transitions';
 import { useTranslation } from '../../i18n';
-import {
-  addNote,
-  reassignShipment,
-  recordFailedAttempt,
-} from '../../store/shipmentActions';
-import { pickDriver } from '../assignments/pickDriver';
+import { addNote } from '../../store/shipmentActions';
+import { requestFailedAttempt } from '../assignments/requestFailedAttempt';
+import useChangeDriver from '../assignments/useChangeDriver';
 import { showToast } from '../feedback/Toaster';
 import { openCollectSheet } from '../payments/CollectSheet';
 import {
@@ -35,51 +31,24 @@ import {
 import { requestNote } from '../sheets/NoteSheet';
 import useStatusChange from '../shipments/useStatusChange';
 
-const FAILED_ATTEMPT_REASONS = [
-  'noAnswer',
-  'notHome',
-  'wrongAddress',
-  'noMoney',
-];
-
 /** Returns the actions of the more-actions menu that apply to the status of `shipment`. */
 export default function useMenuActions(shipment, user) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestStatusChange = useStatusChange();
+  const changeDriver = useChangeDriver();
   const { id } = shipment;
 
-  async function changeDriver() {
-    const driverId = await pickDriver({ excludedId: shipment.assigneeId });
-    if (driverId) {
-      await reassignShipment(id, driverId);
-      showToast(t('shipmentDetail.driverChanged'));
-    }
-  }
-
-  async function requestTimelineNote(options) {
-    if (await requestNote({ ...options, confirmLabel: t('common.save') })) {
-      showToast(t('shipmentDetail.addedToTimeline'));
-    }
-  }
-
-  const requestFailedAttempt = () =>
-    requestTimelineNote({
-      title: t('shipmentDetail.actions.failedAttempt'),
-      subtitle: t('shipmentDetail.failedAttemptHint'),
-      fieldLabel: t('common.reason'),
-      suggestions: FAILED_ATTEMPT_REASONS.map(reason =>
-        t(`shipmentDetail.failedAttemptReasons.${reason}`),
-      ),
-      onSubmit: note => recordFailedAttempt(id, note),
-    });
-
   const requestGeneralNote = () =>
-    requestTimelineNote({
+    requestNote({
       title: t('shipmentDetail.actions.addNote'),
       subtitle: t('shipmentDetail.noteHint'),
       fieldLabel: t('common.note'),
-      onSubmit: note => addNote(id, note),
+      confirmLabel: t('common.save'),
+      async onSubmit(note) {
+        await addNote(id, note);
+        showToast(t('shipmentDetail.addedToTimeline'));
+      },
     });
 
   const createTransition = to => ({
@@ -102,7 +71,7 @@ export default function useMenuActions(shipment, user) {
       name: 'changeDriver',
       icon: Users,
       blocker: reassignBlocker,
-      run: changeDriver,
+      run: () => changeDriver([shipment]),
     },
     {
       name: 'unassign',
@@ -114,7 +83,7 @@ export default function useMenuActions(shipment, user) {
       name: 'failedAttempt',
       icon: DoorClosed,
       blocker: getFailedAttemptBlocker(shipment, user),
-      run: requestFailedAttempt,
+      run: () => requestFailedAttempt(shipment),
     },
     { name: 'addNote', icon: NotebookPen, run: requestGeneralNote },
     {

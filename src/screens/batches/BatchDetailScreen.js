@@ -1,7 +1,10 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Printer from 'lucide-react-native/icons/printer';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import Button from '../../components/Button';
 import BatchFooter from '../../components/batches/BatchFooter';
 import BatchSummary from '../../components/batches/BatchSummary';
 import useBatchActions from '../../components/batches/useBatchActions';
@@ -14,7 +17,9 @@ import Header from '../../components/layout/Header';
 import HeaderButton from '../../components/layout/HeaderButton';
 import List from '../../components/layout/List';
 import MenuButton from '../../components/layout/MenuButton';
+import Row from '../../components/layout/Row';
 import Screen from '../../components/layout/Screen';
+import SectionTitle from '../../components/layout/SectionTitle';
 import { printManifest } from '../../components/printing/print';
 import ShipmentCard from '../../components/shipments/ShipmentCard';
 import useOpenShipment from '../../components/shipments/useOpenShipment';
@@ -28,8 +33,9 @@ import { useTranslation } from '../../i18n';
 import { useUser } from '../../store/sessionStore';
 import { useShipmentsById } from '../../store/shipments';
 import { syncNow } from '../../store/syncStore';
+import { spacing } from '../../theme';
 
-function BatchDetailScreen({ batch }) {
+function BatchDetailScreen({ batch, navigation }) {
   const { t } = useTranslation();
   const user = useUser();
   const openShipment = useOpenShipment();
@@ -38,6 +44,7 @@ function BatchDetailScreen({ batch }) {
   const rows = useMemo(() => sortMissingFirst(shipments), [shipments]);
   const totals = useMemo(() => summarizeShipments(shipments), [shipments]);
   const { requestDispatch, openActions } = useBatchActions(batch, totals);
+  const isEditable = !getBatchEditBlocker(batch, user);
   const isOrigin = !getBatchDetailsBlocker(batch, user);
 
   return (
@@ -91,16 +98,26 @@ function BatchDetailScreen({ batch }) {
               />
             )}
             <BatchSummary batch={batch} totals={totals} />
+            {isEditable && totals.count > 0 && (
+              <Row isSpread style={styles.listTitle}>
+                <SectionTitle>{t('menu.routes.Shipments')}</SectionTitle>
+                <Button
+                  variant="text"
+                  icon={ListChecks}
+                  label={t('batches.selectToAdd')}
+                  onPress={() =>
+                    navigation.navigate('BatchAdd', { batchId: batch.id })
+                  }
+                />
+              </Row>
+            )}
           </>
         }
         placeholder={
           <EmptyState
             isCompact
             title={t('batches.empty')}
-            message={
-              !getBatchEditBlocker(batch, user) &&
-              t('batches.emptyHint', { destination })
-            }
+            message={isEditable && t('batches.emptyHint', { destination })}
           />
         }
       />
@@ -114,3 +131,8 @@ function BatchDetailScreen({ batch }) {
 }
 
 export default withBatch(BatchDetailScreen);
+
+const styles = StyleSheet.create({
+  // The text button brings its own padding.
+  listTitle: { marginVertical: -spacing.sm, marginEnd: -spacing.md },
+});

@@ -19,6 +19,7 @@ import Sheet from '../../components/sheets/Sheet';
 import { getBatchReceiveBlocker } from '../../domain/batches';
 import { useFormatters, useTranslation } from '../../i18n';
 import { showSheet } from '../../store/overlayStore';
+import { useReceivingScans } from '../../store/receivingScans';
 import { findCachedShipment } from '../../store/shipments';
 
 function MissingSheet({ shipments, onClose }) {
@@ -42,12 +43,10 @@ function BatchReceiveScanScreen({ batch, navigation }) {
   const { origin } = useBatchLabels(batch);
   const { entries, logScan } = useScanLog();
   const { awaitedShipments, receiveShipments } = useBatchReceiving(batch);
+  const { scannedIds, addScan, deleteSavedScans } = useReceivingScans(batch.id);
   const { run, isRunning } = useAction();
   const isReceivedRef = useRef(false);
 
-  const scannedIds = new Set(
-    entries.filter(entry => !entry.refusal).map(entry => entry.id),
-  );
   const scannedShipments = awaitedShipments.filter(({ id }) =>
     scannedIds.has(id),
   );
@@ -68,6 +67,7 @@ function BatchReceiveScanScreen({ batch, navigation }) {
         isDestructive: true,
       }));
     if (canLeave) {
+      deleteSavedScans();
       navigation.dispatch(data.action);
     }
   });
@@ -83,11 +83,15 @@ function BatchReceiveScanScreen({ batch, navigation }) {
       refusal,
       isDuplicate: !refusal && scannedIds.has(shipment.id),
     });
+    if (!refusal) {
+      addScan(shipment.id);
+    }
   }
 
   async function submitReceipt() {
     isReceivedRef.current = await receiveShipments(scannedShipments);
     if (isReceivedRef.current) {
+      deleteSavedScans();
       navigation.goBack();
     }
   }

@@ -11,7 +11,7 @@ import SegmentedControl from '../../components/forms/SegmentedControl';
 import Header from '../../components/layout/Header';
 import List from '../../components/layout/List';
 import Screen from '../../components/layout/Screen';
-import { sortActiveFirst } from '../../domain/batches';
+import { sortByState } from '../../domain/batches';
 import { useTranslation } from '../../i18n';
 import { useBatches } from '../../store/batches';
 import { showSheet } from '../../store/overlayStore';
@@ -27,8 +27,9 @@ export default function BatchesScreen({ route, navigation }) {
   const outgoingBatches = useBatches('outgoing');
   const incomingBatches = useBatches('incoming');
   const isOutgoing = direction === 'outgoing';
-  const batches = sortActiveFirst(
+  const batches = sortByState(
     isOutgoing ? outgoingBatches : incomingBatches,
+    direction,
   );
   const arrivingCount = incomingBatches.filter(
     batch => batch.state === 'dispatched',

@@ -1,0 +1,203 @@
+import { dispatchAllToHerat, openBatch } from '../support/batchSteps';
+import { expect, test } from '../support/fixtures';
+
+const readBatch = (company, { id }) =>
+  company.send('kabul.manager', `GET /batches/${id}`);
+
+test('receiving by scan names a parcel that does not belong and where it goes', async ({
+  company,
+  openPhone,
+}) => {
+  const batch = await company.createBatch(await company.createShipments(2), {
+    state: 'dispatched',
+  });
+  const misrouted = await company.createShipment({
+    origin: 'herat',
+    destination: 'mazar',
+  });
+  const phone = await openPhone('herat.manager');
+  await openBatch(phone, batch.code, 'Incoming');
+  await phone.tap('Receive by scan');
+
+  await phone.scan(misrouted.code);
+
+  await expect(phone.getText(misrouted.code)).toBeVisible();
+  await expect(
+    phone.getText('Not in this batch: goes to Mazar-i-Sharif'),
+  ).toBeVisible();
+  await expect(phone.getText('0 of 2 scanned')).toBeVisible();
+});
+
+test('a parcel that is not scanned stays In Transit and is flagged at both branches', async ({
+  company,
+  openPhone,
+}) => {
+  const [scanned, missing] = await company.createShipments(2);
+  const foreign = await company.createShipment({ destination: 'mazar' });
+  const batch = await company.createBatch([scanned, missing], {
+    state: 'dispatched',
+  });
+  const kabul = await openPhone('kabul.manager');
+  const herat = await openPhone('herat.manager');
+  await openBatch(kabul, batch.code);
+  await openBatch(herat, batch.code, 'Incoming');
+
+  await herat.tap('Receive by scan');
+  await herat.scan(scanned.code);
+  await herat.scan(foreign.code);
+  await expect(herat.getText('not listed for your branch')).toBeVisible();
+  await herat.tap('See missing');
+  await expect(herat.sheet).toContainText(missing.code);
+  await herat.tap('Keep scanning');
+  await herat.tap('Receive 1');
+  await herat.tap('Receive the rest');
+
+  for (const phone of [herat, kabul]) {
+    await expect(phone.getRow(missing.code)).toContainText(
+      /In Transit.*Missing/,
+    );
+    await expect(phone.getRow(scanned.code)).toContainText('Arrived');
+  }
+});
+
+test('a missing parcel is received later', async ({ company, openPhone }) => {
+  const [received, missing] = await company.createShipments(2);
+  const batch = await company.createBatch([received, missing], {
+    state: 'dispatched',
+  });
+  await company.send('herat.manager', `POST /batches/${batch.id}/receive`, {
+    shipmentIds: [received.id],
+  });
+  const phone = await openPhone('herat.manager');
+  await openBatch(phone, batch.code, 'Incoming');
+
+  await phone.tap('Receive by list');
+  await phone.tap('Receive 1');
+
+  await expect
+    .poll(() => company.send('kabul.manager', `GET /shipments/${missing.id}`))
+    .toMatchObject({ status: 'arrived', isMissing: false });
+});
+
+test('the scans of an unfinished receipt survive a restart', async ({
+  company,
+  openPhone,
+}) => {
+  const shipments = await company.createShipments(2);
+  const batch = await company.createBatch(shipments, { state: 'dispatched' });
+  const phone = await openPhone('herat.manager');
+  await openBatch(phone, batch.code, 'Incoming');
+  await phone.tap('Receive by scan');
+  await phone.scan(shipments[0].code);
+  await expect(phone.getText('1 of 2 scanned')).toBeVisible();
+
+  await phone.page.reload();
+  await openBatch(phone, batch.code, 'Incoming');
+  await phone.tap('Receive by scan');
+
+  await expect(phone.getText('1 of 2 scanned')).toBeVisible();
+});
+
+test('a label that the camera reports 20 times is added once', async ({
+  company,
+  openPhone,
+}) => {
+  const [member, first, second] = await company.createShipments(3);
+  const batch = await company.createBatch([member]);
+  const phone = await openPhone('kabul.manager');
+  await openBatch(phone, batch.code);
+  await phone.tap('Scan to add');
+
+  for (const { code } of [...Array(20).fill(first), second]) {
+    await phone.scan(code);
+  }
+
+  await expect(phone.getText('3 in this batch')).toBeVisible();
+  await expect
+    .poll(async () => (await readBatch(company, batch)).shipmentIds)
+    .toHaveLength(3);
+  expect((await phone.getDeviceState()).vibrations).toEqual([
+    'success',
+    'success',
+  ]);
+});
+
+test('a batch made and dispatched offline reaches its destination after reconnection', async ({
+  company,
+  openPhone,
+}) => {
+  await company.createShipments(2);
+  const kabul = await openPhone('kabul.manager');
+  const herat = await openPhone('herat.manager');
+  await herat.openRoute('Batches');
+  await herat.tap('Incoming', 'radio');
+  await kabul.setAirplaneMode(true);
+  await dispatchAllToHerat(kabul);
+  await expect(kabul.getText('3 changes waiting to sync')).toBeVisible();
+
+  await kabul.setAirplaneMode(false);
+
+  await expect(kabul.getControl('KBL-B0001', 'heading')).toBeVisible();
+  await expect(herat.getRow('KBL-B0001')).toContainText(
+    /Dispatched.*2 shipments/,
+  );
+});
+
+test('a removed shipment leaves the batch on the server', async ({
+  company,
+  openPhone,
+}) => {
+  const [kept, removed] = await company.createShipments(2);
+  const batch = await company.createBatch([kept, removed]);
+  const phone = await openPhone('kabul.manager');
+  await openBatch(phone, batch.code);
+
+  await phone.tap('More actions');
+  await phone.tap('Remove shipments');
+  await phone.tap(phone.getRow(removed.code, 'checkbox'));
+  await phone.tap('Remove 1 from the batch');
+
+  await expect
+    .poll(() => readBatch(company, batch))
+    .toMatchObject({ shipmentIds: [kept.id] });
+});
+
+test('an edited driver phone is the one that is called', async ({
+  company,
+  openPhone,
+}) => {
+  const batch = await company.createBatch(await company.createShipments(1));
+  const phone = await openPhone('kabul.manager');
+  await openBatch(phone, batch.code);
+
+  await phone.tap('More actions');
+  await phone.tap('Edit vehicle and driver');
+  await phone.fill("Driver's phone (optional)", '۰۷۰۱۲۳۴۵۶۷');
+  await phone.tap('Save');
+  await phone.tap('Call the driver');
+
+  expect((await phone.getDeviceState()).openedUrls).toEqual([
+    'tel:+93701234567',
+  ]);
+});
+
+test('a batch that a colleague deletes says so on the phone that shows it', async ({
+  company,
+  openPhone,
+}) => {
+  const batch = await company.createBatch(await company.createShipments(1));
+  const supervisor = await openPhone('kabul.supervisor');
+  const manager = await openPhone('kabul.manager');
+  await openBatch(supervisor, batch.code);
+  await openBatch(manager, batch.code);
+
+  await manager.tap('More actions');
+  await manager.tap('Delete batch');
+  await manager.tap(
+    manager.sheet
+      .filter({ hasText: 'Delete this batch?' })
+      .getByRole('button', { name: 'Delete batch' }),
+  );
+
+  await expect(supervisor.getText('This batch is not here')).toBeVisible();
+});
