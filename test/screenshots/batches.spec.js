@@ -114,7 +114,7 @@ test('empty branch', async ({ openPhone }) => {
 
 test('first sync', async ({ openPhone }) => {
   const phone = await openPhone();
-  const failSync = await signInWithoutSync(phone);
+  const failSync = await phone.signInWithPendingSync('kabul.manager');
   await phone.openRoute('Batches');
   await captureScreen(phone, 'batches-loading');
 

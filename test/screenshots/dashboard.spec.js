@@ -1,4 +1,3 @@
-import { getPassword } from '../support/Company';
 import captureScreen from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
@@ -49,15 +48,9 @@ test('empty branch', async ({ openPhone }) => {
 
 test('first sync', async ({ openPhone }) => {
   const phone = await openPhone();
-  const heldRequest = new Promise(resolve => {
-    phone.page.route('**/sync*', resolve, { times: 1 });
-  });
-  await phone.submitSignIn('kabul.manager', getPassword('kabul.manager'));
-  const syncRequest = await heldRequest;
+  const failSync = await phone.signInWithPendingSync('kabul.manager');
   await captureScreen(phone, 'dashboard-loading');
 
-  await phone.page.route('**/sync*', request => request.abort());
-  await syncRequest.abort();
-  await expect(phone.getControl(phone.t('common.retry'))).toBeVisible();
+  await failSync();
   await captureScreen(phone, 'dashboard-error');
 });

@@ -35,9 +35,9 @@ test('out for delivery', async ({ company, openPhone }) => {
   await phone.tap(t('common.more'));
   await captureScreen(phone, 'shipment-actions');
   await phone.tap(t('shipmentDetail.actions.failedAttempt'));
-  await phone.tap(t('shipmentDetail.failedAttemptReasons.noAnswer'));
+  await phone.tap(t('assignments.reasons.absent'));
   await captureScreen(phone, 'shipment-failed-attempt');
-  await phone.tap(t('common.save'));
+  await phone.tap(t('assignments.logAttempt'));
 
   for (const tab of ['timeline', 'payments', 'details']) {
     await openTab(phone, tab);

@@ -37,6 +37,20 @@ export default class Phone {
     await expect(this.getText(new RegExp(this.t('common.live')))).toBeVisible();
   }
 
+  /** Signs in and leaves the first sync pending. Resolves with a function that makes it fail. */
+  async signInWithPendingSync(username) {
+    const pendingRequest = new Promise(resolve => {
+      this.page.route('**/sync*', resolve, { times: 1 });
+    });
+    await this.submitSignIn(username, getPassword(username));
+    const syncRequest = await pendingRequest;
+    return async () => {
+      await this.page.route('**/sync*', request => request.abort());
+      await syncRequest.abort();
+      await expect(this.getControl(this.t('common.retry'))).toBeVisible();
+    };
+  }
+
   /** Finds visible text that contains `text`, or matches it when it is a RegExp. */
   getText(text, options) {
     return this.screen.getByText(text, options).filter({ visible: true });

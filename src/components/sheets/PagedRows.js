@@ -5,10 +5,14 @@ import DividedRows from '../layout/DividedRows';
 
 const PAGE_SIZE = 30;
 
-/** Renders `items` inside a sheet, a page at a time because a sheet is not virtualized. */
-export default function PagedRows({ items, renderRow }) {
+/** Renders `items` a page at a time, for a sheet or card, which is not virtualized. */
+export default function PagedRows({
+  items,
+  initialCount = PAGE_SIZE,
+  renderRow,
+}) {
   const { t } = useTranslation();
-  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  const [rowCount, setRowCount] = useState(initialCount);
   return (
     <>
       <DividedRows>{items.slice(0, rowCount).map(renderRow)}</DividedRows>

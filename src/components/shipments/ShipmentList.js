@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
+import { memo, useEffect, useMemo, useRef } from 'react';
 import { LIMITS } from '../../domain/rules';
 import { hasCriteria } from '../../domain/shipmentFilter';
 import { useTranslation } from '../../i18n';
@@ -20,6 +20,7 @@ import SectionTitle from '../layout/SectionTitle';
 import ShipmentCard from './ShipmentCard';
 import ShipmentFilters from './ShipmentFilters';
 import useOlderShipments from './useOlderShipments';
+import useOpenShipment from './useOpenShipment';
 
 const HISTORY_HEADING = { id: 'history-heading' };
 const HISTORY_VALUES = { dayCount: LIMITS.cacheDays };
@@ -114,10 +115,7 @@ function ShipmentList({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filter]);
 
-  const openShipment = useCallback(
-    ({ id }) => navigation.navigate('ShipmentDetail', { shipmentId: id }),
-    [navigation],
-  );
+  const openShipment = useOpenShipment();
   const openForm = () => navigation.navigate('ShipmentForm');
 
   function renderRow({ item, index }) {
