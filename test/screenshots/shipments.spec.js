@@ -66,6 +66,32 @@ test('bulk status', async ({ company, openPhone }) => {
   await captureScreen(phone, 'bulk-result');
 });
 
+test('blocked status changes', async ({ company, openPhone }) => {
+  const unpaid = await company.createShipment({
+    origin: 'herat',
+    destination: 'kabul',
+    status: 'out_for_delivery',
+    itemValue: 500,
+  });
+  const dispatched = await company.createShipment({ status: 'in_transit' });
+  const phone = await openShipments(openPhone);
+  await phone.longPress(phone.getRow(dispatched.code));
+  await phone.tap(phone.t('bulk.changeStatus'));
+  await captureScreen(phone, 'bulk-no-options');
+  await phone.callDevice('pressBack');
+
+  await phone.tap(phone.getRow(unpaid.code, 'checkbox'));
+  await phone.tap(phone.t('bulk.changeStatus'));
+  await captureScreen(phone, 'bulk-unpaid');
+  await phone.callDevice('pressBack');
+  await expect(phone.sheet).toBeHidden();
+  await phone.tap(phone.t('common.close'));
+
+  await phone.tap(phone.getRow(unpaid.code));
+  await chooseStatus(phone, 'delivered');
+  await captureScreen(phone, 'status-payment-due');
+});
+
 test('offline', async ({ company, openPhone }) => {
   const { code } = await company.createShipment();
   const phone = await openShipments(openPhone);
