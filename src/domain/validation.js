@@ -119,6 +119,7 @@ const requiredText = requireField(acceptText);
 const requiredName = requireField(validateName);
 const requiredPhone = requireField(validatePhone);
 const requiredAmount = requireField(createIntegerRule(1, LIMITS.amount));
+const requiredReference = requireField(validateReference);
 const optionalNote = allowBlank(validateNote, '');
 
 export const SHIPMENT_FIELDS = {
@@ -151,15 +152,10 @@ export const EXPENSE_FIELDS = {
   note: optionalNote,
 };
 
-export const PAYMENT_FIELDS = {
-  amount: requiredAmount,
-  reference: requireField(validateReference),
-};
-
 export const PAYMENT_METHOD_FIELDS = {
   method: requireField(createChoiceRule(PAYMENT_METHODS)),
   reference: (text, { method }) =>
-    method === 'online' ? PAYMENT_FIELDS.reference(text) : { value: null },
+    method === 'online' ? requiredReference(text) : { value: null },
 };
 
 /** Returns the rule of an amount that cannot exceed `maxAmount`. */

@@ -5,6 +5,8 @@ import { getSelectedBranchId } from './branches';
 import { request } from './connection';
 import { selectItems, useFigures } from './figures';
 
+const BYTE_ORDER_MARK = '\uFEFF';
+
 export function useReport(range) {
   return useFigures('report', reportsApi.getReport, range);
 }
@@ -17,6 +19,11 @@ export function useBranchComparison({ from, to }) {
   });
 }
 
+/** Decoding a response can drop the mark, without which Excel misreads UTF-8. */
+function restoreByteOrderMark(text) {
+  return text.startsWith(BYTE_ORDER_MARK) ? text : BYTE_ORDER_MARK + text;
+}
+
 /** @param {'summary'|'payments'} name */
 export async function downloadReportCsv(name, { range, language }) {
   const { from, to } = range;
@@ -26,5 +33,8 @@ export async function downloadReportCsv(name, { range, language }) {
     language,
     branchId: getSelectedBranchId(),
   });
-  return { fileName: `karwan-${name}-${from}-${to}.csv`, text };
+  return {
+    fileName: `karwan-${name}-${from}-${to}.csv`,
+    text: restoreByteOrderMark(text),
+  };
 }

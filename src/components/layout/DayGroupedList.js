@@ -86,7 +86,7 @@ export default function DayGroupedList({
 }
 
 const styles = StyleSheet.create({
-  // The tabs span the card's padding, and their border covers the next row's divider.
+  // The tabs span the card's padding, and share one line with the next row's divider.
   tabs: {
     marginHorizontal: -spacing.lg,
     marginTop: -spacing.xs,

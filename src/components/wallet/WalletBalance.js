@@ -3,6 +3,8 @@ import Amount from '../Amount';
 import AppText from '../AppText';
 import Column from '../layout/Column';
 
+const UNKNOWN_AMOUNT = '–';
+
 /** The header's figures. `wallet` is undefined until it has loaded. */
 export default function WalletBalance({ wallet }) {
   const { t } = useTranslation();
@@ -17,17 +19,17 @@ export default function WalletBalance({ wallet }) {
         <Amount amount={wallet.balance} variant="display" isOnHeader />
       ) : (
         <AppText variant="display" color="onHeaderSecondary">
-          –
+          {UNKNOWN_AMOUNT}
         </AppText>
       )}
-      {wallet && (
-        <AppText variant="small" color="onHeaderSecondary">
-          {joinParts(
-            t('wallet.available', { amount: wallet.available }),
-            requested > 0 && t('wallet.requested', { amount: requested }),
-          )}
-        </AppText>
-      )}
+      <AppText variant="small" color="onHeaderSecondary">
+        {joinParts(
+          t('wallet.available', {
+            amount: wallet?.available ?? UNKNOWN_AMOUNT,
+          }),
+          requested > 0 && t('wallet.requested', { amount: requested }),
+        )}
+      </AppText>
     </Column>
   );
 }

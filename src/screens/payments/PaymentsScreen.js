@@ -77,7 +77,6 @@ export default function PaymentsScreen({ navigation, route }) {
         t(`common.paymentKinds.${payment.kind}`),
         t(`common.paymentMethods.${payment.method}`),
         formatTime(payment.at),
-        payment.collectedByName,
       )}
       onPress={() =>
         navigation.navigate('ShipmentDetail', {

@@ -14,7 +14,11 @@ import PayoutCard from '../../components/wallet/PayoutCard';
 import PayoutRow from '../../components/wallet/PayoutRow';
 import { getKabulDay } from '../../domain/calendar';
 import { useFormatters, useTranslation } from '../../i18n';
-import { useBranch } from '../../store/branches';
+import {
+  selectBranch,
+  useBranch,
+  useSelectedBranchId,
+} from '../../store/branches';
 import { useBranchComparison } from '../../store/reports';
 import { syncNow, useToday } from '../../store/syncStore';
 import { usePayouts } from '../../store/wallet';
@@ -56,6 +60,7 @@ function PayoutQueue({ paged, ...listProps }) {
 export default function PayoutsScreen() {
   const { t } = useTranslation();
   const [tab, setTab] = useState(TABS[0]);
+  const selectedBranchId = useSelectedBranchId();
   const isHistory = tab === HISTORY_TAB;
   const paged = usePayouts(isHistory ? {} : { state: tab });
 
@@ -82,6 +87,13 @@ export default function PayoutsScreen() {
           icon={Send}
           title={t(`payouts.empty.${tab}`)}
           message={t('payouts.emptyHint')}
+          action={
+            selectedBranchId && {
+              label: t('payouts.showAllBranches'),
+              variant: 'outlined',
+              onPress: () => selectBranch(null),
+            }
+          }
         />
       </QueryPlaceholder>
     ),

@@ -1,0 +1,98 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildIncomingShipment } from '../../../test/factories';
+import { pressControl, renderApp } from '../../../test/renderApp';
+import { endTestSession } from '../../../test/session';
+import { openCollectSheet } from './CollectSheet';
+
+afterEach(endTestSession);
+
+async function openSheet(overrides, options) {
+  const shipment = buildIncomingShipment({
+    status: 'out_for_delivery',
+    itemValue: 950,
+    shippingCharge: 250,
+    payer: 'receiver',
+    ...overrides,
+  });
+  const { api } = await renderApp({ shipments: [shipment] });
+  act(() => {
+    openCollectSheet(shipment.id, options);
+  });
+  return () => api.get('shipments', shipment.id);
+}
+
+function enterText(label, text) {
+  return act(async () =>
+    fireEvent.changeText(screen.getByLabelText(label), text),
+  );
+}
+
+function expectPayments(getServerShipment, payments) {
+  return waitFor(() =>
+    expect(getServerShipment().payments).toMatchObject(payments),
+  );
+}
+
+test('a part payment settles shipping before the item', async () => {
+  const getServerShipment = await openSheet();
+
+  await enterText('Amount', '۳۰۰');
+  await pressControl('Collect 300 AFN');
+
+  await expectPayments(getServerShipment, [
+    { kind: 'item', amount: 50 },
+    { kind: 'shipping', amount: 250 },
+  ]);
+});
+
+test('choosing a kind collects only that kind', async () => {
+  const getServerShipment = await openSheet();
+
+  await pressControl('Item', 'radio');
+  await pressControl('Collect 950 AFN');
+
+  await expectPayments(getServerShipment, [{ kind: 'item', amount: 950 }]);
+});
+
+test("the receiver is not asked for the sender's shipping", async () => {
+  await openSheet({ payer: 'sender' }, { side: 'receiver' });
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('950');
+});
+
+test('an amount above what is due is refused with the limit', async () => {
+  await openSheet();
+
+  await enterText('Amount', '1201');
+  await pressControl('Collect');
+
+  expect(await screen.findByText('Enter at most 1,200')).toBeOnTheScreen();
+});
+
+test('an online payment is sent with its reference', async () => {
+  const getServerShipment = await openSheet({ shippingCharge: 0 });
+
+  await pressControl('Online', 'radio');
+  await enterText('Reference', ' HP۴۴۱۲ ');
+  await pressControl('Collect 950 AFN');
+
+  await expectPayments(getServerShipment, [
+    { method: 'online', reference: 'HP4412' },
+  ]);
+});
+
+test('lowering the amount withdraws the delivery', async () => {
+  await openSheet();
+  await pressControl('Also mark as Delivered', 'checkbox');
+
+  await enterText('Amount', '300');
+
+  expect(screen.getByRole('checkbox', { checked: false })).toBeDisabled();
+});
+
+test('delivery is not offered before the shipment is out for delivery', async () => {
+  await openSheet({ status: 'in_transit' });
+
+  expect(screen.getByText('Collect payment')).toBeOnTheScreen();
+  expect(screen.queryByRole('checkbox')).toBeNull();
+});

@@ -1,0 +1,130 @@
+import { expect, test } from '../support/fixtures';
+import {
+  collectShipping,
+  createDelivery,
+  getKabulWallet,
+  selectLongRange,
+} from '../support/money';
+
+function getServerShipment(company, { id }) {
+  return company.send('kabul.manager', `GET /shipments/${id}`);
+}
+
+test('acceptance 6: Delivered is blocked until the receiver has paid in full', async ({
+  company,
+  openPhone,
+}) => {
+  const shipment = await createDelivery(company);
+  const phone = await openPhone('kabul.manager');
+  await phone.openShipment(shipment.code);
+
+  await phone.tap('Collect 500');
+  await phone.fill('Amount', '300');
+  await phone.tap('Collect 300 AFN');
+  await phone.tap('Change status');
+  await phone.tap(phone.sheet.getByRole('button', { name: /^Delivered/ }));
+  await expect(phone.getText('The receiver still owes 200 AFN')).toBeVisible();
+  await expect
+    .poll(() => getKabulWallet(company))
+    .toMatchObject({ balance: 300 });
+  expect((await getServerShipment(company, shipment)).status).toBe(
+    'out_for_delivery',
+  );
+
+  await phone.tap('Collect payment');
+  await phone.tap('Collect 200 AFN');
+  await phone.tap('Mark as Delivered');
+
+  await expect
+    .poll(() => getServerShipment(company, shipment))
+    .toMatchObject({ status: 'delivered' });
+  await phone.goBack();
+  await phone.tap('Close');
+  await phone.openRoute('Wallet');
+  await expect(phone.getText('500 available')).toBeVisible();
+});
+
+test('acceptance 7: an online payment needs a reference', async ({
+  company,
+  openPhone,
+}) => {
+  const shipment = await createDelivery(company);
+  const phone = await openPhone('kabul.manager');
+  await phone.openShipment(shipment.code);
+
+  await phone.tap('Collect 500');
+  await phone.tap('Online', 'radio');
+  await phone.tap('Collect 500 AFN');
+
+  await expect(phone.sheet.getByRole('alert')).toHaveText('This is required');
+  await expect(phone.getField('Reference')).toBeFocused();
+  expect((await getServerShipment(company, shipment)).payments).toEqual([]);
+});
+
+test('a payment and delivery made offline reach the server once', async ({
+  company,
+  openPhone,
+}) => {
+  const shipment = await createDelivery(company);
+  const phone = await openPhone('kabul.manager');
+  await phone.setAirplaneMode(true);
+  await phone.openShipment(shipment.code);
+
+  await phone.tap('Collect 500');
+  await phone.tap('Also mark as Delivered', 'checkbox');
+  await phone.tap('Collect 500 AFN');
+  await expect(phone.getText('3 changes waiting to sync')).toBeVisible();
+  await phone.page.reload();
+  await phone.openRoute('Payments');
+  await expect(phone.getText('500 AFN more is waiting to sync')).toBeVisible();
+
+  await phone.setAirplaneMode(false);
+
+  await expect(phone.getText('Shipping 100 + items 400')).toBeVisible();
+  await expect(phone.getText('waiting to sync')).toHaveCount(0);
+  expect((await getServerShipment(company, shipment)).status).toBe('delivered');
+  expect((await getKabulWallet(company)).balance).toBe(500);
+});
+
+test('voiding the payment of a cancelled shipment settles its refund', async ({
+  company,
+  openPhone,
+}) => {
+  const shipment = await collectShipping(company, 200);
+  const { version } = await getServerShipment(company, shipment);
+  await company.send('kabul.manager', `POST /shipments/${shipment.id}/status`, {
+    to: 'cancelled',
+    note: 'Booked by mistake',
+    version,
+  });
+  const phone = await openPhone('kabul.manager');
+  await phone.openRoute('Payments');
+  await phone.tap(phone.getRow(shipment.code));
+  await phone.tap('Payments', 'tab');
+  await expect(phone.getText('Refund due: 200 AFN')).toBeVisible();
+
+  await phone.tap(phone.getRow('Shipping · Cash'));
+  await phone.tap('Void payment');
+  await phone.tap('Money given back');
+  await phone.tap('Void payment');
+
+  await expect(phone.getRow('Voided')).toBeVisible();
+  await expect(phone.getText('Refund due')).toHaveCount(0);
+  expect((await getKabulWallet(company)).balance).toBe(0);
+});
+
+test('a range older than the cache is read from the server', async ({
+  company,
+  openPhone,
+}) => {
+  const shipment = await collectShipping(company, 200);
+  const phone = await openPhone('kabul.manager');
+  await phone.openRoute('Payments');
+  const response = phone.page.waitForResponse('**/payments?*');
+
+  await selectLongRange(phone);
+
+  expect((await response).ok()).toBe(true);
+  await expect(phone.getRow(shipment.code)).toBeVisible();
+  await expect(phone.getText('Shipping 200 + items 0')).toBeVisible();
+});
