@@ -10,13 +10,13 @@ from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from structlog.typing import EventDict, Processor, WrappedLogger
 
-PHONE_PATTERN = re.compile(r"(?:\+|\b0)[0-9]{9,16}\b")
+PHONE_PATTERN = re.compile(r"\+?\b[0-9]{7,17}\b")
 
 logger = structlog.get_logger()
 
 
 def redact_phones(wrapped: WrappedLogger, method_name: str, event: EventDict) -> EventDict:
-    """PostgreSQL quotes the failing row in a constraint error."""
+    """PostgreSQL quotes the failing row in a constraint error, and SQL can hold a search term."""
     if "exception" in event:
         event["exception"] = PHONE_PATTERN.sub("[phone]", event["exception"])
     return event

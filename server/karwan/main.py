@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -11,7 +12,7 @@ from karwan import health
 from karwan.auth.router import router as auth_router
 from karwan.batches.router import router as batches_router
 from karwan.body_limit import BodyLimitMiddleware
-from karwan.database import create_engine
+from karwan.database import create_engine, create_read_engine
 from karwan.employees.router import router as employees_router
 from karwan.error_handlers import add_error_handlers
 from karwan.expenses.router import router as expenses_router
@@ -50,6 +51,8 @@ ROUTERS = [
 
 @asynccontextmanager
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+    # A full collection would otherwise pause a request to scan everything that imports created.
+    gc.freeze()
     async with app.state.live_hub.run():
         yield
     await app.state.engine.dispose()
@@ -75,9 +78,10 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app = create_api()
     app.state.settings = settings
     app.state.engine = create_engine(settings)
+    app.state.read_engine = create_read_engine(app.state.engine)
     app.state.live_hub = LiveHub(settings)
     app.add_middleware(BodyLimitMiddleware)
-    app.add_middleware(GZipMiddleware, compresslevel=5)
+    app.add_middleware(GZipMiddleware, compresslevel=7)
     if settings.cors_origins:
         app.add_middleware(
             CORSMiddleware,

@@ -14,12 +14,14 @@ from sqlalchemy import (
     Enum,
     ForeignKey,
     MetaData,
+    Result,
     SQLColumnExpression,
     Text,
     Uuid,
     any_,
     bindparam,
     func,
+    literal,
 )
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, mapped_column
@@ -64,6 +66,21 @@ ServerTime = Annotated[datetime, mapped_column(server_default=func.now())]
 
 def bind_ids(name: str = "ids") -> BindParameter[Any]:
     return bindparam(name, type_=ARRAY(Uuid))
+
+
+def inline_value(value: Any) -> ColumnElement[Any]:
+    """Send `value` escaped in the SQL text rather than as a parameter.
+
+    PostgreSQL reuses a statement's plan for other parameter values. Inline a value that decides
+    which index is best, such as a search term or the condition of a partial index.
+    """
+    return literal(value, literal_execute=True)
+
+
+def read_dicts(result: Result[*tuple[Any, ...]]) -> list[dict[str, Any]]:
+    """Pydantic validates a dict in half the time that it takes for a row's attributes."""
+    names = list(result.keys())
+    return [dict(zip(names, row, strict=True)) for row in result.all()]
 
 
 def match_ids(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:

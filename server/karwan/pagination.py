@@ -9,6 +9,7 @@ from fastapi import Depends, Query
 from sqlalchemy import Select, SQLColumnExpression, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from karwan.orm import read_dicts
 from karwan.schemas import ResponseSchema
 
 DEFAULT_PAGE_SIZE = 50
@@ -73,10 +74,10 @@ async def fetch_page(
 ) -> Page[Item]:
     """Run `statement`, whose columns are the fields of `schema`, for one page."""
     statement = statement.add_columns(time_column.label("page_time"), id_column.label("page_id"))
-    rows = (await session.execute(limit_to_page(statement, page, time_column, id_column))).all()
+    rows = read_dicts(await session.execute(limit_to_page(statement, page, time_column, id_column)))
     next_cursor = None
     if len(rows) > page.limit:
         last_row = rows[page.limit - 1]
-        next_cursor = encode_cursor(last_row.page_time, last_row.page_id)
+        next_cursor = encode_cursor(last_row["page_time"], last_row["page_id"])
     items = [schema.model_validate(row) for row in rows[: page.limit]]
     return Page(items=items, next_cursor=next_cursor)

@@ -65,6 +65,19 @@ async def test_failed_commit_is_not_acknowledged(kabul_manager, herat, monkeypat
     assert (await kabul_manager.get("/shipments")).json()["items"] == []
 
 
+async def test_write_rolls_back_on_a_connection_that_served_a_read(kabul_manager, herat, settings):
+    body = build_shipment_body(herat)
+    await kabul_manager.post("/shipments", json=body)
+    for _ in range(settings.database_pool_size):
+        await kabul_manager.get("/shipments")
+
+    # The duplicate id is refused after the request has taken a shipment number.
+    await kabul_manager.post("/shipments", json=body)
+
+    response = await kabul_manager.post("/shipments", json=build_shipment_body(herat))
+    assert response.json()["code"] == "KBL-000002"
+
+
 async def test_oversized_body_is_refused_with_the_limit(anonymous):
     response = await anonymous.post("/auth/login", json={"identifier": "a" * MAX_JSON_BYTES})
 

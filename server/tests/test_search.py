@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 
 import pytest
 
-from karwan.dates import get_now
+from karwan.dates import MAX_ACTION_AGE, get_now
 from karwan.rules import Status
 from tests.helpers import get_error, list_ids
 
@@ -39,6 +39,27 @@ async def shipment(create_shipment):
 )
 async def test_search_finds_text_as_people_type_it(kabul_manager, shipment, search):
     assert await find_ids(kabul_manager, search=search) == list_ids([shipment])
+
+
+@pytest.mark.parametrize("search", ["z", "Sa", "گل", "kb", "33"])
+async def test_short_search_finds_the_start_of_a_word_or_any_digits(
+    kabul_manager, shipment, search
+):
+    assert await find_ids(kabul_manager, search=search) == list_ids([shipment])
+
+
+async def test_short_search_ignores_letters_inside_a_word(kabul_manager, shipment):
+    assert await find_ids(kabul_manager, search="rm") == []
+
+
+async def test_search_combines_with_a_status_filter(kabul_manager, create_shipment):
+    await create_shipment(receiver_name="Zarmina")
+    await create_shipment(status=Status.WAITING)
+    expected = await create_shipment(receiver_name="Zarmina", status=Status.WAITING)
+
+    found_ids = await find_ids(kabul_manager, search="zarmina", status=["waiting", "arrived"])
+
+    assert found_ids == list_ids([expected])
 
 
 @pytest.mark.parametrize("search", ["%", "_", "\\", "\0", "' OR 1=1 --"])
@@ -112,6 +133,17 @@ async def test_date_filter_uses_the_closing_time_of_a_final_shipment(
     delivered = await create_shipment(status=Status.DELIVERED, **times)
 
     assert await find_ids(kabul_manager, **{"from": "2027-01-05"}) == list_ids([delivered])
+
+
+async def test_date_filter_finds_a_closing_backdated_before_the_booking(
+    kabul_manager, create_shipment
+):
+    closed_at = datetime.fromisoformat("2027-01-01T08:00:00Z")
+    cancelled = await create_shipment(
+        status=Status.CANCELLED, status_at=closed_at, created_at=closed_at + MAX_ACTION_AGE
+    )
+
+    assert await find_ids(kabul_manager, to="2027-01-01") == list_ids([cancelled])
 
 
 async def test_pages_cover_both_directions_with_equal_times(

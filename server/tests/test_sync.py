@@ -118,6 +118,29 @@ async def test_paged_snapshot_resets_once(factory, kabul_manager, herat, small_p
     assert sorted(list_ids(list_shipments(pages))) == sorted(list_ids(shipments))
 
 
+async def test_paged_snapshot_covers_every_route(
+    factory, kabul, herat, mazar, kabul_manager, herat_manager, small_pages
+):
+    shipments = [
+        *await factory.create_shipments(kabul_manager.user, herat, 3),
+        *await factory.create_shipments(kabul_manager.user, mazar, 3),
+        *await factory.create_shipments(herat_manager.user, kabul, 3),
+    ]
+
+    pages = await pull_all(kabul_manager)
+
+    assert sorted(list_ids(list_shipments(pages))) == sorted(list_ids(shipments))
+
+
+async def test_event_ids_count_within_their_shipment(kabul_manager, create_shipment):
+    shipments = [await create_shipment(), await create_shipment()]
+    await set_statuses(kabul_manager, shipments, "waiting")
+
+    page = await pull(kabul_manager)
+
+    assert [list_ids(shipment["events"]) for shipment in page["shipments"]] == [["1"], ["1"]]
+
+
 async def test_change_during_a_snapshot_follows_it(factory, kabul_manager, herat, small_pages):
     shipments = await factory.create_shipments(kabul_manager.user, herat, 5)
     first_page = await pull(kabul_manager)

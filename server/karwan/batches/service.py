@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_, select, update
+from sqlalchemy import ColumnElement, or_, select, union_all, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -11,7 +11,7 @@ from karwan.batches.schemas import BatchCreate, BatchResponse, BatchUpdate
 from karwan.branches.models import Branch
 from karwan.branches.service import require_destination
 from karwan.errors import ErrorCode, NotFoundError, RuleError
-from karwan.pagination import Page, PageRequest, fetch_page
+from karwan.pagination import Page, PageRequest, fetch_page, limit_to_page
 from karwan.rules import Side
 from karwan.shipments.locking import LockedShipment, lock_shipments, update_shipments
 from karwan.shipments.models import Shipment
@@ -31,9 +31,18 @@ def match_batches(actor: Actor, direction: Direction | None = None) -> ColumnEle
 async def list_batches(
     session: AsyncSession, actor: Actor, direction: Direction | None, page: PageRequest
 ) -> Page[BatchResponse]:
+    # One index yields one direction in list order.
+    newest_ids = union_all(
+        *(
+            limit_to_page(
+                select(Batch.id).where(match_batches(actor, side)), page, Batch.created_at, Batch.id
+            )
+            for side in ([direction] if direction else Direction)
+        )
+    )
     return await fetch_page(
         session,
-        BATCH_ROWS.where(match_batches(actor, direction)),
+        BATCH_ROWS.where(Batch.id.in_(newest_ids)),
         page,
         schema=BatchResponse,
         time_column=Batch.created_at,

@@ -6,10 +6,21 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, FromClause, Select, func, literal_column, select, true
+from sqlalchemy import (
+    ColumnElement,
+    FromClause,
+    Select,
+    and_,
+    bindparam,
+    func,
+    literal_column,
+    select,
+    true,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from karwan.branches.models import Branch
+from karwan.branches.queries import IS_IN_SCOPE
 from karwan.dates import DateRange, get_now
 from karwan.employees.schemas import DriverPerformance
 from karwan.rules import ASSIGNED_STATUSES, LIMITS, Role, Status
@@ -45,11 +56,21 @@ def sum_totals(totals: Iterable[DeliveryTotals]) -> DeliveryTotals:
     return DeliveryTotals(*map(sum, zip(*map(astuple, totals), strict=True)))
 
 
-def match_closed(status: Status, date_range: DateRange) -> ColumnElement[bool]:
-    return (Shipment.status == status) & date_range.contains(Shipment.range_at)
+def build_parameters(date_range: DateRange) -> dict[str, Any]:
+    """An assignment made after `date_range` is not overdue in it."""
+    cutoff = min(get_now() - timedelta(hours=LIMITS.overdue_hours), date_range.end)
+    return {"start": date_range.start, "end": date_range.end, "overdue_cutoff": cutoff}
 
 
-def select_delivered(is_owner: ColumnElement[bool], date_range: DateRange) -> FromClause:
+def match_closed(status: Status) -> ColumnElement[bool]:
+    return and_(
+        Shipment.status == status,
+        Shipment.range_at >= bindparam("start"),
+        Shipment.range_at < bindparam("end"),
+    )
+
+
+def select_delivered(is_owner: ColumnElement[bool]) -> FromClause:
     # Two phones' clocks can put a delivery before its assignment.
     duration = func.greatest(Shipment.range_at - Shipment.assigned_at, timedelta())
     return (
@@ -58,26 +79,26 @@ def select_delivered(is_owner: ColumnElement[bool], date_range: DateRange) -> Fr
             func.count(Shipment.assigned_at).label("timed_delivery_count"),
             func.coalesce(func.date_part("epoch", func.sum(duration)), 0).label("seconds"),
         )
-        .where(is_owner, match_closed(Status.DELIVERED, date_range))
+        .where(is_owner, match_closed(Status.DELIVERED))
         .lateral()
     )
 
 
-def select_returned(is_owner: ColumnElement[bool], date_range: DateRange) -> FromClause:
+def select_returned(is_owner: ColumnElement[bool]) -> FromClause:
     return (
         select(func.count().label("returned"))
-        .where(is_owner, match_closed(Status.RETURNED, date_range))
+        .where(is_owner, match_closed(Status.RETURNED))
         .lateral()
     )
 
 
-def select_load(is_owner: ColumnElement[bool], date_range: DateRange) -> FromClause:
-    """An assignment made after `date_range` is not overdue in it."""
-    cutoff = min(get_now() - timedelta(hours=LIMITS.overdue_hours), date_range.end)
+def select_load(is_owner: ColumnElement[bool]) -> FromClause:
     return (
         select(
             func.count().label("active_load"),
-            func.count().filter(Shipment.assigned_at < cutoff).label("overdue"),
+            func.count()
+            .filter(Shipment.assigned_at < bindparam("overdue_cutoff"))
+            .label("overdue"),
         )
         .where(is_owner, Shipment.status.in_(ASSIGNED_STATUSES))
         .lateral()
@@ -85,12 +106,17 @@ def select_load(is_owner: ColumnElement[bool], date_range: DateRange) -> FromCla
 
 
 def add_totals(
-    owners: Select[*tuple[Any, ...]], is_owner: ColumnElement[bool], date_range: DateRange
+    owners: Select[*tuple[Any, ...]], is_owner: ColumnElement[bool]
 ) -> Select[*tuple[Any, ...]]:
     for select_totals in (select_delivered, select_returned, select_load):
-        totals = select_totals(is_owner, date_range)
+        totals = select_totals(is_owner)
         owners = owners.join(totals, true()).add_columns(*totals.c)
     return owners
+
+
+BRANCH_TOTALS = add_totals(
+    select(Branch.id).select_from(Branch).where(IS_IN_SCOPE), Shipment.dest_branch_id == Branch.id
+)
 
 
 def read_totals(row: Any) -> DeliveryTotals:
@@ -106,11 +132,8 @@ async def load_branch_totals(
 
     `sum_totals(result.values())` gives the figures of the whole scope.
     """
-    branches = select(Branch.id).select_from(Branch)
-    if branch_id:
-        branches = branches.where(Branch.id == branch_id)
     rows = await session.execute(
-        add_totals(branches, Shipment.dest_branch_id == Branch.id, date_range)
+        BRANCH_TOTALS, {"branch_id": branch_id, **build_parameters(date_range)}
     )
     return {row.id: read_totals(row) for row in rows}
 
@@ -133,7 +156,7 @@ async def load_driver_performance(
     )
     items = []
     for row in await session.execute(
-        add_totals(users, Shipment.assignee_id == User.id, date_range)
+        add_totals(users, Shipment.assignee_id == User.id), build_parameters(date_range)
     ):
         totals = read_totals(row)
         if row.role is Role.DRIVER or row.assigned or row.active_load or totals != DeliveryTotals():

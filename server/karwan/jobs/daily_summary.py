@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 from karwan.database import open_transaction
 from karwan.dates import DateRange, get_today
 from karwan.mail.service import MailTemplate, queue_mail
-from karwan.reports.service import compare_branches, load_branches, load_report
+from karwan.reports.service import compare_branches, load_report
 from karwan.rules import Role
 
 
@@ -16,8 +16,7 @@ async def queue_daily_summaries(engine: AsyncEngine) -> None:
     async with open_transaction(engine) as session:
         comparison = await compare_branches(session, date_range)
         for figures in comparison.items:
-            branches = await load_branches(session, figures.branch_id)
-            report = await load_report(session, branches, date_range)
+            report = await load_report(session, figures.branch_id, date_range)
             await queue_mail(
                 session,
                 template=MailTemplate.DAILY_SUMMARY,

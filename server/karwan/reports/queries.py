@@ -5,6 +5,7 @@ Each takes the parameters that `build_parameters` returns.
 
 from collections.abc import Sequence
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import (
     ARRAY,
@@ -15,9 +16,7 @@ from sqlalchemy import (
     ScalarSelect,
     SQLColumnExpression,
     Text,
-    all_,
     and_,
-    any_,
     bindparam,
     cast,
     func,
@@ -26,19 +25,18 @@ from sqlalchemy import (
 )
 
 from karwan.branches.models import Branch
+from karwan.branches.queries import IS_IN_SCOPE, SCOPE_BRANCH_ID
 from karwan.dates import DateRange
 from karwan.expenses.models import Expense
-from karwan.orm import bind_ids
+from karwan.orm import inline_value
 from karwan.payments.models import Payment, PaymentKind, PaymentState
 from karwan.rules import Status
 from karwan.shipments.models import Shipment
 
-BRANCH_IDS = bind_ids("branch_ids")
 
-
-def build_parameters(branches: Sequence[Branch], periods: Sequence[DateRange]) -> dict[str, Any]:
+def build_parameters(branch_id: UUID | None, periods: Sequence[DateRange]) -> dict[str, Any]:
     return {
-        "branch_ids": [branch.id for branch in branches],
+        "branch_id": branch_id,
         "first_day": periods[0].first_day,
         "last_day": periods[-1].last_day,
         "starts": [period.start for period in periods],
@@ -72,7 +70,7 @@ def select_revenue(kind: PaymentKind) -> ScalarSelect[int]:
         .where(
             Payment.branch_id == Branch.id,
             Payment.kind == kind,
-            Payment.state == PaymentState.RECORDED,
+            Payment.state == inline_value(PaymentState.RECORDED.value),
             match_period(Payment.at),
         )
         .correlate_except(Payment)
@@ -93,14 +91,19 @@ STATUS_PERIODS = (
 IS_COUNTED = and_(
     Shipment.status == STATUS_PERIODS.c.status, match_period(Shipment.range_at, STATUS_PERIODS)
 )
-OUTGOING_COUNT = count_shipments(Shipment.origin_branch_id == any_(BRANCH_IDS), IS_COUNTED)
-# A shipment between two of the branches is already counted as outgoing.
+OUTGOING_COUNT = count_shipments(Shipment.origin_branch_id == Branch.id, IS_COUNTED)
+# Zero for the whole company, where every shipment is already counted as outgoing.
 INCOMING_COUNT = count_shipments(
-    Shipment.dest_branch_id == any_(BRANCH_IDS),
-    Shipment.origin_branch_id != all_(BRANCH_IDS),
+    Shipment.dest_branch_id == SCOPE_BRANCH_ID,
+    Shipment.origin_branch_id != SCOPE_BRANCH_ID,
     IS_COUNTED,
 )
-STATUS_COUNTS = select(STATUS_PERIODS.c.status, OUTGOING_COUNT + INCOMING_COUNT)
+STATUS_COUNTS = (
+    select(STATUS_PERIODS.c.status, sum_integers(OUTGOING_COUNT + INCOMING_COUNT))
+    .select_from(STATUS_PERIODS)
+    .outerjoin(Branch, IS_IN_SCOPE)
+    .group_by(STATUS_PERIODS.c.status)
+)
 
 BOOKED_COUNT = count_shipments(
     Shipment.origin_branch_id == Branch.id, match_period(Shipment.created_at)
@@ -115,19 +118,22 @@ BOOKED = sum_integers(BOOKED_COUNT).label("booked")
 BRANCH_REVENUE = (
     select(*(sum_integers(select_revenue(kind)).label(kind.value) for kind in PaymentKind))
     .select_from(PERIODS)
-    .outerjoin(Branch, Branch.id == any_(BRANCH_IDS))
+    .outerjoin(Branch, IS_IN_SCOPE)
 )
 
 # One row per period, in the periods' order.
 REVENUE_BY_PERIOD = BRANCH_REVENUE.group_by(PERIODS.c.position).order_by(PERIODS.c.position)
 ACTIVITY_BY_PERIOD = REVENUE_BY_PERIOD.add_columns(
-    BOOKED, sum_integers(DELIVERED_COUNT).label("delivered")
+    BOOKED,
+    sum_integers(DELIVERED_COUNT).label("delivered"),
+    sum_integers(Branch.wallet_balance).label("wallet_balance"),
 )
 
 IS_EXPENSE_IN_RANGE = Expense.date.between(bindparam("first_day"), bindparam("last_day"))
 EXPENSES_BY_DAY_AND_CATEGORY = (
     select(Expense.date, Expense.category, func.sum(Expense.amount))
-    .where(Expense.branch_id == any_(BRANCH_IDS), IS_EXPENSE_IN_RANGE)
+    .join(Branch, Branch.id == Expense.branch_id)
+    .where(IS_IN_SCOPE, IS_EXPENSE_IN_RANGE)
     .group_by(Expense.date, Expense.category)
 )
 BRANCH_EXPENSES = (

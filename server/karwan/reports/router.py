@@ -38,8 +38,7 @@ async def get_report(
     session: Session, branch_id: BranchScope, date_range: ReportRange
 ) -> ReportResponse:
     """A final shipment counts on the day it closed, and an open one on the day it was booked."""
-    branches = await service.load_branches(session, branch_id)
-    return await service.load_report(session, branches, date_range)
+    return await service.load_report(session, branch_id, date_range)
 
 
 @router.get("/reports/branches", dependencies=[require_permission(Permission.VIEW_ALL_BRANCHES)])
@@ -57,7 +56,7 @@ async def export_summary(
 ) -> Response:
     """`language` defaults to the user's."""
     branches = await service.load_branches(session, branch_id)
-    report = await service.load_report(session, branches, date_range)
+    report = await service.load_report(session, branch_id, date_range)
     return Response(
         exports.format_summary(
             report, branches[0] if branch_id else None, language or actor.language

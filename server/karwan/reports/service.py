@@ -37,15 +37,16 @@ async def load_branches(session: AsyncSession, branch_id: UUID | None) -> Sequen
 
 async def count_statuses(
     session: AsyncSession,
-    branches: Sequence[Branch],
+    branch_id: UUID | None,
     *,
     open_range: DateRange,
     final_range: DateRange,
 ) -> dict[Status, int]:
     periods = [final_range if status in FINAL_STATUSES else open_range for status in Status]
-    parameters = queries.build_parameters(branches, periods)
+    parameters = queries.build_parameters(branch_id, periods)
     rows = await session.execute(queries.STATUS_COUNTS, parameters)
-    return {Status(status): shipment_count for status, shipment_count in rows}
+    counts = dict(rows.all())
+    return {status: counts[status] for status in Status}
 
 
 def sum_revenue(rows: Sequence[Row[*tuple[Any, ...]]]) -> Revenue:
@@ -57,20 +58,19 @@ def sum_revenue(rows: Sequence[Row[*tuple[Any, ...]]]) -> Revenue:
 async def load_dashboard(
     session: AsyncSession, branch_id: UUID | None, date_range: DateRange
 ) -> DashboardResponse:
-    branches = await load_branches(session, branch_id)
     today = get_today()
     days = DateRange(today - timedelta(days=CHART_DAY_COUNT - 1), today).list_days()
     periods = [date_range, *(DateRange(day, day) for day in days)]
-    parameters = queries.build_parameters(branches, periods)
+    parameters = queries.build_parameters(branch_id, periods)
     range_row, *day_rows = await session.execute(queries.ACTIVITY_BY_PERIOD, parameters)
     deliveries = sum_totals((await load_branch_totals(session, date_range, branch_id)).values())
     return DashboardResponse(
         status_counts=await count_statuses(
-            session, branches, open_range=ALL_TIME, final_range=date_range
+            session, branch_id, open_range=ALL_TIME, final_range=date_range
         ),
         delivered_count=range_row.delivered,
         revenue=sum_revenue([range_row]),
-        wallet_balance=sum(branch.wallet_balance for branch in branches),
+        wallet_balance=range_row.wallet_balance,
         completion_rate=deliveries.completion_rate,
         average_delivery_hours=deliveries.average_delivery_hours,
         days=[
@@ -86,11 +86,11 @@ async def load_dashboard(
 
 
 async def load_report(
-    session: AsyncSession, branches: Sequence[Branch], date_range: DateRange
+    session: AsyncSession, branch_id: UUID | None, date_range: DateRange
 ) -> ReportResponse:
     days = date_range.list_days()
     periods = [DateRange(day, day) for day in days]
-    parameters = queries.build_parameters(branches, periods)
+    parameters = queries.build_parameters(branch_id, periods)
     day_rows = (await session.execute(queries.REVENUE_BY_PERIOD, parameters)).all()
     revenue = sum_revenue(day_rows)
     expenses_by_day: Counter[date] = Counter()
@@ -102,7 +102,7 @@ async def load_report(
     expenses = ExpenseTotals(total=expenses_by_day.total(), by_category=expenses_by_category)
     return ReportResponse(
         status_counts=await count_statuses(
-            session, branches, open_range=date_range, final_range=date_range
+            session, branch_id, open_range=date_range, final_range=date_range
         ),
         revenue=revenue,
         expenses=expenses,
@@ -117,8 +117,7 @@ async def load_report(
 async def compare_branches(
     session: AsyncSession, date_range: DateRange
 ) -> BranchComparisonResponse:
-    branches = await load_branches(session, None)
-    parameters = queries.build_parameters(branches, [date_range])
+    parameters = queries.build_parameters(None, [date_range])
     deliveries = await load_branch_totals(session, date_range, None)
     return BranchComparisonResponse(
         items=[

@@ -37,7 +37,7 @@ def build_branch_indexes(branch_column: str) -> list[Index]:
     """Indexes for one side's list, list by status and sync window."""
     return [
         Index(None, branch_column, "created_at", "id"),
-        Index(None, branch_column, "status", "created_at", "id"),
+        Index(None, branch_column, "status", "created_at", "id", postgresql_include=["range_at"]),
         Index(None, branch_column, "updated_at"),
     ]
 

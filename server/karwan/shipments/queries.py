@@ -31,7 +31,7 @@ RETURN_RECORD = select(*ReturnRecord.__table__.columns).where(
 )
 EVENTS = (
     select(
-        cast(StatusEvent.id, Text).label("id"),
+        cast(func.row_number().over(order_by=StatusEvent.id), Text).label("id"),
         *(column for column in StatusEvent.__table__.columns if column.name != "id"),
         select_user_name(StatusEvent.by_user_id).label("by_user_name"),
         select_user_name(StatusEvent.assignee_id).label("assignee_name"),

@@ -50,7 +50,9 @@ async def list_shipments(
     direction: Direction | None = None,
 ) -> Page[ShipmentResponse]:
     """Newest first. Dates apply to the closing time of a final shipment, else to its booking."""
-    shipment_filter = search.ShipmentFilter(search_text, statuses or (), date_range, direction)
+    shipment_filter = search.ShipmentFilter(
+        search_text.strip(), frozenset(statuses or ()), date_range, direction
+    )
     return await search.list_shipments(session, actor, shipment_filter, page)
 
 

@@ -96,8 +96,7 @@ class ReturnStateRequest(QueuedRequest):
 
 
 class StatusEventResponse(ResponseSchema):
-    id: str
-    shipment_id: UUID
+    id: str = Field(description="The position in the shipment's timeline, from 1.")
     kind: EventKind
     from_status: Status | None = Field(serialization_alias="from")
     to_status: Status | None = Field(serialization_alias="to")

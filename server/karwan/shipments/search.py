@@ -1,32 +1,47 @@
 """Finding shipments: lists, search and lookup by code."""
 
-from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import datetime
+from functools import lru_cache
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, any_, false, or_, select, union_all
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    and_,
+    bindparam,
+    false,
+    or_,
+    select,
+    true,
+    tuple_,
+    union_all,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from karwan.auth.actor import Actor
-from karwan.dates import DateRange
+from karwan.dates import MAX_ACTION_AGE, MAX_DATE, DateRange, get_day_start
 from karwan.errors import NotFoundError
-from karwan.orm import bind_ids
-from karwan.pagination import Page, PageRequest, encode_cursor, fetch_page, limit_to_page
+from karwan.orm import inline_value, read_dicts
+from karwan.pagination import Page, PageRequest, encode_cursor, fetch_page
 from karwan.rules import ASSIGNED_STATUSES, Status
 from karwan.shipments.models import Shipment
 from karwan.shipments.queries import SHIPMENT_ROWS, load_shipment_detail, match_visible
 from karwan.shipments.schemas import Direction, ShipmentDetailResponse, ShipmentResponse
+from karwan.shipments.search_key import SHORT_QUERY_LENGTH
 from karwan.text import build_search_key, normalize_code
 
-SHIPMENTS_BY_IDS = SHIPMENT_ROWS.where(Shipment.id == any_(bind_ids())).order_by(
-    Shipment.created_at.desc(), Shipment.id.desc()
+IS_AFTER_CURSOR = tuple_(Shipment.created_at, Shipment.id) < tuple_(
+    bindparam("after_time", type_=Shipment.created_at.type),
+    bindparam("after_id", type_=Shipment.id.type),
 )
 
 
 @dataclass(frozen=True)
 class ShipmentFilter:
     search: str = ""
-    statuses: Sequence[Status] = ()
+    statuses: frozenset[Status] = frozenset()
     date_range: DateRange | None = None
     direction: Direction | None = None
 
@@ -35,34 +50,37 @@ def match_code(code: str) -> ColumnElement[bool]:
     return (Shipment.temp_code if code.startswith("TMP-") else Shipment.code) == code
 
 
+def match_key(key: str) -> ColumnElement[bool]:
+    """One or two letters match the start of a word. A key has no LIKE wildcard to escape."""
+    patterns = [f"%{key}%"]
+    # Any two digits are common, so a scan in list order fills a page at once.
+    if len(key) <= SHORT_QUERY_LENGTH and not key.isdigit():
+        patterns = [f"{key}%", f"% {key}%"]
+    return or_(*(Shipment.search_key.like(inline_value(pattern)) for pattern in patterns))
+
+
 def match_search(search: str) -> ColumnElement[bool]:
     key = build_search_key(search)
     if not key:
         return false()
-    # A key holds only letters and digits, so it has no LIKE wildcard.
-    contains_key = Shipment.search_key.like(f"%{key}%")
     code = normalize_code(search)
     if code is None:
-        return contains_key
+        return match_key(key)
     is_complete_code = build_search_key(code) == key
-    return match_code(code) if is_complete_code else or_(match_code(code), contains_key)
+    return match_code(code) if is_complete_code else or_(match_code(code), match_key(key))
 
 
-def build_conditions(shipment_filter: ShipmentFilter) -> list[ColumnElement[bool]]:
-    conditions = []
-    if shipment_filter.search.strip():
-        conditions.append(match_search(shipment_filter.search))
-    if shipment_filter.statuses:
-        conditions.append(Shipment.status.in_(shipment_filter.statuses))
-    if shipment_filter.date_range:
-        conditions.append(shipment_filter.date_range.contains(Shipment.range_at))
-    return conditions
+def match_range(date_range: DateRange) -> ColumnElement[bool]:
+    return and_(
+        Shipment.range_at >= inline_value(date_range.start),
+        Shipment.range_at < inline_value(date_range.end),
+    )
 
 
-def list_sides(branch_id: UUID, direction: Direction | None) -> list[ColumnElement[bool]]:
+def split_by_side(branch_id: UUID, direction: Direction | None) -> list[ColumnElement[bool]]:
     """Return disjoint conditions, each of which one index serves in list order."""
-    outgoing = Shipment.origin_branch_id == branch_id
-    incoming = Shipment.dest_branch_id == branch_id
+    outgoing = Shipment.origin_branch_id == inline_value(branch_id)
+    incoming = Shipment.dest_branch_id == inline_value(branch_id)
     match direction:
         case Direction.OUTGOING:
             return [outgoing]
@@ -72,21 +90,66 @@ def list_sides(branch_id: UUID, direction: Direction | None) -> list[ColumnEleme
             return [outgoing, incoming & ~outgoing]
 
 
+def split_by_status(shipment_filter: ShipmentFilter) -> list[ColumnElement[bool]]:
+    """An index yields one status in list order. A search would repeat its work for each."""
+    if not shipment_filter.statuses and not shipment_filter.date_range:
+        return [true()]
+    statuses = sorted(shipment_filter.statuses or Status)
+    conditions = [Shipment.status == inline_value(status.value) for status in statuses]
+    return [or_(*conditions)] if shipment_filter.search else conditions
+
+
+@lru_cache
+def select_page(
+    branch_id: UUID, shipment_filter: ShipmentFilter, row_count: int
+) -> Select[*tuple[Any, ...]]:
+    """Merge the first keys of several index scans, then load only the rows that remain.
+
+    The statement is cached because building it takes longer than running it.
+    """
+    keys = select(Shipment.created_at, Shipment.id).where(IS_AFTER_CURSOR)
+    if shipment_filter.search:
+        keys = keys.where(match_search(shipment_filter.search))
+    if shipment_filter.date_range:
+        keys = keys.where(match_range(shipment_filter.date_range))
+
+    def take_newest(statement: Any) -> Any:
+        created_at, shipment_id = statement.selected_columns
+        return statement.order_by(created_at.desc(), shipment_id.desc()).limit(
+            inline_value(row_count)
+        )
+
+    scans = [
+        take_newest(keys.where(side, status))
+        for side in split_by_side(branch_id, shipment_filter.direction)
+        for status in split_by_status(shipment_filter)
+    ]
+    page_keys = take_newest(select(union_all(*scans).subquery())).subquery()
+    return SHIPMENT_ROWS.join(page_keys, page_keys.c.id == Shipment.id).order_by(
+        page_keys.c.created_at.desc(), page_keys.c.id.desc()
+    )
+
+
+def get_first_page_key(date_range: DateRange | None) -> tuple[datetime, UUID]:
+    """Skip bookings too new for `date_range`: a closing is backdated by MAX_ACTION_AGE at most."""
+    end = date_range.end if date_range else get_day_start(MAX_DATE)
+    return end + MAX_ACTION_AGE, UUID(int=0)
+
+
 async def list_shipments(
     session: AsyncSession, actor: Actor, shipment_filter: ShipmentFilter, page: PageRequest
 ) -> Page[ShipmentResponse]:
-    keys = select(Shipment.created_at, Shipment.id).where(*build_conditions(shipment_filter))
-    scans = [
-        limit_to_page(keys.where(side), page, Shipment.created_at, Shipment.id)
-        for side in list_sides(actor.get_branch_id(), shipment_filter.direction)
-    ]
-    candidates = sorted(map(tuple, await session.execute(union_all(*scans))), reverse=True)
-    page_keys = candidates[: page.limit]
-    shipment_ids = [shipment_id for _, shipment_id in page_keys]
-    rows = await session.execute(SHIPMENTS_BY_IDS, {"ids": shipment_ids})
+    after_time, after_id = page.after or get_first_page_key(shipment_filter.date_range)
+    result = await session.execute(
+        select_page(actor.get_branch_id(), shipment_filter, page.limit + 1),
+        {"after_time": after_time, "after_id": after_id},
+    )
+    rows = read_dicts(result)
+    items = [ShipmentResponse.model_validate(row) for row in rows[: page.limit]]
+    has_more = len(rows) > page.limit
     return Page(
-        items=[ShipmentResponse.model_validate(row) for row in rows],
-        next_cursor=encode_cursor(*page_keys[-1]) if len(candidates) > page.limit else None,
+        items=items,
+        next_cursor=encode_cursor(items[-1].created_at, items[-1].id) if has_more else None,
     )
 
 

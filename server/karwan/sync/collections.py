@@ -5,7 +5,19 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, or_, select, true, union
+from sqlalchemy import (
+    ColumnElement,
+    CompoundSelect,
+    Select,
+    SQLColumnExpression,
+    any_,
+    func,
+    or_,
+    select,
+    true,
+    tuple_,
+    union,
+)
 
 from karwan.auth.actor import Actor
 from karwan.batches.models import Batch
@@ -23,6 +35,11 @@ from karwan.shipments.models import ReturnRecord, Shipment
 from karwan.shipments.queries import SHIPMENT_DETAIL_ROWS, match_branch
 from karwan.sync.models import Entity
 from karwan.users.models import User
+
+# A code starts with its origin, so this order keeps each route together. Neighbours then share
+# batches, staff and cities, which makes a compressed snapshot a fifth smaller.
+SHIPMENT_ORDER = (Shipment.dest_branch_id, Shipment.code)
+ShipmentKey = tuple[UUID, str]
 
 
 @dataclass(frozen=True)
@@ -45,7 +62,7 @@ def get_collection(entity: Entity, actor: Actor) -> Collection | None:
             rows = select(*User.__table__.columns).where(User.branch_id == branch_id)
             return Collection("users", User.id, rows)
         case Entity.SHIPMENT if branch_id:
-            rows = SHIPMENT_DETAIL_ROWS.where(match_branch(branch_id))
+            rows = SHIPMENT_DETAIL_ROWS.where(match_branch(branch_id)).order_by(*SHIPMENT_ORDER)
             return Collection("shipments", Shipment.id, rows)
         case Entity.BATCH if branch_id:
             is_own = or_(Batch.origin_branch_id == branch_id, Batch.dest_branch_id == branch_id)
@@ -72,22 +89,25 @@ def build_snapshot_windows(since: datetime) -> dict[Entity, ColumnElement[bool]]
     }
 
 
-def select_snapshot_shipment_ids(
-    branch_id: UUID, since: datetime, after_id: UUID | None
-) -> Select[UUID]:
+def select_snapshot_shipment_keys(
+    branch_id: UUID, since: datetime, after: ShipmentKey | None
+) -> CompoundSelect[UUID, str, UUID]:
     """Shipments that are open, recently updated, being returned, or paid to a driver."""
+    keys = select(*SHIPMENT_ORDER, Shipment.id)
+    if after:
+        keys = keys.where(tuple_(*SHIPMENT_ORDER) > after)
     sides = (Shipment.origin_branch_id == branch_id, Shipment.dest_branch_id == branch_id)
     windows = (Shipment.status.in_(OPEN_STATUSES), Shipment.updated_at >= since)
-    ids = union(
-        *(select(Shipment.id).where(side, window) for side in sides for window in windows),
-        select(ReturnRecord.shipment_id)
-        .join(Shipment)
-        .where(ReturnRecord.state != ReturnState.CLOSED, match_branch(branch_id)),
-        select(Payment.shipment_id).where(
-            Payment.branch_id == branch_id,
-            Payment.is_driver_cash,
-            Payment.handover_id.is_(None),
-            Payment.state == PaymentState.RECORDED,
-        ),
-    ).subquery()
-    return select(ids.c.id).where(ids.c.id > after_id if after_id else true()).order_by(ids.c.id)
+    returning_ids = select(ReturnRecord.shipment_id).where(ReturnRecord.state != ReturnState.CLOSED)
+    driver_cash_ids = select(Payment.shipment_id).where(
+        Payment.branch_id == branch_id,
+        Payment.is_driver_cash,
+        Payment.handover_id.is_(None),
+        Payment.state == PaymentState.RECORDED,
+    )
+    # As an array rather than a join: the planner overestimates these and would scan every shipment.
+    unsettled_ids = func.array(union(returning_ids, driver_cash_ids).scalar_subquery())
+    return union(
+        *(keys.where(side, window) for side in sides for window in windows),
+        keys.where(Shipment.id == any_(unsettled_ids), match_branch(branch_id)),
+    ).order_by(*SHIPMENT_ORDER)

@@ -1,6 +1,6 @@
 """The read side of sync: a paged snapshot that continues into the change log.
 
-A cursor is a feed position, followed during a snapshot by the last shipment id sent. The
+A cursor is a feed position, followed during a snapshot by the key of the last shipment. The
 position is always read before the records, so no record is older than its cursor.
 """
 
@@ -14,19 +14,20 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from karwan.auth.actor import Actor
 from karwan.dates import get_now
-from karwan.orm import match_ids
+from karwan.orm import match_ids, read_dicts
 from karwan.rules import LIMITS
 from karwan.sync.changes import get_feed_id
 from karwan.sync.collections import (
+    ShipmentKey,
     build_snapshot_windows,
     get_collection,
-    select_snapshot_shipment_ids,
+    select_snapshot_shipment_keys,
 )
 from karwan.sync.models import Change, Entity, Feed
 from karwan.sync.schemas import SyncPage
 
 PAGE_SIZE = 250
-CURSOR_PATTERN = r"^([0-9]{1,18}(_[0-9a-f]{32})?)?$"
+CURSOR_PATTERN = r"^([0-9]{1,18}(_[0-9a-f]{32}_[A-Z0-9-]{1,20})?)?$"
 
 FEED_POSITION = select(Feed.position).where(Feed.id == bindparam("feed_id"))
 
@@ -39,32 +40,39 @@ async def load_records(
     for entity, ids in ids_by_entity.items():
         if collection := get_collection(entity, actor):
             statement = collection.rows.where(match_ids(collection.id_column, ids))
-            rows = (await session.execute(statement)).all()
+            rows = read_dicts(await session.execute(statement))
             records[collection.name] = rows
-            records["removed"][collection.name] = ids - {row.id for row in rows}
+            records["removed"][collection.name] = ids - {row["id"] for row in rows}
     return records
 
 
 async def read_snapshot(
-    session: AsyncSession, actor: Actor, *, position: int, head: int, after_id: UUID | None = None
+    session: AsyncSession,
+    actor: Actor,
+    *,
+    position: int,
+    head: int,
+    after: ShipmentKey | None = None,
 ) -> SyncPage:
     since = get_now() - timedelta(days=LIMITS.cache_days)
-    shipment_ids: list[UUID] = []
+    keys = []
     if actor.branch_id:
-        statement = select_snapshot_shipment_ids(actor.branch_id, since, after_id)
-        shipment_ids = list(await session.scalars(statement.limit(PAGE_SIZE)))
-    records = await load_records(session, actor, {Entity.SHIPMENT: set(shipment_ids)})
-    if after_id is None:
+        statement = select_snapshot_shipment_keys(actor.branch_id, since, after)
+        keys = list(await session.execute(statement.limit(PAGE_SIZE)))
+    records = await load_records(session, actor, {Entity.SHIPMENT: {key.id for key in keys}})
+    if after is None:
         for entity, window in build_snapshot_windows(since).items():
             if collection := get_collection(entity, actor):
                 result = await session.execute(collection.rows.where(window))
                 records[collection.name] = result.all()
 
-    is_full = len(shipment_ids) == PAGE_SIZE
+    is_full = len(keys) == PAGE_SIZE
     return SyncPage(
-        cursor=f"{position}_{shipment_ids[-1].hex}" if is_full else str(position),
+        cursor=f"{position}_{keys[-1].dest_branch_id.hex}_{keys[-1].code}"
+        if is_full
+        else str(position),
         has_more=is_full or position < head,
-        reset=after_id is None,
+        reset=after is None,
         **records,
     )
 
@@ -95,12 +103,12 @@ async def read_changes(
 
 async def read_page(session: AsyncSession, actor: Actor, cursor: str) -> SyncPage:
     head = await session.scalar(FEED_POSITION, {"feed_id": get_feed_id(actor.branch_id)}) or 0
-    position, _, after_id = cursor.partition("_")
+    position, _, last_key = cursor.partition("_")
     # A cursor beyond the head means that the database was restored from a backup.
     if not cursor or int(position) > head:
         return await read_snapshot(session, actor, position=head, head=head)
-    if after_id:
-        return await read_snapshot(
-            session, actor, position=int(position), head=head, after_id=UUID(after_id)
-        )
+    if last_key:
+        dest_branch_id, code = last_key.split("_")
+        after = (UUID(dest_branch_id), code)
+        return await read_snapshot(session, actor, position=int(position), head=head, after=after)
     return await read_changes(session, actor, position=int(position), head=head)

@@ -697,6 +697,7 @@ def upgrade() -> None:
         "shipments",
         ["dest_branch_id", "status", "created_at", "id"],
         unique=False,
+        postgresql_include=["range_at"],
     )
     op.create_index(
         op.f("ix_shipments_dest_branch_id_status_range_at"),
@@ -722,6 +723,7 @@ def upgrade() -> None:
         "shipments",
         ["origin_branch_id", "status", "created_at", "id"],
         unique=False,
+        postgresql_include=["range_at"],
     )
     op.create_index(
         op.f("ix_shipments_origin_branch_id_status_range_at"),
