@@ -46,6 +46,7 @@ const services = {
 window.device = {
   getState: useDevice.getState,
   setState: useDevice.setState,
+  subscribe: useDevice.subscribe,
   setPermission,
   scanCode,
   pressBack,

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRecyclingState } from '@shopify/flash-list';
-import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { sortNewestFirst } from '../../domain/ordering';
 import { useFormatters, useTranslation } from '../../i18n';
 import { useShipment } from '../../store/shipments';
@@ -63,7 +62,6 @@ export default function DriverCashCard({ driverCash }) {
         }}
         primaryAction={{
           label: t('driverCash.receive'),
-          icon: HandCoins,
           onPress: () => openHandoverSheet(driverCash),
         }}
       />

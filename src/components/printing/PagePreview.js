@@ -49,7 +49,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.paper,
     boxShadow: `0 2px 8px ${colors.shadowStrong}`,
   },
-  compactPaper: { width: 152 },
+  compactPaper: { width: 140 },
   image: { width: '100%' },
   spinner: { flex: 1 },
 }));

@@ -47,6 +47,11 @@ export default function PrintSheet({ title, loadPages, onClose }) {
     }
   }, [isComplete, onClose, t]);
 
+  function cancelJob() {
+    job.cancel();
+    onClose();
+  }
+
   async function pairAndResume() {
     if (await pairPrinter()) {
       retry();
@@ -61,7 +66,7 @@ export default function PrintSheet({ title, loadPages, onClose }) {
           printer &&
           t('printing.printerAndPaper', { name: printer.name, paperMm })
         }
-        secondaryAction={{ label: t('common.cancel'), onPress: onClose }}
+        secondaryAction={{ label: t('common.cancel'), onPress: cancelJob }}
         primaryAction={
           error?.code === 'no_printer'
             ? { label: t('printing.pairing.title'), onPress: pairAndResume }
@@ -69,8 +74,6 @@ export default function PrintSheet({ title, loadPages, onClose }) {
         }
       >
         {error && <PrinterPrompt error={error} />}
-        <PagePreview raster={job.raster} isCompact />
-        {(!error || job.pageCount > 1) && <JobProgress job={job} />}
         {error?.code === 'printer_unreachable' && (
           <Button
             variant="text"
@@ -78,6 +81,8 @@ export default function PrintSheet({ title, loadPages, onClose }) {
             onPress={pairAndResume}
           />
         )}
+        <PagePreview raster={job.raster} isCompact />
+        {(!error || job.printedCount > 0) && <JobProgress job={job} />}
       </Sheet>
       {job.offscreenPage}
     </>

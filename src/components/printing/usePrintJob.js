@@ -7,7 +7,7 @@ import usePageCapture from './usePageCapture';
 import useTask from './useTask';
 
 /**
- * Captures and prints the pages of `loadPages` in order, until the component unmounts.
+ * Captures and prints the pages of `loadPages` in order, until `cancel` or an unmount.
  * `retry` resumes at the page that failed, with the pages that were first loaded.
  */
 export default function usePrintJob(loadPages) {

@@ -1,17 +1,19 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useServices } from '../../services/ServicesProvider';
 
 /**
  * Runs `task(signal)` on mount, when `task` changes and on `retry`. The signal aborts when the
- * next run starts or the component unmounts.
+ * next run starts, the component unmounts or `cancel` is called.
  */
 export default function useTask(task) {
   const { crashReporter } = useServices();
+  const controllerRef = useRef(null);
   const [attemptCount, setAttemptCount] = useState(0);
   const [state, setState] = useState({ isRunning: true, error: null });
 
   useEffect(() => {
     const controller = new AbortController();
+    controllerRef.current = controller;
     function finish(error) {
       if (controller.signal.aborted) {
         return;
@@ -27,5 +29,5 @@ export default function useTask(task) {
   }, [task, attemptCount, crashReporter]);
 
   const retry = useCallback(() => setAttemptCount(count => count + 1), []);
-  return { ...state, retry };
+  return { ...state, retry, cancel: () => controllerRef.current.abort() };
 }

@@ -38,7 +38,7 @@ function DrawerCard({ figures, rows, children }) {
       />
       {figures.unsynced > 0 && (
         <AppText variant="caption" tone="warning">
-          {t('dayClose.unsynced', { amount: formatMoney(figures.unsynced) })}
+          {t('dayClose.unsynced', { amount: figures.unsynced })}
         </AppText>
       )}
       {children}

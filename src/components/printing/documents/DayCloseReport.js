@@ -57,7 +57,7 @@ export default function DayCloseReport({ day, counted }) {
       {figures.unsynced > 0 && (
         <PaperSection isMinor>
           <PaperText variant="small">
-            {t('dayClose.unsynced', { amount: formatMoney(figures.unsynced) })}
+            {t('dayClose.unsynced', { amount: figures.unsynced })}
           </PaperText>
         </PaperSection>
       )}

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { getAmountsDue } from '../../../domain/money';
+import { getAmountsDue, getCollectBlocker } from '../../../domain/money';
 import { useFormatters, useTranslation } from '../../../i18n';
 import Row from '../../layout/Row';
 import PaperQrCode from '../paper/PaperQrCode';
@@ -13,7 +13,7 @@ function AmountDue({ shipment }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const amount = getAmountsDue(shipment).receiver;
-  if (amount === 0) {
+  if (amount === 0 || getCollectBlocker(shipment)) {
     return (
       <PaperText variant="title" isCentered>
         {t('printing.paper.nothingDue')}

@@ -6,7 +6,7 @@ import PaperRow from '../paper/PaperRow';
 import PaperSection from '../paper/PaperSection';
 
 // Each page is one bitmap in memory and one Bluetooth transfer.
-export const ROWS_PER_PAGE = 12;
+const ROWS_PER_PAGE = 12;
 
 function ShipmentHeading({ shipment }) {
   const { formatCode, formatMoney } = useFormatters();

@@ -35,15 +35,14 @@ function ManifestHeader({ batch }) {
 
 function CargoDetails({ shipment }) {
   const { t } = useTranslation();
-  const { formatWeight, joinParts } = useFormatters();
   return (
     <PaperRow
       variant="small"
       label={shipment.receiverName}
-      value={joinParts(
-        t('common.pieces', { count: shipment.pieces }),
-        formatWeight(shipment.weightKg),
-      )}
+      value={t('printing.manifest.cargo', {
+        count: shipment.pieces,
+        weight: shipment.weightKg,
+      })}
     />
   );
 }

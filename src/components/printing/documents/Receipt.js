@@ -1,4 +1,8 @@
-import { getAmountsDue } from '../../../domain/money';
+import {
+  getAmountsDue,
+  getCollectBlocker,
+  getRefundDue,
+} from '../../../domain/money';
 import { useFormatters, useTranslation } from '../../../i18n';
 import { usePreferencesStore } from '../../../store/preferencesStore';
 import { getTrackingUrl } from '../../../store/sessionStore';
@@ -29,40 +33,54 @@ function Party({ shipment, side }) {
 function Charges({ shipment }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
+  const { itemValue, shippingCharge } = shipment;
+  const { paid } = getAmountsDue(shipment);
+  return (
+    <PaperSection>
+      {Object.entries({ itemValue, shippingCharge, paid }).map(
+        ([name, amount]) => (
+          <PaperRow
+            key={name}
+            label={t(`printing.receipt.${name}`)}
+            value={formatMoney(amount)}
+          />
+        ),
+      )}
+    </PaperSection>
+  );
+}
+
+/** Nothing is due on a Cancelled or Returned shipment, but a refund may be. */
+function Balance({ shipment }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
   const due = getAmountsDue(shipment);
+  if (getCollectBlocker(shipment)) {
+    return (
+      <PaperRow
+        variant="title"
+        label={t('printing.receipt.refundDue')}
+        value={formatMoney(getRefundDue(shipment))}
+      />
+    );
+  }
   return (
     <>
-      <PaperSection>
-        <PaperRow
-          label={t('printing.receipt.itemValue')}
-          value={formatMoney(shipment.itemValue)}
-        />
-        <PaperRow
-          label={t('printing.receipt.shippingCharge')}
-          value={formatMoney(shipment.shippingCharge)}
-        />
-        <PaperRow
-          label={t('printing.receipt.paid')}
-          value={formatMoney(due.paid)}
-        />
-      </PaperSection>
-      <PaperSection isMinor>
-        <PaperRow
-          variant="title"
-          label={t('printing.paper.totalDue')}
-          value={formatMoney(due.total)}
-        />
-        {['sender', 'receiver']
-          .filter(side => due[side] > 0)
-          .map(side => (
-            <PaperRow
-              key={side}
-              variant="small"
-              label={t(`printing.receipt.dueFrom.${side}`)}
-              value={formatMoney(due[side])}
-            />
-          ))}
-      </PaperSection>
+      <PaperRow
+        variant="title"
+        label={t('printing.paper.totalDue')}
+        value={formatMoney(due.total)}
+      />
+      {['sender', 'receiver']
+        .filter(side => due[side] > 0)
+        .map(side => (
+          <PaperRow
+            key={side}
+            variant="small"
+            label={t(`printing.receipt.dueFrom.${side}`)}
+            value={formatMoney(due[side])}
+          />
+        ))}
     </>
   );
 }
@@ -99,6 +117,9 @@ export default function Receipt({ shipment }) {
         />
       </PaperSection>
       <Charges shipment={shipment} />
+      <PaperSection isMinor>
+        <Balance shipment={shipment} />
+      </PaperSection>
       <PaperSection>
         <PaperQrCode value={getTrackingUrl(shipment, language)} />
         <PaperText variant="small" isCentered>

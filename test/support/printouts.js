@@ -1,0 +1,102 @@
+import { expect } from '@playwright/test';
+import jsQR from 'jsqr';
+import { PNG } from 'pngjs';
+
+export const PRINTER_NAME = 'MTP-II';
+
+const BYTES_PER_PIXEL = 4;
+const BLACK_THRESHOLD = 128;
+
+/** Runs in the page. A document stays mounted while it prints, so its text can be kept with its raster. */
+function recordPrintedText() {
+  window.printedTexts = [];
+  window.device.subscribe((state, previousState) => {
+    if (state.printedImages !== previousState.printedImages) {
+      const page = document.querySelector('[data-testid="offscreen-page"]');
+      window.printedTexts.push(page?.innerText ?? '');
+    }
+  });
+}
+
+/** Pairs the fake printer in the Printer screen and returns to the previous screen. */
+export async function pairPrinter(phone, paperMm = 58) {
+  const { t } = phone;
+  await phone.page.evaluate(recordPrintedText);
+  await phone.openRoute('PrinterSettings');
+  await phone.tap(t('printing.find'));
+  await phone.tap(t('printing.millimetres', { paperMm }), 'radio');
+  await phone.tap(phone.getRow(PRINTER_NAME));
+  await expect(phone.sheet).toBeHidden();
+  await phone.goBack();
+}
+
+/** Turns the printer off as soon as it has printed `pageCount` pages. */
+export function turnPrinterOffAfter(phone, pageCount) {
+  return phone.page.evaluate(limit => {
+    const unsubscribe = window.device.subscribe(({ printedImages }) => {
+      if (printedImages.length === limit) {
+        unsubscribe();
+        window.device.setState({ isPrinterOn: false });
+      }
+    });
+  }, pageCount);
+}
+
+export function countPrintouts(phone) {
+  return phone.page.evaluate(
+    () => window.device.getState().printedImages.length,
+  );
+}
+
+/** Waits for the job to end with `expectedCount` pages in all, and returns each as `{file, png, text}`. */
+export async function waitForPrintouts(phone, expectedCount) {
+  await expect
+    .poll(() => countPrintouts(phone), { timeout: 45_000 })
+    .toBeGreaterThanOrEqual(expectedCount);
+  await expect(phone.getControl(phone.t('common.cancel'))).toBeHidden();
+  const { printedImages } = await phone.getDeviceState();
+  expect(printedImages).toHaveLength(expectedCount);
+  const texts = await phone.page.evaluate(() => window.printedTexts ?? []);
+  return printedImages.map(({ imageBase64 }, index) => {
+    const file = Buffer.from(imageBase64, 'base64');
+    const text = texts[index]?.replace(/\s+/g, ' ');
+    return { file, png: PNG.sync.read(file), text };
+  });
+}
+
+/** Returns the `[red, green, blue, alpha]` of every pixel. */
+export function listPixels({ width, height, data }) {
+  return Array.from({ length: width * height }, (_, index) => [
+    ...data.subarray(index * BYTES_PER_PIXEL, (index + 1) * BYTES_PER_PIXEL),
+  ]);
+}
+
+/** Returns rows of booleans, true where a one-bit print head burns a dot. */
+export function thresholdToRows({ width, height, data }) {
+  return Array.from({ length: height }, (_row, y) =>
+    Array.from(
+      { length: width },
+      (_column, x) => data[(y * width + x) * BYTES_PER_PIXEL] < BLACK_THRESHOLD,
+    ),
+  );
+}
+
+export function decodeQrCode(png) {
+  const pixels = thresholdToRows(png)
+    .flat()
+    .flatMap(isBlack => (isBlack ? [0, 0, 0, 255] : [255, 255, 255, 255]));
+  return jsQR(Uint8ClampedArray.from(pixels), png.width, png.height, {
+    inversionAttempts: 'dontInvert',
+  })?.data;
+}
+
+export async function openShipment(phone, { code }) {
+  await phone.openRoute('Shipments');
+  await phone.tap(phone.getRow(code));
+}
+
+/** Chooses an item of the shipment detail's menu, such as 'printReceipt'. */
+export async function chooseShipmentAction(phone, name) {
+  await phone.tap(phone.t('common.more'));
+  await phone.tap(phone.t(`shipmentDetail.actions.${name}`));
+}
