@@ -2,7 +2,7 @@ import fillShipmentForm from '../support/fillShipmentForm';
 import { expect, test } from '../support/fixtures';
 import {
   chooseShipmentAction,
-  decodeQrCode,
+  decodeOneBitQrCode,
   listPixels,
   openShipment,
   pairPrinter,
@@ -56,7 +56,7 @@ test('the QR of a 384-dot label decodes after thresholding to one bit', async ({
   const [{ png }] = await printLabels(phone, shipment);
 
   expect(png.width).toBe(384);
-  expect(decodeQrCode(png)).toBe(shipment.code);
+  expect(decodeOneBitQrCode(png)).toBe(shipment.code);
 });
 
 test('each piece has its own label, with one code and the amount marked as the total', async ({
@@ -72,7 +72,7 @@ test('each piece has its own label, with one code and the amount marked as the t
   const labels = await printLabels(phone, shipment);
 
   labels.forEach(({ png, text }, index) => {
-    expect(decodeQrCode(png)).toBe(shipment.code);
+    expect(decodeOneBitQrCode(png)).toBe(shipment.code);
     expect(text).toContain(`Piece ${index + 1}/2`);
     expect(text).toContain('Total due 1,200 AFN Collect once for all 2 pieces');
   });
@@ -100,7 +100,7 @@ test('after collection, scanning the second piece shows nothing due', async ({
   });
 
   await phone.tap('Scan');
-  await phone.scan(decodeQrCode(secondLabel.png));
+  await phone.scan(decodeOneBitQrCode(secondLabel.png));
 
   await expect(phone.getText('Paid in full')).toBeVisible();
 });
@@ -120,7 +120,9 @@ for (const [network, expectedCode] of [
     await phone.tap('Save and print');
 
     const labels = await waitForPrintouts(phone, 2);
-    const [firstCode, secondCode] = labels.map(({ png }) => decodeQrCode(png));
+    const [firstCode, secondCode] = labels.map(({ png }) =>
+      decodeOneBitQrCode(png),
+    );
     expect(firstCode).toMatch(expectedCode);
     expect(secondCode).toBe(firstCode);
   });
@@ -151,7 +153,7 @@ test.describe('in Pashto, in the dark theme, on a dense screen', () => {
       expect(pixels.every(([, , , alpha]) => alpha === 255)).toBe(true);
       // The 13 letters join into 7 shapes, some of which overlap.
       expect([4, 5, 6, 7]).toContain(countReceiverNameShapes(png));
-      expect(decodeQrCode(png)).toBe(shipment.code);
+      expect(decodeOneBitQrCode(png)).toBe(shipment.code);
     });
   }
 });
@@ -169,7 +171,7 @@ test("the receipt's QR is the tracking link", async ({
 
   const [{ png }] = await waitForPrintouts(phone, 1);
   const expectedUrl = `${company.serverUrl}/track/${shipment.trackingToken}?lang=en`;
-  expect(decodeQrCode(png)).toBe(expectedUrl);
+  expect(decodeOneBitQrCode(png)).toBe(expectedUrl);
   expect(await (await request.get(expectedUrl)).text()).toContain(
     shipment.code,
   );

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
-import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
+import decodeQrCode from './decodeQrCode';
 
 export const PRINTER_NAME = 'MTP-II';
 
@@ -12,8 +12,10 @@ function recordPrintedText() {
   window.printedTexts = [];
   window.device.subscribe((state, previousState) => {
     if (state.printedImages !== previousState.printedImages) {
-      const page = document.querySelector('[data-testid="offscreen-page"]');
-      window.printedTexts.push(page?.innerText ?? '');
+      const pages = [
+        ...document.querySelectorAll('[data-testid="offscreen-page"]'),
+      ];
+      window.printedTexts.push(pages.at(-1).innerText);
     }
   });
 }
@@ -81,13 +83,14 @@ export function thresholdToRows({ width, height, data }) {
   );
 }
 
-export function decodeQrCode(png) {
+export function decodeOneBitQrCode(png) {
   const pixels = thresholdToRows(png)
     .flat()
     .flatMap(isBlack => (isBlack ? [0, 0, 0, 255] : [255, 255, 255, 255]));
-  return jsQR(Uint8ClampedArray.from(pixels), png.width, png.height, {
-    inversionAttempts: 'dontInvert',
-  })?.data;
+  const { width, height } = png;
+  return decodeQrCode(
+    PNG.sync.write({ width, height, data: Buffer.from(pixels) }),
+  );
 }
 
 export async function openShipment(phone, { code }) {

@@ -1,7 +1,7 @@
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import Printer from 'lucide-react-native/icons/printer';
 import { useCallback, useState } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTranslation } from '../../i18n';
 import { useServices } from '../../services/ServicesProvider';
 import { showSheet } from '../../store/overlayStore';
@@ -10,6 +10,7 @@ import { useTheme } from '../../theme';
 import ListRow from '../ListRow';
 import EmptyState from '../feedback/EmptyState';
 import useAction from '../feedback/useAction';
+import Column from '../layout/Column';
 import DividedRows from '../layout/DividedRows';
 import Row from '../layout/Row';
 import SectionTitle from '../layout/SectionTitle';
@@ -112,18 +113,20 @@ function PairingSheet({ onClose }) {
         </SectionTitle>
         {isRunning && <ActivityIndicator color={colors.primary} />}
       </Row>
-      {error && <PrinterPrompt error={error} />}
-      {devices.length > 0 && (
-        <DeviceList devices={devices} onPaired={() => onClose(true)} />
-      )}
-      {devices.length === 0 && !isRunning && !error && (
-        <EmptyState
-          isCompact
-          icon={Printer}
-          title={t('printing.pairing.noneFound')}
-          message={t('printing.pairing.noneFoundHint')}
-        />
-      )}
+      <Column gap="md" style={styles.results}>
+        {error && <PrinterPrompt error={error} />}
+        {devices.length > 0 && (
+          <DeviceList devices={devices} onPaired={() => onClose(true)} />
+        )}
+        {devices.length === 0 && !isRunning && !error && (
+          <EmptyState
+            isCompact
+            icon={Printer}
+            title={t('printing.pairing.noneFound')}
+            message={t('printing.pairing.noneFoundHint')}
+          />
+        )}
+      </Column>
     </Sheet>
   );
 }
@@ -132,3 +135,8 @@ function PairingSheet({ onClose }) {
 export async function pairPrinter() {
   return Boolean(await showSheet(PairingSheet));
 }
+
+const styles = StyleSheet.create({
+  // Room for three devices, so that a row does not move under the finger as others are found.
+  results: { minHeight: 184 },
+});

@@ -28,8 +28,7 @@ function startJob(print, argument) {
 }
 
 function findPage() {
-  return screen.findByTestId('offscreen-page', {
-    ...INCLUDE_OFFSCREEN,
+  return screen.findByTestId('offscreen-page', INCLUDE_OFFSCREEN, {
     timeout: SERVER_CODE_TIMEOUT_MS * 2,
   });
 }
@@ -57,6 +56,9 @@ test('Cancel prints no further label', async () => {
   await act(async () => firstTransfer.resolve());
 
   expect(screen.queryByText('Piece 2/3', INCLUDE_OFFSCREEN)).toBeNull();
+  await waitFor(() =>
+    expect(screen.queryByText('Labels', INCLUDE_OFFSCREEN)).toBeNull(),
+  );
 });
 
 test(

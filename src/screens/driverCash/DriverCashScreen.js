@@ -34,12 +34,10 @@ export default function DriverCashScreen() {
   return (
     <Screen>
       <Header title={t('menu.routes.DriverCash')}>
-        {hasSnapshot && (
-          <HeaderAmount
-            label={t('driverCash.total')}
-            amount={sumAmounts(driverCash)}
-          />
-        )}
+        <HeaderAmount
+          label={t('driverCash.total')}
+          amount={hasSnapshot ? sumAmounts(driverCash) : undefined}
+        />
       </Header>
       <List
         key={tab}
