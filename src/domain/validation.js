@@ -199,10 +199,7 @@ export const CODE_FIELDS = { code: requireField(validateCode) };
 
 export const NOTE_FIELDS = { note: requireField(validateNote) };
 
-export const PICKUP_FIELDS = {
-  recipientName: requiredName,
-  ...PAYMENT_METHOD_FIELDS,
-};
+export const PICKUP_FIELDS = { recipientName: requiredName };
 
 export function parseForm(ruleSet, texts) {
   const values = {};

@@ -1,5 +1,5 @@
 import captureScreen from '../support/captureScreen';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 
 test.use({ hasDemoHistory: false });
 
@@ -109,4 +109,46 @@ test('returned, with a refund due', async ({ company, openPhone }) => {
   const phone = await openPhone('herat.manager');
   await phone.openShipment(shipment.code);
   await captureScreen(phone, 'shipment-returned');
+});
+
+test('missing from its batch', async ({ company, openPhone }) => {
+  const [received, missing] = await company.createShipments(2);
+  const batch = await company.createBatch([received, missing], {
+    state: 'dispatched',
+  });
+  await company.send('herat.manager', `POST /batches/${batch.id}/receive`, {
+    shipmentIds: [received.id],
+  });
+  const phone = await openPhone('herat.manager');
+  await phone.openShipment(missing.code);
+  await captureScreen(phone, 'shipment-missing');
+});
+
+test('outside the cache', async ({ company, openPhone }) => {
+  const shipment = await company.createShipment({
+    origin: 'herat',
+    destination: 'mazar',
+  });
+  const phone = await openPhone('kabul.manager');
+  const { page, t } = phone;
+  // The list offers a shipment that the server then does not return to this branch.
+  await page.route('**/shipments?*', route =>
+    route.fulfill({ json: { items: [shipment], nextCursor: null } }),
+  );
+  const heldRequest = new Promise(resolve => {
+    page.route(`**/shipments/${shipment.id}`, resolve, { times: 1 });
+  });
+  await phone.openRoute('Shipments');
+  await phone.screen.getByRole('searchbox').fill(shipment.code);
+  await phone.tap(phone.getRow(shipment.receiverName));
+  const request = await heldRequest;
+  await captureScreen(phone, 'shipment-loading');
+
+  await request.abort();
+  await expect(phone.getControl(t('common.retry'))).toBeVisible();
+  await captureScreen(phone, 'shipment-no-connection');
+
+  await phone.tap(t('common.retry'));
+  await expect(phone.getText(t('shipmentDetail.notFound'))).toBeVisible();
+  await captureScreen(phone, 'shipment-not-found');
 });

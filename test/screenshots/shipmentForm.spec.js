@@ -23,10 +23,8 @@ test('new shipment', async ({ company, openPhone }) => {
   await phone.tap(t('shipments.newShipment'));
   await captureScreen(phone, 'shipment-form');
 
-  await phone.tap(t('common.save'));
-  await captureScreen(phone, 'shipment-form-errors');
-
   await phone.fill(t('shipmentForm.fields.senderPhone'), '079');
+  await captureScreen(phone, 'shipment-form-suggestion');
   await phone.tap(/Arghandab/);
   await captureScreen(phone, 'shipment-form-known-sender');
 
@@ -40,6 +38,13 @@ test('new shipment', async ({ company, openPhone }) => {
   await phone.tap(t('common.save'));
   await expect(phone.getControl(/KBL-000003/, 'heading')).toBeVisible();
   await captureScreen(phone, 'shipment-booked');
+});
+
+test('errors', async ({ openPhone }) => {
+  const phone = await openPhone('kabul.manager');
+  await phone.tap(phone.t('shipments.newShipment'));
+  await phone.tap(phone.t('common.save'));
+  await captureScreen(phone, 'shipment-form-errors');
 });
 
 test('offline', async ({ openPhone }) => {

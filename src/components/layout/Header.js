@@ -15,6 +15,7 @@ import MenuButton from './MenuButton';
  */
 export default function Header({
   title,
+  titleVariant = 'title',
   subtitle,
   hasCloseIcon = false,
   onBack,
@@ -36,7 +37,7 @@ export default function Header({
         />
         <View style={styles.titles}>
           <AppText
-            variant="title"
+            variant={titleVariant}
             color="onHeader"
             role="heading"
             numberOfLines={1}

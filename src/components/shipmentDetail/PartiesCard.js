@@ -24,9 +24,7 @@ function Contact({ caption, name, phone }) {
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
           {caption}
         </AppText>
-        <AppText variant="strong" numberOfLines={2}>
-          {name}
-        </AppText>
+        <AppText variant="strong">{name}</AppText>
         {phone && (
           <AppText variant="caption" color="textSecondary">
             {formatPhone(phone)}

@@ -1,5 +1,5 @@
 import { getAmountsDue } from '../../domain/money';
-import { PICKUP_FIELDS } from '../../domain/validation';
+import { PAYMENT_METHOD_FIELDS, PICKUP_FIELDS } from '../../domain/validation';
 import { useFormatters, useTranslation } from '../../i18n';
 import { useServices } from '../../services/ServicesProvider';
 import { showSheet } from '../../store/overlayStore';
@@ -38,14 +38,21 @@ function PickupSheet({ openedShipment, onClose }) {
   // A payment from another phone changes the amount while the sheet is open.
   const { shipment = openedShipment } = useShipment(openedShipment.id);
   const amount = getAmountsDue(shipment).receiver;
-  const form = useValidatedForm(PICKUP_FIELDS, {
+  const fieldRules = {
+    ...PICKUP_FIELDS,
+    ...(amount > 0 && PAYMENT_METHOD_FIELDS),
+  };
+  const form = useValidatedForm(fieldRules, {
     recipientName: shipment.receiverName,
     ...DEFAULT_METHOD_TEXTS,
   });
 
   const submit = form.createSubmitHandler(
     async ({ recipientName, ...payment }) => {
-      await recordPickup(shipment.id, { recipientName, payment });
+      await recordPickup(shipment.id, {
+        recipientName,
+        payment: amount > 0 ? payment : undefined,
+      });
       vibrate('success');
       showToast(t('pickup.handedOver', { name: recipientName }));
       onClose();

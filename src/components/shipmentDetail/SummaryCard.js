@@ -80,7 +80,7 @@ export default function SummaryCard({ shipment }) {
           </Row>
           <Column>
             <RouteLabel record={shipment} variant="title" color="text" />
-            <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+            <AppText variant="caption" color="textSecondary" numberOfLines={2}>
               {shipment.description}
             </AppText>
             <AppText variant="caption" color="textSecondary">

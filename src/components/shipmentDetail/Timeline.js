@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { useFormatters, useTranslation } from '../../i18n';
+import { isolateText } from '../../i18n/bidi';
 import { useBranch } from '../../store/branches';
 import { useShipmentTimeline } from '../../store/shipments';
 import { createThemedStyles, radius, spacing, useTheme } from '../../theme';
@@ -28,7 +29,7 @@ function getEventKey({ kind, from, to, returnState }) {
 function TimelineRow({ event, branchNames, isLatest, isOldest }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { tones } = useTheme();
+  const { tones, isRtl } = useTheme();
   const { formatDateTime, joinParts } = useFormatters();
   const isPickup = event.kind === 'pickup';
   const tone =
@@ -49,7 +50,7 @@ function TimelineRow({ event, branchNames, isLatest, isOldest }) {
           })}
         </AppText>
         {event.note && !isPickup ? (
-          <AppText variant="small">{event.note}</AppText>
+          <AppText variant="small">{isolateText(event.note, isRtl)}</AppText>
         ) : null}
         <AppText variant="caption" color="textSecondary">
           {joinParts(formatDateTime(event.at), event.byUserName)}

@@ -1,15 +1,24 @@
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { compactText, normalizePhone } from '../../domain/input';
 import { useTranslation } from '../../i18n';
 import { useCustomerSuggestions } from '../../store/shipments';
+import { spacing } from '../../theme';
 import FormField from '../forms/FormField';
 import Column from '../layout/Column';
 import SectionTitle from '../layout/SectionTitle';
 import CustomerSuggestion from './CustomerSuggestion';
 import FieldRow from './FieldRow';
 
-function Suggestions({ form, role, recentCustomers, onSelect }) {
+function Suggestions({
+  form,
+  role,
+  recentCustomers,
+  isPhoneFocused,
+  onSelect,
+}) {
   const { t } = useTranslation();
   const [phoneText, name] = useWatch({
     control: form.control,
@@ -19,7 +28,17 @@ function Suggestions({ form, role, recentCustomers, onSelect }) {
   const isBlank = compactText(phoneText) === '';
   const isComplete = name !== '' && normalizePhone(phoneText) !== null;
   const customers = isBlank ? recentCustomers : matches;
-  if (isComplete || customers.length === 0) {
+  const isVisible = !isComplete && customers.length > 0;
+  const { scrollToField } = form;
+
+  // The system scrolls only the field above the keyboard, not the suggestions under it.
+  useEffect(() => {
+    if (isVisible && isPhoneFocused && Keyboard.isVisible()) {
+      scrollToField(`${role}Phone`, spacing.sm);
+    }
+  }, [isPhoneFocused, isVisible, role, scrollToField]);
+
+  if (!isVisible) {
     return null;
   }
   return (
@@ -47,6 +66,7 @@ export default function CustomerFields({
   onSelect,
 }) {
   const { t } = useTranslation();
+  const [isPhoneFocused, setIsPhoneFocused] = useState(false);
 
   // Both cards show the same short labels; a screen reader hears whose field it is.
   const getProps = (suffix, label) => {
@@ -60,11 +80,14 @@ export default function CustomerFields({
         {...getProps('Phone', t('common.phone'))}
         kind="phone"
         autoFocus={autoFocus}
+        onFocus={() => setIsPhoneFocused(true)}
+        onBlur={() => setIsPhoneFocused(false)}
       />
       <Suggestions
         form={form}
         role={role}
         recentCustomers={recentCustomers}
+        isPhoneFocused={isPhoneFocused}
         onSelect={onSelect}
       />
       <FieldRow>

@@ -1,7 +1,8 @@
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Lock from 'lucide-react-native/icons/lock';
 import Printer from 'lucide-react-native/icons/printer';
 
-import { useTranslation } from '../../i18n';
+import { useFormatters, useTranslation } from '../../i18n';
 import Banner from '../feedback/Banner';
 import FormError from '../forms/FormError';
 import Footer from '../layout/Footer';
@@ -9,8 +10,15 @@ import { printLabels } from '../printing/print';
 import ReceiverTotal from './ReceiverTotal';
 
 /** `onSave(values)` resolves with the shipment's id. `onReload` loads the form again. */
-export default function FormFooter({ form, lockReason, onSave, onReload }) {
+export default function FormFooter({
+  form,
+  lockReason,
+  refusal,
+  onSave,
+  onReload,
+}) {
   const { t } = useTranslation();
+  const { formatError } = useFormatters();
 
   async function saveAndPrint(values) {
     printLabels([await onSave(values)]);
@@ -44,6 +52,13 @@ export default function FormFooter({ form, lockReason, onSave, onReload }) {
         onPress: form.createSubmitHandler(saveAndPrint),
       }}
     >
+      {refusal && !form.isDirty && (
+        <Banner
+          icon={CloudAlert}
+          tone="danger"
+          message={t('shipmentForm.refused', { reason: formatError(refusal) })}
+        />
+      )}
       <FormError form={form} />
       <ReceiverTotal form={form} />
     </Footer>

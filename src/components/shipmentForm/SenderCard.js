@@ -1,5 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useFormatters, useTranslation } from '../../i18n';
 import { useOwnBranch } from '../../store/branches';
@@ -14,16 +15,23 @@ import useDestination from './useDestination';
 
 function SenderSummary({ form, onPress }) {
   const { t } = useTranslation();
-  const { joinParts } = useFormatters();
-  const texts = form.getValues(['senderName', 'senderPhone', 'senderCity']);
+  const { formatPhone, joinParts } = useFormatters();
+  const { senderName, senderPhone, senderCity } = form.getValues();
   return (
     <Card onPress={onPress} accessibilityHint={t('common.edit')}>
       <Row gap="md">
         <Column gap="xs" isFlexible>
-          <AppText variant="strong">{t('shipmentForm.sender')}</AppText>
-          <AppText variant="small" color="textSecondary" numberOfLines={2}>
-            {joinParts(...texts)}
+          <AppText variant="strong" numberOfLines={1}>
+            {joinParts(t('shipmentForm.sender'), senderCity)}
           </AppText>
+          <Row>
+            <AppText variant="small" numberOfLines={1} style={styles.name}>
+              {senderName}
+            </AppText>
+            <AppText variant="small" color="textSecondary">
+              {formatPhone(senderPhone)}
+            </AppText>
+          </Row>
         </Column>
         <Icon icon={Pencil} size={18} color="primary" />
       </Row>
@@ -64,3 +72,7 @@ export default function SenderCard({ form, isKnown, autoFocus }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  name: { flexShrink: 1 },
+});

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import { useState } from 'react';
 
 import { getEditBlocker, getLockedFields } from '../../domain/editing';
@@ -8,7 +7,6 @@ import { useOwnBranch } from '../../store/branches';
 import { createShipment, updateShipment } from '../../store/shipmentActions';
 import { useSyncStore } from '../../store/syncStore';
 import Card from '../Card';
-import Banner from '../feedback/Banner';
 import SyncBanner from '../feedback/SyncBanner';
 import { showToast } from '../feedback/Toaster';
 import FormField from '../forms/FormField';
@@ -42,7 +40,7 @@ export default function ShipmentForm({
   onReload,
 }) {
   const { t } = useTranslation();
-  const { formatBranchCity, formatError } = useFormatters();
+  const { formatBranchCity } = useFormatters();
   const navigation = useNavigation();
   const branchCity = formatBranchCity(useOwnBranch());
   const getBlockerMessage = useBlockerMessage(shipment);
@@ -76,17 +74,7 @@ export default function ShipmentForm({
   return (
     <>
       <ScrollContent ref={form.scrollRef}>
-        {refusal ? (
-          <Banner
-            icon={CloudAlert}
-            tone="danger"
-            message={t('shipmentForm.refused', {
-              reason: formatError(refusal),
-            })}
-          />
-        ) : (
-          <SyncBanner />
-        )}
+        {!refusal && <SyncBanner />}
         <SenderCard
           form={form}
           isKnown={Boolean(senderShipment)}
@@ -102,6 +90,7 @@ export default function ShipmentForm({
       <FormFooter
         form={form}
         lockReason={editBlocker && getBlockerMessage(editBlocker)}
+        refusal={refusal}
         onSave={original ? saveChanges : saveNewShipment}
         onReload={onReload}
       />

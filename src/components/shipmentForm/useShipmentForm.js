@@ -1,8 +1,7 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 
 import { SHIPMENT_FIELDS } from '../../domain/validation';
 import { useTranslation } from '../../i18n';
-import { spacing } from '../../theme';
 import useValidatedForm from '../forms/useValidatedForm';
 
 const FIELD_ORDER = [
@@ -21,6 +20,8 @@ const FIELD_ORDER = [
   'notes',
 ];
 const TEXT_FIELD_ORDER = FIELD_ORDER.filter(name => name !== 'destBranchId');
+
+const CARD_TITLE_CLEARANCE = 64;
 
 /**
  * A `useValidatedForm` for a shipment that scrolls `scrollRef` to its first error.
@@ -47,15 +48,19 @@ export default function useShipmentForm({
     });
   }, [serverErrors, setError]);
 
-  // Focus alone does not scroll to the branch picker, or to a field that has the focus already.
-  useEffect(() => {
-    const name = FIELD_ORDER.find(field => getFieldState(field).invalid);
+  const scrollToField = useCallback((name, topMargin) => {
     const scrollView = scrollRef.current;
     framesRef.current[name]?.measureLayout(
       scrollView.getInnerViewRef(),
-      (_x, y) => scrollView.scrollTo({ y: y - spacing.xl }),
+      (_x, y) => scrollView.scrollTo({ y: Math.max(0, y - topMargin) }),
     );
-  }, [getFieldState, serverErrors, submitCount]);
+  }, []);
+
+  // Focus alone does not scroll to the branch picker, or to a field that has the focus already.
+  useEffect(() => {
+    const name = FIELD_ORDER.find(field => getFieldState(field).invalid);
+    scrollToField(name, CARD_TITLE_CLEARANCE);
+  }, [getFieldState, scrollToField, serverErrors, submitCount]);
 
   function getFrameProps(name) {
     return {
@@ -77,5 +82,12 @@ export default function useShipmentForm({
     return { ...getFrameProps(name), nextField };
   }
 
-  return { ...form, scrollRef, lockedFields, getFrameProps, getTextFieldProps };
+  return {
+    ...form,
+    scrollRef,
+    scrollToField,
+    lockedFields,
+    getFrameProps,
+    getTextFieldProps,
+  };
 }

@@ -22,14 +22,17 @@ import SummaryCard from '../../components/shipmentDetail/SummaryCard';
 import Timeline from '../../components/shipmentDetail/Timeline';
 import { getPickupBlocker } from '../../domain/transitions';
 import { useFormatters, useTranslation } from '../../i18n';
+import { isolateText } from '../../i18n/bidi';
 import { useUser } from '../../store/sessionStore';
 import { useShipment } from '../../store/shipments';
 import { syncNow } from '../../store/syncStore';
+import { useTheme } from '../../theme';
 
 export default function ShipmentDetailScreen({ route }) {
   const { shipmentId, isNew } = route.params;
   const { t } = useTranslation();
   const { formatCode } = useFormatters();
+  const { isRtl } = useTheme();
   const user = useUser();
   const query = useShipment(shipmentId);
   const { shipment } = query;
@@ -55,6 +58,7 @@ export default function ShipmentDetailScreen({ route }) {
     <Screen>
       <Header
         title={formatCode(shipment.code)}
+        titleVariant={shipment.code === shipment.tempCode ? 'code' : 'title'}
         actions={<HeaderActions shipment={shipment} user={user} />}
       />
       <ScrollContent key={shipment.id} onRefresh={syncNow}>
@@ -62,7 +66,11 @@ export default function ShipmentDetailScreen({ route }) {
         {isJustBooked && <BookedCard shipment={shipment} />}
         <SummaryCard shipment={shipment} />
         {shipment.notes !== '' && (
-          <Banner icon={StickyNote} tone="neutral" message={shipment.notes} />
+          <Banner
+            icon={StickyNote}
+            tone="neutral"
+            message={isolateText(shipment.notes, isRtl)}
+          />
         )}
         <BalanceCard shipment={shipment} />
         {shipment.returnRecord && (

@@ -1,0 +1,108 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  DRIVER,
+  MANAGER,
+  buildIncomingShipment,
+  buildPayment,
+  buildShipment,
+  buildUser,
+} from '../../../test/factories';
+import { pressControl } from '../../../test/renderApp';
+import renderShipmentDetail from '../../../test/renderShipmentDetail';
+import { endTestSession } from '../../../test/session';
+import { i18n } from '../../i18n';
+
+afterEach(endTestSession);
+
+const buildAssignedShipment = () =>
+  buildIncomingShipment({
+    status: 'assigned',
+    assigneeId: DRIVER.id,
+    assigneeName: DRIVER.name,
+  });
+
+async function runMenuAction(name) {
+  await pressControl('More actions');
+  await pressControl(name);
+}
+
+function waitForServerFields(api, { id }, fields) {
+  return waitFor(() => expect(api.get('shipments', id)).toMatchObject(fields));
+}
+
+test('a cancelled shipment with a payment shows the refund', async () => {
+  await renderShipmentDetail(
+    buildShipment({
+      status: 'cancelled',
+      payments: [buildPayment({ kind: 'shipping', amount: 150 })],
+    }),
+  );
+
+  expect(screen.getByText('Refund due')).toBeOnTheScreen();
+  expect(screen.getByText('150')).toBeOnTheScreen();
+});
+
+test('a call from the Pashto screen opens a URL without bidi marks', async () => {
+  const { services } = await renderShipmentDetail(buildShipment(), {
+    user: { ...MANAGER, language: 'ps' },
+    preferences: { language: 'ps' },
+  });
+
+  await pressControl(i18n.t('common.call', { name: 'Zahra Noori', lng: 'ps' }));
+
+  expect(services.links.open).toHaveBeenCalledWith('tel:+93799876543');
+});
+
+test('a note appears on the timeline', async () => {
+  await renderShipmentDetail(buildShipment());
+
+  await runMenuAction('Add a note');
+  fireEvent.changeText(screen.getByLabelText('Note'), 'Corner dented');
+  await pressControl('Save');
+
+  expect(await screen.findByText('Corner dented')).toBeOnTheScreen();
+});
+
+test('Change driver gives the shipment to another driver', async () => {
+  const shipment = buildAssignedShipment();
+  const otherDriver = buildUser({ name: 'Nasir Tokhi', role: 'driver' });
+  const { api } = await renderShipmentDetail(shipment, {
+    users: [MANAGER, DRIVER, otherDriver],
+  });
+
+  await runMenuAction('Change driver');
+  await pressControl(/Nasir Tokhi/);
+
+  await waitForServerFields(api, shipment, { assigneeId: otherDriver.id });
+});
+
+test('Unassign returns the shipment to Arrived', async () => {
+  const shipment = buildAssignedShipment();
+  const { api } = await renderShipmentDetail(shipment);
+
+  await runMenuAction('Unassign');
+
+  await waitForServerFields(api, shipment, { status: 'arrived' });
+});
+
+test('the destination is told that only the origin cancels', async () => {
+  await renderShipmentDetail(buildIncomingShipment({ status: 'pending' }));
+
+  await pressControl('More actions');
+
+  expect(
+    screen.getByRole('button', {
+      name: 'Herat branch sends this shipment',
+    }),
+  ).toBeDisabled();
+});
+
+test('an online payment at the counter needs a reference', async () => {
+  await renderShipmentDetail(buildIncomingShipment({ itemValue: 500 }));
+  await pressControl('Hand over');
+
+  await pressControl('Online', 'radio');
+  await pressControl('Collect 500 AFN and hand over');
+
+  expect(screen.getByText('This is required')).toBeOnTheScreen();
+});
