@@ -1,6 +1,7 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Lock from 'lucide-react-native/icons/lock';
 import Printer from 'lucide-react-native/icons/printer';
+import { StyleSheet } from 'react-native';
 
 import { useFormatters, useTranslation } from '../../i18n';
 import Banner from '../feedback/Banner';
@@ -49,6 +50,7 @@ export default function FormFooter({
       primaryAction={{
         label: t('shipmentForm.saveAndPrint'),
         icon: Printer,
+        style: styles.wideButton,
         onPress: form.createSubmitHandler(saveAndPrint),
       }}
     >
@@ -64,3 +66,7 @@ export default function FormFooter({
     </Footer>
   );
 }
+
+const styles = StyleSheet.create({
+  wideButton: { flex: 1.6 },
+});
