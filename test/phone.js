@@ -29,12 +29,13 @@ export async function startPhone(api, { user = MANAGER, ...overrides } = {}) {
     await client.signIn({ identifier: user.username, password: PASSWORD });
   }
   const notices = [];
+  const onPulledChanges = jest.fn();
   const engine = createSyncEngine({
     ...device,
     user,
     client: client.bindUser(user.id),
     WebSocket: api.WebSocket,
-    listeners: { onNotice: item => notices.push(item) },
+    listeners: { onNotice: item => notices.push(item), onPulledChanges },
   });
   runningEngines.add(engine);
   await engine.start();
@@ -44,6 +45,7 @@ export async function startPhone(api, { user = MANAGER, ...overrides } = {}) {
     ...device,
     engine,
     notices,
+    onPulledChanges,
     enqueue: (...operations) => engine.enqueue(() => operations),
     getShipment: id => engine.getRecords().shipments.get(id),
     getItems: () => engine.getStatus().items,

@@ -61,8 +61,10 @@ export function createApiClient({
       }
     }
     if (session?.refreshToken === refreshToken) {
-      await saveSession(nextSession);
-      onSessionChange?.(nextSession);
+      // The session in memory changes even when the keychain fails.
+      await saveSession(nextSession).finally(() =>
+        onSessionChange?.(nextSession),
+      );
     }
   }
 

@@ -81,6 +81,14 @@ describe('an expired access token', () => {
     expect(await tokenStorage.load()).toBeNull();
   });
 
+  test('ends the session even when the keychain cannot be cleared', async () => {
+    api.revokeSessions();
+    tokenStorage.clear = () => Promise.reject(new Error('Keystore is locked'));
+
+    await expect(sendRequest()).rejects.toMatchObject({ code: 'storage_full' });
+    expect(onSessionChange).toHaveBeenCalledWith(null);
+  });
+
   test('is not revived by a refresh that ends after sign-out', async () => {
     const refresh = api.delayNextResponse(REFRESH_ROUTE);
     const result = sendRequest();

@@ -45,13 +45,16 @@ function toCachedShipment(detail) {
   return shipment;
 }
 
-/** Removes the user's cache, of every format version, and keeps the outbox. */
-export async function clearCache(deviceStorage, userId) {
-  const storage = createUserStorage(deviceStorage, userId);
-  // The cursor goes first, so an interrupted clear ends in a new snapshot.
+async function removeCacheKeys(storage) {
+  // The cursor goes first, so an interrupted removal ends in a new snapshot.
   await storage.remove([META_KEY]);
   const keys = await storage.listKeys();
   await storage.remove(keys.filter(key => key.startsWith('cache:')));
+}
+
+/** Removes the user's cache, of every format version, and keeps the outbox. */
+export function clearCache(deviceStorage, userId) {
+  return removeCacheKeys(createUserStorage(deviceStorage, userId));
 }
 
 /** The records that the server confirmed. Only pulls write them. */
@@ -71,9 +74,9 @@ export function createCache(storage) {
     meta = storedMeta ?? INITIAL_META;
   }
 
-  async function discard(keys) {
+  async function discard() {
     collections = createCollections();
-    await storage.remove(keys.filter(key => key.startsWith(CACHE_PREFIX)));
+    await removeCacheKeys(storage);
   }
 
   function listRemovedIds(name, page, isRetained) {

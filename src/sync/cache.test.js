@@ -127,6 +127,44 @@ test('an unreadable cache is replaced by a snapshot', async () => {
   expect(engine.getRecords().shipments.size).toBe(2);
 });
 
+test('an interrupted removal of an unreadable cache ends in a snapshot', async () => {
+  const api = createApiMock({ shipments: buildShipments(600) });
+  const phone = await startPhone(api);
+  const { storage } = phone;
+  const isChunkKey = key => key.includes(':shipments:');
+  const metaKey = [...storage.values.keys()].find(key => key.endsWith(':meta'));
+  const meta = storage.values.get(metaKey);
+  // The order of getAllKeys is unspecified; this one lists the cursor last.
+  storage.values.delete(metaKey);
+  storage.values.set(metaKey, meta);
+  storage.values.set([...storage.values.keys()].find(isChunkKey), '[{');
+  jest
+    .spyOn(storage, 'removeMany')
+    .mockImplementationOnce(async keys =>
+      keys.forEach(key => storage.values.delete(key)),
+    )
+    .mockRejectedValueOnce(new Error('The process is killed'));
+  await expect(phone.restart()).rejects.toThrow('killed');
+
+  const { engine } = await phone.restart();
+
+  expect(engine.getRecords().shipments.size).toBe(600);
+});
+
+test('a change to a record that is not cached is announced', async () => {
+  const api = createApiMock();
+  const phone = await startPhone(api);
+  phone.onPulledChanges.mockClear();
+
+  api.stub('GET /sync', ({ database, params }) => ({
+    ...database.readChanges(params.cursor),
+    cursor: String(Number(params.cursor) + 1),
+  }));
+  await phone.engine.syncNow();
+
+  expect(phone.onPulledChanges).toHaveBeenCalled();
+});
+
 test('a write is dated by the server clock', async () => {
   jest.useFakeTimers();
   const api = createApiMock();

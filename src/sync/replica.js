@@ -70,7 +70,7 @@ export function createReplica({ storage, user, files, listeners }) {
       await cache.load(keys);
     } catch (error) {
       listeners.onError(error);
-      await cache.discard(keys);
+      await cache.discard();
     }
     rebuildRecords();
     publishMeta();

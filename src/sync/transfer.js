@@ -67,13 +67,15 @@ export async function pushItems(context) {
 }
 
 export async function pullChanges({ replica, client, listeners }) {
+  const initialCursor = replica.getCursor();
   let hasChanges = false;
   let page;
   do {
     page = await getChanges(client.request, replica.getCursor());
     hasChanges = (await replica.applyPage(page, Date.now())) || hasChanges;
   } while (page.hasMore);
-  if (hasChanges) {
+  // A payout moves the cursor and changes no cached record.
+  if (hasChanges || page.cursor !== initialCursor) {
     listeners.onPulledChanges();
   }
 }
