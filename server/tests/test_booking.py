@@ -159,6 +159,24 @@ async def test_voided_payment_unlocks_the_charges(factory, kabul_manager, herat,
     assert (await edit(kabul_manager, shipment, herat, itemValue=5)).json()["itemValue"] == 5
 
 
+async def test_payment_at_the_destination_locks_the_destination(
+    factory, kabul_manager, herat_manager, mazar, create_shipment
+):
+    shipment = await create_shipment()
+    await factory.create_payment(herat_manager.user, shipment, 200, kind="shipping")
+
+    assert get_error(await edit(kabul_manager, shipment, mazar)) == (422, "charges_locked")
+
+
+async def test_payment_at_the_origin_allows_a_redirect(
+    factory, kabul_manager, mazar, create_shipment
+):
+    shipment = await create_shipment()
+    await factory.create_payment(kabul_manager.user, shipment, 200, kind="shipping")
+
+    assert (await edit(kabul_manager, shipment, mazar)).json()["destBranchId"] == str(mazar.id)
+
+
 async def test_redirect_leaves_the_open_batch(
     factory, kabul_manager, herat, mazar, create_shipment
 ):

@@ -26,10 +26,18 @@ export function getLockedFields(shipment, user) {
   if (editBlocker) {
     return Object.fromEntries(FORM_FIELDS.map(field => [field, editBlocker]));
   }
-  const hasPayments = getActivePayments(shipment).length > 0;
-  return hasPayments && !shipment.isCorrectable
-    ? Object.fromEntries(CHARGE_FIELDS.map(field => [field, 'charges_locked']))
-    : {};
+  const payments = getActivePayments(shipment);
+  if (payments.length === 0 || shipment.isCorrectable) {
+    return {};
+  }
+  // After a redirect, the former destination could not see or void its payment.
+  const isPaidAtDestination = payments.some(
+    payment => payment.branchId !== shipment.originBranchId,
+  );
+  const fields = isPaidAtDestination
+    ? [...CHARGE_FIELDS, 'destBranchId']
+    : CHARGE_FIELDS;
+  return Object.fromEntries(fields.map(field => [field, 'charges_locked']));
 }
 
 function getChangedFields(shipment, values) {

@@ -2,6 +2,7 @@ import {
   buildIncomingShipment,
   buildPayment,
   buildShipment,
+  HERAT,
   MANAGER,
 } from '../../test/factories';
 import { getLockedFields } from './editing';
@@ -48,6 +49,14 @@ test('a queued payment locks the charges', () => {
   expect(
     Object.keys(getLockedFields(buildShipment({ payments }), MANAGER)),
   ).toEqual(['itemValue', 'shippingCharge', 'payer']);
+});
+
+test('a payment at the destination locks the destination', () => {
+  const payments = [buildPayment({ branchId: HERAT.id })];
+
+  expect(getLockedFields(buildShipment({ payments }), MANAGER)).toMatchObject({
+    destBranchId: 'charges_locked',
+  });
 });
 
 test.each([

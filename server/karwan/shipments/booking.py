@@ -91,6 +91,18 @@ async def check_charges(
         raise RuleError(ErrorCode.CHARGES_LOCKED, message)
 
 
+async def check_redirect(session: AsyncSession, shipment: LockedShipment) -> None:
+    """After a redirect, the former destination could neither see nor void its payment."""
+    has_payment_at_destination = exists().where(
+        Payment.shipment_id == shipment.id,
+        Payment.branch_id != shipment.origin_branch_id,
+        Payment.state == PaymentState.RECORDED,
+    )
+    if await session.scalar(select(has_payment_at_destination)):
+        message = "destBranchId is locked while a payment is recorded at the destination"
+        raise RuleError(ErrorCode.CHARGES_LOCKED, message)
+
+
 async def edit_shipment(
     session: AsyncSession, actor: Actor, shipment_id: UUID, request: ShipmentUpdate
 ) -> None:
@@ -103,6 +115,7 @@ async def edit_shipment(
     values = get_form_values(request, shipment.code, shipment.temp_code)
     if request.dest_branch_id != shipment.dest_branch_id:
         await require_destination(session, request.dest_branch_id)
+        await check_redirect(session, shipment)
         values |= leave_batches(session, [shipment])
         record_change(session, Entity.SHIPMENT, shipment.id, [request.dest_branch_id])
     await append_events(session, actor, [shipment], kind=EventKind.EDIT, at=request.at)
