@@ -20,7 +20,7 @@ from karwan.migrations import upgrade_database
 from karwan.rules import Language, Role, export_rules
 from karwan.schemas import Password
 from karwan.settings import DatabaseSettings
-from karwan.text import normalize_username
+from karwan.text import normalize_branch_code, normalize_username
 from karwan.users import service as users
 from karwan.users.models import User
 from karwan.users.schemas import UserCreate
@@ -91,6 +91,7 @@ def create_branch(
     pashto_city: str | None = None,
 ) -> None:
     """Create a branch. A translated name or city defaults to the untranslated one."""
+    code = normalize_branch_code(code)
     translated = {
         Language.DARI: (dari_name, dari_city),
         Language.PASHTO: (pashto_name, pashto_city),
@@ -103,12 +104,12 @@ def create_branch(
 
     async def save_branch(session: AsyncSession, settings: DatabaseSettings) -> None:
         request = BranchCreate(
-            code=code.upper(), name=name, city=city, phone=phone, translations=translations
+            code=code, name=name, city=city, phone=phone, translations=translations
         )
         await branches.create_branch(session, request)
 
     run_transaction(save_branch)
-    typer.echo(f"Created branch {code.upper()}.")
+    typer.echo(f"Created branch {code}.")
 
 
 @app.command()
@@ -138,9 +139,10 @@ def create_user(
         )
         branch_id = None
         if branch is not None:
-            branch_id = await session.scalar(select(Branch.id).where(Branch.code == branch.upper()))
+            code = normalize_branch_code(branch)
+            branch_id = await session.scalar(select(Branch.id).where(Branch.code == code))
             if branch_id is None:
-                raise NotFoundError(f"branch {branch}")
+                raise NotFoundError(f"branch {code}")
         await users.create_user(session, settings, request, branch_id)
 
     run_transaction(save_user)

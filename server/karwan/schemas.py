@@ -1,5 +1,6 @@
 """Base classes and constrained field types of the JSON API."""
 
+from collections.abc import Callable
 from datetime import date, datetime
 from typing import Annotated
 
@@ -18,7 +19,7 @@ from pydantic_core import PydanticCustomError
 
 from karwan.dates import MAX_DATE, MIN_DATE, clamp_action_time, get_now
 from karwan.rules import LIMITS
-from karwan.text import normalize_phone, normalize_username
+from karwan.text import normalize_phone, normalize_username, trim_text
 
 
 class RequestSchema(BaseModel):
@@ -49,8 +50,9 @@ def parse_phone(text: str) -> str:
     return phone
 
 
-def prepare_username(value: object) -> object:
-    return normalize_username(value) if isinstance(value, str) else value
+def prepare_text(normalize: Callable[[str], str]) -> BeforeValidator:
+    """Apply `normalize` to a string before its constraints are checked."""
+    return BeforeValidator(lambda value: normalize(value) if isinstance(value, str) else value)
 
 
 def default_to_now(value: object) -> object:
@@ -64,17 +66,18 @@ def limit_length(min_length: int, max_length: int) -> StringConstraints:
 
 # PostgreSQL cannot store U+0000 in text.
 WITHOUT_NUL = AfterValidator(reject_nul)
+TRIMMED = prepare_text(trim_text)
 
-Name = Annotated[str, limit_length(1, LIMITS.name_length), WITHOUT_NUL]
-Note = Annotated[str, limit_length(0, LIMITS.note_length), WITHOUT_NUL]
-RequiredNote = Annotated[str, limit_length(1, LIMITS.note_length), WITHOUT_NUL]
+Name = Annotated[str, limit_length(1, LIMITS.name_length), WITHOUT_NUL, TRIMMED]
+Note = Annotated[str, limit_length(0, LIMITS.note_length), WITHOUT_NUL, TRIMMED]
+RequiredNote = Annotated[str, limit_length(1, LIMITS.note_length), WITHOUT_NUL, TRIMMED]
 Phone = Annotated[str, limit_length(1, 40), AfterValidator(parse_phone)]
 # A username starts with a letter, so it can never be read as a phone number.
 Username = Annotated[
     str,
     limit_length(LIMITS.username_min_length, LIMITS.username_max_length),
     Field(pattern=r"^[a-z][a-z0-9._-]*$"),
-    BeforeValidator(prepare_username),
+    prepare_text(normalize_username),
 ]
 Password = Annotated[
     str,

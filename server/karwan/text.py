@@ -9,6 +9,11 @@ DEFAULT_PHONE_REGION = "AF"
 TEMP_CODE_PATTERN = r"^TMP-[23456789ABCDEFGHJKMNPQRSTVWXYZ]{10}$"
 
 DIGIT_TABLE = str.maketrans("۰۱۲۳۴۵۶۷۸۹٠١٢٣٤٥٦٧٨٩", "0123456789" * 2)
+# Chat apps put direction marks around copied text. Inside a text, they and U+200C have a meaning.
+EDGE_CHARACTERS = (
+    " \t\r\n\u00a0\u061c\u200b\u200c\u200e\u200f\u202a\u202b\u202c\u202d\u202e"
+    "\u2066\u2067\u2068\u2069\ufeff"
+)
 LETTER_VARIANTS = {
     "ی": "يىېۍئے",
     "ک": "ك",
@@ -27,9 +32,17 @@ LETTER_TABLE = {
 }
 
 
+def trim_text(text: str) -> str:
+    return text.strip(EDGE_CHARACTERS)
+
+
+def convert_digits(text: str) -> str:
+    return text.translate(DIGIT_TABLE)
+
+
 def normalize_characters(text: str) -> str:
     """Return `text` in NFKC with ASCII digits and no invisible format characters."""
-    composed = unicodedata.normalize("NFKC", text).translate(DIGIT_TABLE)
+    composed = convert_digits(unicodedata.normalize("NFKC", text))
     return "".join(character for character in composed if unicodedata.category(character) != "Cf")
 
 
@@ -55,6 +68,10 @@ def normalize_phone(text: str) -> str | None:
 
 def normalize_username(text: str) -> str:
     return normalize_characters(text).strip().lower()
+
+
+def normalize_branch_code(text: str) -> str:
+    return normalize_characters(text).strip().upper()
 
 
 def format_code(branch_code: str, number: int) -> str:

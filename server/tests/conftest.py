@@ -2,16 +2,23 @@
 
 import asyncio
 import secrets
+import shlex
 
 import pytest
+from typer.testing import CliRunner
 
+from karwan import cli
+from karwan.mail.delivery import send_queued_mail
+from karwan.mail.settings import MailSettings
 from karwan.main import create_app
 from karwan.migrations import upgrade_database
 from karwan.rules import Role
 from karwan.settings import Settings
 from tests.database import create_database, delete_all_rows
 from tests.factories import ApiClient, Factory
-from tests.smtp import SmtpServer
+from tests.smtp import HOST, SmtpServer
+
+PASSWORD_INPUT = "a long password\n" * 2
 
 
 @pytest.fixture(scope="session")
@@ -109,7 +116,30 @@ def create_shipment(factory, kabul_manager, herat):
 
 
 @pytest.fixture
+def run_command(app, settings):
+    async def invoke(command_line, typed_input=PASSWORD_INPUT):
+        environment = {"DATABASE_URL": settings.database_url, "BCRYPT_ROUNDS": "4"}
+        return await asyncio.to_thread(
+            CliRunner().invoke, cli.app, shlex.split(command_line), typed_input, environment
+        )
+
+    return invoke
+
+
+@pytest.fixture
 def smtp_server():
     server = SmtpServer()
     yield server
     server.stop()
+
+
+@pytest.fixture
+def send_mail(engine, settings, smtp_server):
+    mail_settings = MailSettings(
+        database_url=settings.database_url,
+        smtp_host=HOST,
+        smtp_port=smtp_server.port,
+        smtp_security="none",
+        smtp_username=None,
+    )
+    return lambda: send_queued_mail(engine, mail_settings)

@@ -1,26 +1,10 @@
-import asyncio
 import json
-import shlex
 
 import pytest
-from typer.testing import CliRunner
 
-from karwan import cli
 from tests.helpers import get_error
 
 CREATE_USER = "create-user --username Laila --name 'Laila Azizi' --phone 0701234567"
-PASSWORD_INPUT = "a long password\n" * 2
-
-
-@pytest.fixture
-def run_command(app, settings):
-    async def invoke(command_line, typed_input=PASSWORD_INPUT):
-        environment = {"DATABASE_URL": settings.database_url, "BCRYPT_ROUNDS": "4"}
-        return await asyncio.to_thread(
-            CliRunner().invoke, cli.app, shlex.split(command_line), typed_input, environment
-        )
-
-    return invoke
 
 
 async def sign_in(client, username):

@@ -4,12 +4,10 @@ import pytest
 from sqlalchemy import func, select, update
 
 from karwan.database import open_transaction
-from karwan.mail.delivery import send_queued_mail
 from karwan.mail.models import MailMessage
 from karwan.mail.service import MailTemplate, queue_mail
-from karwan.mail.settings import MailSettings
 from karwan.rules import Language, Role
-from tests.smtp import HOST, REFUSED_ADDRESS
+from tests.smtp import REFUSED_ADDRESS
 
 PAYOUT = {"amount": 1500, "state": "approved", "note": "Rent", "actor_name": "Omar"}
 
@@ -27,18 +25,6 @@ def queue_payout_mail(engine, kabul):
             )
 
     return queue
-
-
-@pytest.fixture
-def send_mail(engine, settings, smtp_server):
-    mail_settings = MailSettings(
-        database_url=settings.database_url,
-        smtp_host=HOST,
-        smtp_port=smtp_server.port,
-        smtp_security="none",
-        smtp_username=None,
-    )
-    return lambda: send_queued_mail(engine, mail_settings)
 
 
 @pytest.fixture

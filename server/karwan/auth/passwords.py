@@ -1,4 +1,7 @@
-"""Password hashing. A hash takes about 300 ms, so it runs off the event loop."""
+"""Password hashing. A hash takes about 300 ms, so it runs off the event loop.
+
+Digits are hashed in ASCII, because the same key types another digit on a Dari or Pashto keyboard.
+"""
 
 from functools import cache
 
@@ -6,6 +9,7 @@ from passlib.context import CryptContext
 from starlette.concurrency import run_in_threadpool
 
 from karwan.settings import DatabaseSettings
+from karwan.text import convert_digits
 
 
 @cache
@@ -15,7 +19,8 @@ def get_context(rounds: int) -> CryptContext:
 
 
 async def hash_password(password: str, settings: DatabaseSettings) -> str:
-    return await run_in_threadpool(get_context(settings.bcrypt_rounds).hash, password)
+    context = get_context(settings.bcrypt_rounds)
+    return await run_in_threadpool(context.hash, convert_digits(password))
 
 
 async def verify_password(
@@ -23,4 +28,4 @@ async def verify_password(
 ) -> bool:
     """Without a hash it fails in the same time, so timing does not reveal which accounts exist."""
     context = get_context(settings.bcrypt_rounds)
-    return await run_in_threadpool(context.verify, password, password_hash)
+    return await run_in_threadpool(context.verify, convert_digits(password), password_hash)

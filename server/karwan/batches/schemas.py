@@ -6,12 +6,14 @@ from pydantic import Field
 
 from karwan.batches.models import BatchState
 from karwan.rules import LIMITS
-from karwan.schemas import WITHOUT_NUL, Phone, QueuedRequest, ResponseSchema, limit_length
+from karwan.schemas import TRIMMED, WITHOUT_NUL, Phone, QueuedRequest, ResponseSchema, limit_length
 from karwan.shipments.schemas import BulkResult
+
+VehiclePlate = Annotated[str, limit_length(0, LIMITS.name_length), WITHOUT_NUL, TRIMMED]
 
 
 class BatchUpdate(QueuedRequest):
-    vehicle_plate: Annotated[str, limit_length(0, LIMITS.name_length), WITHOUT_NUL] | None = None
+    vehicle_plate: VehiclePlate | None = None
     driver_phone: Phone | None = None
 
 

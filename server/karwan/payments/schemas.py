@@ -12,9 +12,16 @@ from karwan.schemas import (
     RequiredNote,
     ResponseSchema,
     limit_length,
+    prepare_text,
 )
+from karwan.text import normalize_characters
 
-Reference = Annotated[str, limit_length(0, LIMITS.reference_max_length), WITHOUT_NUL]
+Reference = Annotated[
+    str,
+    limit_length(0, LIMITS.reference_max_length),
+    WITHOUT_NUL,
+    prepare_text(normalize_characters),
+]
 
 
 class PaymentCreate(QueuedRequest):

@@ -9,6 +9,7 @@ from karwan.errors import ErrorCode
 from karwan.payments.schemas import PaymentResponse
 from karwan.rules import LIMITS, ReturnState, Status
 from karwan.schemas import (
+    TRIMMED,
     WITHOUT_NUL,
     Amount,
     Name,
@@ -39,7 +40,7 @@ class ShipmentForm(QueuedRequest):
     receiver_name: Name
     receiver_phone: Phone
     receiver_city: Name
-    description: Annotated[str, limit_length(0, LIMITS.description_length), WITHOUT_NUL]
+    description: Annotated[str, limit_length(0, LIMITS.description_length), WITHOUT_NUL, TRIMMED]
     pieces: Annotated[int, Field(strict=True, ge=1, le=LIMITS.pieces)]
     weight_kg: Annotated[float, Field(strict=True, gt=0, le=LIMITS.weight_kg, allow_inf_nan=False)]
     item_value: Amount

@@ -30,7 +30,7 @@ from karwan.shipments.models import Shipment
 from karwan.shipments.queries import SHIPMENT_ROWS, load_shipment_detail, match_visible
 from karwan.shipments.schemas import Direction, ShipmentDetailResponse, ShipmentResponse
 from karwan.shipments.search_key import SHORT_QUERY_LENGTH
-from karwan.text import build_search_key, normalize_code
+from karwan.text import build_search_key, normalize_characters, normalize_code
 
 IS_AFTER_CURSOR = tuple_(Shipment.created_at, Shipment.id) < tuple_(
     bindparam("after_time", type_=Shipment.created_at.type),
@@ -182,6 +182,6 @@ def match_scanned_text(text: str) -> ColumnElement[bool]:
     if code := normalize_code(text):
         return match_code(code)
     try:
-        return Shipment.tracking_token == UUID(text.strip())
+        return Shipment.tracking_token == UUID(normalize_characters(text).strip())
     except ValueError:
         return false()

@@ -1,9 +1,10 @@
+from typing import Annotated
 from uuid import UUID, uuid4
 
 from pydantic import EmailStr, Field
 
 from karwan.rules import Language, Role
-from karwan.schemas import Name, Password, Phone, RequestSchema, ResponseSchema, Username
+from karwan.schemas import TRIMMED, Name, Password, Phone, RequestSchema, ResponseSchema, Username
 
 
 class UserCreate(RequestSchema):
@@ -13,7 +14,7 @@ class UserCreate(RequestSchema):
     phone: Phone
     role: Role
     password: Password
-    email: EmailStr | None = None
+    email: Annotated[EmailStr, TRIMMED] | None = None
     language: Language = Language.ENGLISH
 
 

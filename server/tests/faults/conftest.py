@@ -1,0 +1,29 @@
+import pytest
+
+from karwan.rules import Role
+from tests.faults.valid_values import create_valid_values
+from tests.test_route_access import ACCESS
+
+
+@pytest.fixture
+async def clients(factory, kabul):
+    """A signed-in client of each role; all but the administrator work in Kabul."""
+    return {
+        role: await factory.create_client(role, None if role is Role.ADMIN else kabul)
+        for role in Role
+    }
+
+
+@pytest.fixture
+def send_fields(factory, kabul, clients):
+    """Send a request that is valid apart from `fields`, as a role that may call `route`."""
+
+    async def send_request(route, **fields):
+        method, path = route.split()
+        values = await create_valid_values(factory, kabul, clients, route)
+        client = clients[Role.MANAGER if Role.MANAGER in ACCESS[route].roles else Role.ADMIN]
+        # A route ignores the fields that it does not declare.
+        body = {name: values[name] for name in values if name not in ("file", "tracking_token")}
+        return await client.request(method, path.format(**values), json=body | fields)
+
+    return send_request

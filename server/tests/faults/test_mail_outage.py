@@ -1,0 +1,45 @@
+"""The API with Redis and SMTP both down."""
+
+import socket
+from uuid import uuid4
+
+import httpx
+import pytest
+
+from karwan.rules import Role
+from tests.faults.network import TIMEOUT_SECONDS
+from tests.faults.workers import run_worker
+from tests.smtp import HOST
+
+
+@pytest.fixture
+def worker(settings, smtp_server):
+    # A bound port that does not listen refuses every connection.
+    with socket.socket() as redis_socket:
+        redis_socket.bind((HOST, 0))
+        environment = {
+            "REDIS_URL": f"redis://{HOST}:{redis_socket.getsockname()[1]}",
+            "SMTP_HOST": HOST,
+            "SMTP_PORT": str(smtp_server.port),
+        }
+        with run_worker(settings, **environment) as worker:
+            yield worker
+
+
+async def test_payout_is_accepted_and_its_mail_goes_out_later(
+    worker, factory, send_mail, smtp_server, kabul_manager, create_shipment
+):
+    await factory.create_user(Role.ADMIN, None, email="admin@karwan.test")
+    await factory.create_payment(kabul_manager.user, await create_shipment(), 1000)
+
+    async with httpx.AsyncClient(timeout=TIMEOUT_SECONDS, trust_env=False) as client:
+        response = await client.post(
+            f"http://{worker.address}/payouts",
+            json={"id": str(uuid4()), "amount": 800},
+            headers={"Authorization": f"Bearer {kabul_manager.access_token}"},
+        )
+    smtp_server.start()
+    await send_mail()
+
+    assert response.status_code == 201
+    assert smtp_server.recipients == ["admin@karwan.test"]
