@@ -1,6 +1,7 @@
 const { execFileSync, spawn } = require('node:child_process');
 const { randomBytes } = require('node:crypto');
 const { once } = require('node:events');
+const { createServer } = require('node:net');
 const path = require('node:path');
 const { setTimeout: waitForDelay } = require('node:timers/promises');
 
@@ -37,10 +38,18 @@ async function waitUntilHealthy(serverUrl) {
   );
 }
 
+// get-port is an ES module, which this file cannot import when Jest loads it.
+async function findFreePort() {
+  const listener = createServer().listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  const { port } = listener.address();
+  await once(listener.close(), 'close');
+  return port;
+}
+
 /** Starts an API for tests on a free loopback port. Resolves with `{url, stop}`. */
 async function startTestApi(environment) {
-  const { default: getPort } = await import('get-port');
-  const port = await getPort({ host: '127.0.0.1' });
+  const port = await findFreePort();
   const options = ['--port', String(port), '--log-level', 'warning'];
   const api = spawn(
     'poetry',

@@ -1,0 +1,55 @@
+import { getDueParts, getVoidBlocker } from '../../src/domain/money';
+
+// Writes that reach the server from outside the simulated phones.
+
+function sortById(records) {
+  return records.toSorted((first, second) => (first.id < second.id ? -1 : 1));
+}
+
+/**
+ * A driver takes a shipment out, collects what is due, or delivers it.
+ *
+ * @returns {Promise<object|null>} The payment, if that was the step.
+ */
+export async function advanceDelivery({ server, random }, city) {
+  const driver = `${city}.driver`;
+  const { company } = server;
+  const shipment = random.pickItem(
+    sortById(await server.listRecords(driver, '/driver/assignments')),
+  );
+  if (!shipment) {
+    return null;
+  }
+  const [duePart] = getDueParts(shipment, 'receiver');
+  if (shipment.status === 'out_for_delivery' && duePart) {
+    const id = random.createId();
+    return company.createPayment(driver, shipment, { id, ...duePart });
+  }
+  await company.send(driver, `POST /shipments/${shipment.id}/status`, {
+    to: shipment.status === 'assigned' ? 'out_for_delivery' : 'delivered',
+    version: shipment.version,
+  });
+  return null;
+}
+
+/**
+ * A manager voids a payment of a recent shipment.
+ *
+ * @returns {Promise<object|null>} The payment, or null when none can be voided.
+ */
+export async function voidPayment({ server: { company }, random }, city) {
+  const manager = `${city}.manager`;
+  const user = await company.getUser(manager);
+  const { items } = await company.send(manager, 'GET /shipments');
+  const voidablePayments = items.flatMap(shipment =>
+    shipment.payments.filter(
+      payment => !getVoidBlocker(payment, shipment, user),
+    ),
+  );
+  const payment = random.pickItem(sortById(voidablePayments));
+  return payment
+    ? company.send(manager, `POST /payments/${payment.id}/void`, {
+        reason: 'Entered twice',
+      })
+    : null;
+}
