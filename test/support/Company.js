@@ -133,6 +133,15 @@ export default class Company {
     return shipments;
   }
 
+  /** Changes the status at the version that `shipment` holds. Resolves with the new record. */
+  changeStatus(username, { id, version }, to, fields) {
+    return this.send(username, `POST /shipments/${id}/status`, {
+      to,
+      version,
+      ...fields,
+    });
+  }
+
   /** Records a cash payment; `fields` holds at least `kind` and `amount`. */
   createPayment(username, shipment, fields) {
     return this.send(username, 'POST /payments', {

@@ -1,0 +1,38 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DRIVER } from '../../../test/factories';
+import { openRoute, pressControl, renderApp } from '../../../test/renderApp';
+import { endTestSession } from '../../../test/session';
+
+afterEach(endTestSession);
+
+test('offline, the drivers are listed without their figures', async () => {
+  const { network } = await renderApp();
+  act(() => network.setConnected(false));
+
+  await openRoute('Employees');
+
+  expect(await screen.findByText(DRIVER.name)).toBeOnTheScreen();
+  expect(screen.getByText(/figures for this period could not be loaded/)).toBeOnTheScreen();
+});
+
+test('offline, the form says why it cannot be saved', async () => {
+  const { network } = await renderApp();
+  await openRoute('Employees');
+  await pressControl('Add employee');
+
+  act(() => network.setConnected(false));
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  expect(screen.getByText(/needs an internet connection/)).toBeOnTheScreen();
+});
+
+test('a username in Dari letters is refused with the letters that are allowed', async () => {
+  await renderApp();
+  await openRoute('Employees');
+  await pressControl('Add employee');
+
+  fireEvent.changeText(screen.getByLabelText('Username'), 'احمد');
+  await pressControl('Save');
+
+  expect(await screen.findByText(/Start with an English letter/)).toBeOnTheScreen();
+});

@@ -1,0 +1,75 @@
+import { act, screen } from '@testing-library/react-native';
+import { buildIncomingShipment, buildShipmentValues } from '../../../test/factories';
+import { openRoute, pressControl, renderApp } from '../../../test/renderApp';
+import { endTestSession } from '../../../test/session';
+import { i18n } from '../../i18n';
+import { collectPayments } from '../../store/payments';
+import { addNote, createShipment } from '../../store/shipmentActions';
+import { syncNow } from '../../store/syncStore';
+import { OPERATIONS } from '../../sync/operations';
+
+afterEach(endTestSession);
+
+/** Queues a booking that the server refuses, and a note that waits for it. */
+async function showRefusedBooking() {
+  const { api } = await renderApp();
+  api.failNext('POST /shipments', 422, 'validation_failed');
+  await act(async () => {
+    const shipment = await createShipment(buildShipmentValues());
+    await addNote(shipment.id, 'Fragile');
+    await syncNow();
+  });
+  await openRoute('Sync');
+  return api;
+}
+
+test('every operation has a title', () => {
+  const options = { count: 1, context: 'cash' };
+  const untitledOperations = Object.keys(OPERATIONS).filter(
+    op => !i18n.exists(`sync.operations.${op}`, options),
+  );
+
+  expect(untitledOperations).toEqual([]);
+});
+
+test('an item that depends on a refused one says that it waits', async () => {
+  await showRefusedBooking();
+
+  expect(screen.getByText('Not saved: New shipment to Herat')).toBeOnTheScreen();
+  expect(screen.getByText('Waits for your decision above')).toBeOnTheScreen();
+});
+
+test('a retry also sends the items that waited', async () => {
+  const api = await showRefusedBooking();
+
+  await pressControl('Send again as it is');
+
+  expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
+  expect(api.listRequests('POST /shipments/:id/notes')).toHaveLength(1);
+});
+
+test('a payment on a shipment that was returned meanwhile is to be given back', async () => {
+  const shipment = buildIncomingShipment({ itemValue: 500 });
+  const { api } = await renderApp({ shipments: [shipment] });
+  api.failNext('POST /payments', 422, 'shipment_closed');
+  await act(async () => {
+    const parts = [{ kind: 'item', amount: 500 }];
+    await collectPayments(shipment.id, { parts, method: 'cash' });
+    api.update('shipments', shipment.id, { status: 'returned' });
+    await syncNow();
+  });
+
+  await openRoute('Sync');
+
+  expect(screen.getByText(/takes no payment. Give the 500 AFN back/)).toBeOnTheScreen();
+});
+
+test('Sync now without a connection says that it needs one', async () => {
+  const { network } = await renderApp();
+  await openRoute('Sync');
+  act(() => network.setConnected(false));
+
+  await pressControl('Sync now');
+
+  expect(await screen.findByText('This needs an internet connection.')).toBeOnTheScreen();
+});

@@ -1,0 +1,111 @@
+import { randomUUID } from 'node:crypto';
+import { runSql } from '../../dev/stack/database';
+import { expect, test } from '../support/fixtures';
+
+async function listTrayTitles(phone) {
+  const { displayedNotifications } = await phone.getDeviceState();
+  return displayedNotifications.map(({ title }) => title);
+}
+
+async function requestPayout(company) {
+  const shipment = await company.createShipment();
+  await company.createPayment('kabul.manager', shipment, {
+    kind: 'shipping',
+    amount: 200,
+  });
+  return company.send('kabul.manager', 'POST /payouts', {
+    id: randomUUID(),
+    amount: 150,
+    note: '',
+  });
+}
+
+test('a dispatch notifies the destination and opens the batch', async ({
+  company,
+  openPhone,
+}) => {
+  const phone = await openPhone('herat.manager');
+  const shipments = await company.createShipments(2);
+
+  const batch = await company.createBatch(shipments, { state: 'dispatched' });
+
+  await expect
+    .poll(() => listTrayTitles(phone))
+    .toEqual(['A batch of 2 shipments left Kabul']);
+  await phone.tap('Notifications · 1 unread');
+  await phone.tap(/^Unread · A batch of 2 shipments/);
+  await expect(phone.getControl(batch.code, 'heading')).toBeVisible();
+});
+
+test('marking all as read lasts on another phone', async ({
+  company,
+  openPhone,
+}) => {
+  await company.createShipments(2, { status: 'in_transit' });
+  const phone = await openPhone('herat.manager');
+  const otherPhone = await openPhone('herat.manager');
+  await phone.tap('Notifications · 2 unread');
+
+  await phone.tap('Mark all as read');
+
+  await expect(otherPhone.getControl('Notifications')).toBeVisible();
+});
+
+test('the switch in Settings keeps the tray empty, also after a restart', async ({
+  company,
+  openPhone,
+}) => {
+  const phone = await openPhone('herat.manager');
+  await phone.openRoute('Settings');
+  await phone.tap(/Notifications/, 'switch');
+  await expect(phone.getControl(/Notifications/, 'switch')).not.toBeChecked();
+  await phone.page.reload();
+  await company.createShipment({ status: 'in_transit' });
+  await expect(phone.getControl('Notifications · 1 unread')).toBeVisible();
+
+  await phone.openRoute('Settings');
+  await phone.tap(/Notifications/, 'switch');
+  await company.createShipment({ origin: 'mazar', status: 'in_transit' });
+
+  await expect
+    .poll(() => listTrayTitles(phone))
+    .toEqual(['1 shipment left Mazar-i-Sharif']);
+});
+
+test("a payout request opens the administrator's queue", async ({
+  company,
+  openPhone,
+}) => {
+  await requestPayout(company);
+  const phone = await openPhone('admin');
+
+  await phone.tap('Notifications · 1 unread');
+  await phone.tap(/Kabul requests a payout of 150 AFN/);
+
+  await expect(phone.getControl('Payouts', 'heading')).toBeVisible();
+});
+
+test("a payout decision opens the manager's wallet", async ({
+  company,
+  openPhone,
+}) => {
+  const { id } = await requestPayout(company);
+  await company.send('admin', `POST /payouts/${id}/state`, { to: 'approved' });
+  const phone = await openPhone('kabul.manager');
+
+  await phone.tap('Notifications · 1 unread');
+  await phone.tap(/Payout of 150 AFN approved/);
+
+  await expect(phone.getControl('Wallet', 'heading')).toBeVisible();
+});
+
+test('signing in registers the push token', async ({ openPhone, server }) => {
+  await openPhone('kabul.manager');
+
+  await expect
+    .poll(
+      async () =>
+        (await runSql(server.database, 'SELECT token FROM devices')).rows,
+    )
+    .toEqual([{ token: 'karwan-phone-1' }]);
+});
