@@ -124,6 +124,7 @@ def add_payouts(dataset: Dataset, office: Office, administrator: User) -> None:
             actor=office.manager,
             target=("payout", payout.id),
             amount=payout.amount,
+            state=PayoutState.REQUESTED,
             branch_id=str(office.branch.id),
         )
         if state is not PayoutState.REQUESTED:

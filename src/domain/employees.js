@@ -23,6 +23,7 @@ export function isRateLow(completionRate) {
 export function groupEmployees(employees, performanceRows = []) {
   const rowsByUserId = new Map(performanceRows.map(row => [row.userId, row]));
   const getRate = ({ performance }) => performance?.completionRate ?? -1;
+  const getDeliveredCount = ({ performance }) => performance?.delivered ?? 0;
   const activeStaff = employees.filter(({ active }) => active);
   return {
     drivers: activeStaff
@@ -31,7 +32,11 @@ export function groupEmployees(employees, performanceRows = []) {
         employee,
         performance: rowsByUserId.get(employee.id),
       }))
-      .sort((first, second) => getRate(second) - getRate(first)),
+      .sort(
+        (first, second) =>
+          getRate(second) - getRate(first) ||
+          getDeliveredCount(second) - getDeliveredCount(first),
+      ),
     officeStaff: activeStaff.filter(({ role }) => role !== 'driver'),
     inactiveStaff: employees.filter(({ active }) => !active),
   };

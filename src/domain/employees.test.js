@@ -13,7 +13,9 @@ test('drivers are ordered by completion rate, and one without a rate is last', (
 
   const groups = groupEmployees(drivers, rows);
 
-  expect(groups.drivers.map(({ performance }) => performance.completionRate)).toEqual([0.9, 0, null]);
+  expect(
+    groups.drivers.map(({ performance }) => performance.completionRate),
+  ).toEqual([0.9, 0, null]);
 });
 
 test('an inactive driver is listed only as inactive', () => {
@@ -32,5 +34,7 @@ test.each([
   ['manager', 'manager', false],
   ['admin', 'driver', false],
 ])('a %s manages a %s: %s', (userRole, role, expected) => {
-  expect(canManageEmployee(buildUser({ role: userRole }), buildUser({ role }))).toBe(expected);
+  expect(
+    canManageEmployee(buildUser({ role: userRole }), buildUser({ role })),
+  ).toBe(expected);
 });

@@ -59,11 +59,12 @@ test("a driver's change wins over the manager's queued one, with a notice", asyn
   await unassignShipment(phone, shipment);
   await company.changeStatus('herat.driver', shipment, 'out_for_delivery');
 
-  await reconnectOnSyncScreen(phone);
+  await phone.setAirplaneMode(false);
 
   await expect(
     phone.getRow('Your change was not applied', 'status'),
   ).toBeVisible();
+  await phone.tap('1 change needs your decision');
   await expect(phone.getControl('Change to Arrived', 'heading')).toBeVisible();
   await phone.tap('Open shipment');
   await expect(phone.getText('Left for delivery')).toBeVisible();

@@ -43,8 +43,10 @@ export default function List({
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={hasRowGaps ? RowGap : undefined}
       ListHeaderComponent={
-        <View style={[styles.header, header && styles.filledHeader]}>
+        <View style={styles.header}>
           {header}
+          {/* Adds the gap under the header only when the header draws something. */}
+          <View />
         </View>
       }
       ListEmptyComponent={placeholder}
@@ -62,7 +64,6 @@ export default function List({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg },
   header: { gap: spacing.md, paddingTop: spacing.md },
-  filledHeader: { paddingBottom: spacing.md },
   rowGap: { height: 10 },
   footer: { gap: spacing.md, paddingTop: spacing.md },
 });

@@ -84,5 +84,7 @@ test('a notification that launched the app opens its shipment', async () => {
 
   await renderApp({ shipments: [shipment], services: { push } });
 
-  expect(await screen.findByRole('heading', { name: shipment.code })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('heading', { name: shipment.code }),
+  ).toBeOnTheScreen();
 });

@@ -34,6 +34,8 @@ export default function useNotificationDescription() {
       : `notifications.kinds.${kind}`;
     const title = t([titleKey, 'notifications.unknownKind'], {
       count: count ?? 1,
+      context: status,
+      name: actorName,
       amount,
       city: formatBranchCity(branches.find(({ id }) => id === branchId)),
       status: status && t(`status.${status}`),
@@ -41,7 +43,7 @@ export default function useNotificationDescription() {
     return {
       ...getAppearance(notification),
       title,
-      body: joinParts(code, actorName),
+      body: joinParts(code, kind !== 'driver_update' && actorName),
     };
   };
 }

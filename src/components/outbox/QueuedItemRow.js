@@ -1,4 +1,6 @@
+import { getKabulDay } from '../../domain/calendar';
 import { useFormatters, useTranslation } from '../../i18n';
+import { getToday } from '../../store/syncStore';
 import AppText from '../AppText';
 import ListRow from '../ListRow';
 import RowAmount from '../payments/RowAmount';
@@ -6,14 +8,16 @@ import useItemDescription from './useItemDescription';
 
 export default function QueuedItemRow({ item }) {
   const { t } = useTranslation();
-  const { formatDateTime, joinParts } = useFormatters();
+  const { formatDateTime, formatTime, joinParts } = useFormatters();
   const { icon, title, subject, amount } = useItemDescription()(item);
+  const isToday = getKabulDay(item.at) === getToday();
+  const time = isToday ? formatTime(item.at) : formatDateTime(item.at);
   return (
     <ListRow
       icon={icon}
       tone={item.isBlocked ? 'warning' : 'neutral'}
       title={title}
-      subtitle={joinParts(subject, formatDateTime(item.at))}
+      subtitle={joinParts(subject, time)}
       trailing={amount ? <RowAmount amount={amount} /> : null}
     >
       {item.isBlocked && (

@@ -1,16 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useFormatters, useTranslation } from '../../i18n';
 import { subscribeToNotices } from '../../store/syncStore';
 import { showToast } from '../feedback/Toaster';
 import useItemDescription from './useItemDescription';
 
-/** Shows a toast, on any screen, when the server refuses, drops or skips a queued change. */
+/** Shows a toast when the server refuses, drops or skips a queued change. The Sync screen shows a card instead. */
 export default function SyncNoticeListener() {
   const { t } = useTranslation();
   const { joinParts } = useFormatters();
+  const navigation = useNavigation();
   const describeItem = useItemDescription();
 
   const showNotice = useEffectEvent(item => {
+    if (navigation.getCurrentRoute()?.name === 'Sync') {
+      return;
+    }
     const { title, code } = describeItem(item);
     const change = joinParts(title, code);
     if (item.state === 'skipped') {

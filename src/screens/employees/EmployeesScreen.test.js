@@ -12,7 +12,9 @@ test('offline, the drivers are listed without their figures', async () => {
   await openRoute('Employees');
 
   expect(await screen.findByText(DRIVER.name)).toBeOnTheScreen();
-  expect(screen.getByText(/figures for this period could not be loaded/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/figures for this period could not be loaded/),
+  ).toBeOnTheScreen();
 });
 
 test('offline, the form says why it cannot be saved', async () => {
@@ -34,5 +36,7 @@ test('a username in Dari letters is refused with the letters that are allowed', 
   fireEvent.changeText(screen.getByLabelText('Username'), 'احمد');
   await pressControl('Save');
 
-  expect(await screen.findByText(/Start with an English letter/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText(/Start with an English letter/),
+  ).toBeOnTheScreen();
 });

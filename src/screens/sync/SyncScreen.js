@@ -20,27 +20,27 @@ import NoticeCard from '../../components/outbox/NoticeCard';
 import QueuedItemRow from '../../components/outbox/QueuedItemRow';
 import RefusedPaymentCard from '../../components/outbox/RefusedPaymentCard';
 import { useFormatters, useTranslation } from '../../i18n';
-import { syncNow, useSyncStore } from '../../store/syncStore';
+import { discardItem, syncNow, useSyncStore } from '../../store/syncStore';
 import { spacing } from '../../theme';
 
 const CLOCK_INTERVAL_MS = 30_000;
 
-function getCardComponent({ state, op }) {
-  if (state !== 'failed') {
+const isNotice = ({ state }) => state === 'dropped' || state === 'skipped';
+
+function getCardComponent(item) {
+  if (isNotice(item)) {
     return NoticeCard;
   }
-  return op === 'recordPayment' ? RefusedPaymentCard : FailedItemCard;
+  return item.op === 'recordPayment' ? RefusedPaymentCard : FailedItemCard;
 }
 
 /** Decisions come first, so that a long queue cannot hide one. */
 function buildRows(items) {
-  const listInStates = (...states) =>
-    items.filter(item => states.includes(item.state));
-  const cardRows = [
-    ...listInStates('failed'),
-    ...listInStates('dropped', 'skipped'),
-  ].map(item => ({ id: item.id, type: 'card', item }));
-  const queuedRows = listInStates('queued').map((item, index, { length }) => ({
+  const listInState = state => items.filter(item => item.state === state);
+  const cardRows = [...listInState('failed'), ...items.filter(isNotice)].map(
+    item => ({ id: item.id, type: 'card', item }),
+  );
+  const queuedRows = listInState('queued').map((item, index, { length }) => ({
     id: item.id,
     type: 'queued',
     item,
@@ -114,9 +114,17 @@ function ConnectionBanner() {
   );
 }
 
-function SyncFooter() {
+function SyncFooter({ items }) {
   const { t } = useTranslation();
   const { run, isRunning } = useAction();
+  const { run: runDismissal } = useAction();
+  const notices = items.filter(isNotice);
+
+  async function dismissNotices() {
+    for (const { id } of notices) {
+      await discardItem(id);
+    }
+  }
 
   async function syncAndReport() {
     await syncNow();
@@ -131,6 +139,12 @@ function SyncFooter() {
 
   return (
     <Footer
+      secondaryAction={
+        notices.length > 1 && {
+          label: t('sync.dismissNotices'),
+          onPress: () => runDismissal(dismissNotices),
+        }
+      }
       primaryAction={{
         label: t('sync.syncNow'),
         icon: RefreshCw,
@@ -144,9 +158,6 @@ function SyncFooter() {
 export default function SyncScreen() {
   const { t } = useTranslation();
   const items = useSyncStore(state => state.items);
-  const hasConnectionError = useSyncStore(
-    state => !state.isOnline || Boolean(state.lastPullError),
-  );
   const rows = useMemo(() => buildRows(items), [items]);
   return (
     <Screen>
@@ -157,7 +168,7 @@ export default function SyncScreen() {
         getItemType={getRowType}
         hasRowGaps={false}
         onRefresh={syncNow}
-        header={hasConnectionError ? <ConnectionBanner /> : null}
+        header={<ConnectionBanner />}
         placeholder={
           <SyncedPlaceholder count={3}>
             <EmptyState
@@ -168,7 +179,7 @@ export default function SyncScreen() {
           </SyncedPlaceholder>
         }
       />
-      <SyncFooter />
+      <SyncFooter items={items} />
     </Screen>
   );
 }

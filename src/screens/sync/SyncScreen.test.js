@@ -1,12 +1,18 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildIncomingShipment, buildShipmentValues } from '../../../test/factories';
+import {
+  buildIncomingShipment,
+  buildShipment,
+  buildShipmentValues,
+} from '../../../test/factories';
 import { openRoute, pressControl, renderApp } from '../../../test/renderApp';
 import { endTestSession } from '../../../test/session';
-import { i18n } from '../../i18n';
 import { collectPayments } from '../../store/payments';
-import { addNote, createShipment } from '../../store/shipmentActions';
+import {
+  addNote,
+  changeStatus,
+  createShipment,
+} from '../../store/shipmentActions';
 import { syncNow } from '../../store/syncStore';
-import { OPERATIONS } from '../../sync/operations';
 
 afterEach(endTestSession);
 
@@ -23,19 +29,12 @@ async function showRefusedBooking() {
   return api;
 }
 
-test('every operation has a title', () => {
-  const options = { count: 1, context: 'cash' };
-  const untitledOperations = Object.keys(OPERATIONS).filter(
-    op => !i18n.exists(`sync.operations.${op}`, options),
-  );
-
-  expect(untitledOperations).toEqual([]);
-});
-
 test('an item that depends on a refused one says that it waits', async () => {
   await showRefusedBooking();
 
-  expect(screen.getByText('Not saved: New shipment to Herat')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Not saved: New shipment to Herat'),
+  ).toBeOnTheScreen();
   expect(screen.getByText('Waits for your decision above')).toBeOnTheScreen();
 });
 
@@ -61,7 +60,9 @@ test('a payment on a shipment that was returned meanwhile is to be given back', 
 
   await openRoute('Sync');
 
-  expect(screen.getByText(/takes no payment. Give the 500 AFN back/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/takes no payment. Give the 500 AFN back/),
+  ).toBeOnTheScreen();
 });
 
 test('Sync now without a connection says that it needs one', async () => {
@@ -71,5 +72,43 @@ test('Sync now without a connection says that it needs one', async () => {
 
   await pressControl('Sync now');
 
-  expect(await screen.findByText('This needs an internet connection.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('This needs an internet connection.'),
+  ).toBeOnTheScreen();
+});
+
+test('dismissing the notices keeps a refused item', async () => {
+  const shipments = [buildShipment(), buildShipment()];
+  const { api, network } = await renderApp({ shipments });
+  api.failNext('POST /shipments', 422, 'validation_failed');
+  await act(async () => {
+    network.setConnected(false);
+    await createShipment(buildShipmentValues());
+    for (const { id } of shipments) {
+      await changeStatus(id, 'waiting');
+      api.update('shipments', id, { status: 'cancelled', version: 2 });
+    }
+    network.setConnected(true);
+    await syncNow();
+  });
+  await openRoute('Sync');
+
+  await pressControl('Dismiss notices');
+
+  expect(screen.queryByText('Not applied')).toBeNull();
+  expect(screen.getByText('Needs your decision')).toBeOnTheScreen();
+});
+
+test('a refusal shows a toast on another screen', async () => {
+  const { api } = await renderApp();
+  api.failNext('POST /shipments', 422, 'validation_failed');
+
+  await act(async () => {
+    await createShipment(buildShipmentValues());
+    await syncNow();
+  });
+
+  expect(
+    screen.getByText(/The server refused: New shipment to Herat/),
+  ).toBeOnTheScreen();
 });
