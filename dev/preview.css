@@ -16,6 +16,15 @@ body {
   scrollbar-width: none;
 }
 
+/*
+ * A covered screen keeps its layout, as on a phone. With `display: none`, FlashList measures each
+ * row as 0 px high and mounts all of them.
+ */
+#phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 #panel {
   display: none;
 }
