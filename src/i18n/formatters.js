@@ -24,6 +24,8 @@ function createNumberFormatters({ t, language }) {
     formatDecimal(value, language, maxFractionDigits);
   return {
     formatNumber,
+    /** For a text field: ungrouped, because deleting a digit of `1,000` would leave a fraction. */
+    formatInputNumber: value => localizeDigits(value, language),
     formatSignedNumber: value =>
       value > 0
         ? addSign('+', formatNumber(value), language)

@@ -46,12 +46,12 @@ function RefusalBanner({ expenseId }) {
 /** Creates an expense, or edits and deletes `expense`. */
 export default function ExpenseForm({ expense }) {
   const { t } = useTranslation();
-  const { formatMoney, formatNumber } = useFormatters();
+  const { formatMoney, formatInputNumber } = useFormatters();
   const navigation = useNavigation();
   const today = useToday();
   const form = useValidatedForm(EXPENSE_FIELDS, {
     category: expense?.category ?? '',
-    amount: expense ? formatNumber(expense.amount) : '',
+    amount: expense ? formatInputNumber(expense.amount) : '',
     date: expense?.date ?? today,
     note: expense?.note ?? '',
   });

@@ -88,7 +88,7 @@ function DeliveryCheckbox({ blocker, isChecked, onChange }) {
 
 function CollectSheet({ shipment, dueParts, onClose }) {
   const { t } = useTranslation();
-  const { formatMoney, formatNumber, joinParts } = useFormatters();
+  const { formatMoney, formatInputNumber, joinParts } = useFormatters();
   const user = useUser();
   const [kind, setKind] = useState(ALL_KINDS);
   const [isDeliveryChecked, setIsDeliveryChecked] = useState(false);
@@ -98,7 +98,7 @@ function CollectSheet({ shipment, dueParts, onClose }) {
   const validateAmount = createAmountRule(amountDue);
   const form = useValidatedForm(
     { amount: validateAmount, ...PAYMENT_METHOD_FIELDS },
-    { amount: formatNumber(amountDue), ...DEFAULT_METHOD_TEXTS },
+    { amount: formatInputNumber(amountDue), ...DEFAULT_METHOD_TEXTS },
   );
   const amountText = useWatch({ control: form.control, name: 'amount' });
   const amount = validateAmount(amountText).value ?? 0;
@@ -109,7 +109,7 @@ function CollectSheet({ shipment, dueParts, onClose }) {
   function selectKind(nextKind) {
     setKind(nextKind);
     form.resetField('amount', {
-      defaultValue: formatNumber(sumAmounts(selectParts(dueParts, nextKind))),
+      defaultValue: formatInputNumber(sumAmounts(selectParts(dueParts, nextKind))),
     });
   }
 

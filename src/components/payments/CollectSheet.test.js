@@ -60,6 +60,12 @@ test("the receiver is not asked for the sender's shipping", async () => {
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('950');
 });
 
+test('the amount is prefilled without separators, so that it can be edited', async () => {
+  await openSheet();
+
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1200');
+});
+
 test('an amount above what is due is refused with the limit', async () => {
   await openSheet();
 

@@ -15,7 +15,7 @@ import Sheet from '../sheets/Sheet';
 
 export default function PayoutRequestSheet({ available, onClose }) {
   const { t } = useTranslation();
-  const { formatMoney, formatNumber } = useFormatters();
+  const { formatMoney, formatInputNumber } = useFormatters();
   const isOnline = useSyncStore(state => state.isOnline);
   const [id] = useState(createId);
   const form = useValidatedForm(
@@ -52,7 +52,7 @@ export default function PayoutRequestSheet({ available, onClose }) {
       <ChipRow>
         <Chip
           label={t('wallet.allAvailable', { amount: available })}
-          onPress={() => form.fillFields({ amount: formatNumber(available) })}
+          onPress={() => form.fillFields({ amount: formatInputNumber(available) })}
         />
       </ChipRow>
       <FormField form={form} name="note" label={t('common.optionalNote')} />

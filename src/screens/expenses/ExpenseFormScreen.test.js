@@ -67,6 +67,20 @@ test('a future date from the picker is refused at the field', async () => {
   expect(api.listRequests('POST /expenses')).toEqual([]);
 });
 
+test('Dari shows an Afghan month name and sends a Gregorian date', async () => {
+  const { api } = await renderApp({ preferences: { language: 'fa-AF' } });
+  await openRoute('Expenses');
+  await pressControl('مصرف جدید');
+  await pressControl('تیل');
+  fireEvent.changeText(screen.getByLabelText('مبلغ'), '۲۵۰');
+
+  fireEvent(screen.getByTestId('date-picker'), 'confirm', new Date(2025, 0, 10));
+  expect(await screen.findByText('۲۱ جدی ۱۴۰۳')).toBeOnTheScreen();
+  await pressControl('ثبت');
+
+  await waitFor(() => expect(api.list('expenses')).toMatchObject([{ date: '2025-01-10' }]));
+});
+
 test('an expense is edited on its creation day', async () => {
   const { api } = await openExpense();
 
