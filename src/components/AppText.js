@@ -1,5 +1,9 @@
 import { StyleSheet, Text } from 'react-native';
-import { hasArabicScript, splitByScript } from '../i18n/bidi';
+import {
+  hasArabicScript,
+  splitByScript,
+  startsWithArabicScript,
+} from '../i18n/bidi';
 import {
   MAX_FONT_SCALE,
   arabicScriptTextStyles,
@@ -44,6 +48,7 @@ export default function AppText({
         isMixed && { lineHeight: arabicScriptTextStyles[variant].lineHeight },
         { color: tone ? tones[tone].text : colors[color] },
         isRtl ? styles.rtl : styles.ltr,
+        isMixed && startsWithArabicScript(children) && styles.rtlInLtrLayout,
         isCentered && styles.centered,
         style,
       ]}
@@ -57,5 +62,6 @@ const styles = StyleSheet.create({
   // The layout's direction aligns the text, whatever script a name is written in.
   ltr: { writingDirection: 'ltr' },
   rtl: { writingDirection: 'rtl' },
+  rtlInLtrLayout: { writingDirection: 'rtl', textAlign: 'left' },
   centered: { textAlign: 'center' },
 });

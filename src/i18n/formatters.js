@@ -1,7 +1,7 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import moment from 'moment';
 import { addDays, getKabulDay } from '../domain/calendar';
-import { isolateText } from './bidi';
+import { isolateText, markLineDirection } from './bidi';
 import { CALENDARS, getWeekdayIndex } from './calendars';
 import { LANGUAGES } from './languages';
 import { addSign, formatDecimal, localizeDigits } from './numbers';
@@ -132,10 +132,13 @@ export function createTextFormatters({ t, language }) {
     formatBranchCity: formatBranchField('city'),
     /** Joins the non-empty parts with the language's separator. */
     joinParts: (...parts) =>
-      parts
-        .filter(Boolean)
-        .map(part => isolateText(part, isRtl))
-        .join(t('common.separator')),
+      markLineDirection(
+        parts
+          .filter(Boolean)
+          .map(part => isolateText(part, isRtl))
+          .join(t('common.separator')),
+        isRtl,
+      ),
     /** Takes an API or rule error with a `code`; never shows the server's own text. */
     formatError: error => t([`errors.${error?.code}`, 'errors.unknown']),
     /** Takes a field error `{code, limit}` from `domain/validation` or the API. */

@@ -82,6 +82,12 @@ describe('left-to-right text in Pashto', () => {
   });
 });
 
+test('a Pashto line of isolated parts starts with a right-to-left mark', () => {
+  expect(createFor('ps').joinParts('KBL-000123', 'Zahra')).toBe(
+    '\u200F\u2066KBL-000123\u2069، \u2066Zahra\u2069',
+  );
+});
+
 test('an unknown error code has the general message', () => {
   expect(createFor('en').formatError({ code: 'teapot' })).toBe(
     'Something went wrong. Try again.',

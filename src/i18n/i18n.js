@@ -2,7 +2,7 @@
 import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { isolateText } from './bidi';
+import { isolateText, markLineDirection } from './bidi';
 import { LANGUAGES } from './languages';
 import en from './locales/en';
 import dari from './locales/fa-AF';
@@ -19,10 +19,21 @@ const valueFormatter = {
       : isolateText(value ?? '', LANGUAGES[language].isRtl),
 };
 
+const directionMarker = {
+  type: 'postProcessor',
+  name: 'direction',
+  process: (line, _keys, options, translator) =>
+    markLineDirection(
+      line,
+      LANGUAGES[options.lng ?? translator.language].isRtl,
+    ),
+};
+
 const i18n = createInstance();
 
 i18n
   .use(valueFormatter)
+  .use(directionMarker)
   .use(initReactI18next)
   .init({
     resources: {
@@ -33,6 +44,7 @@ i18n
     lng: 'en',
     fallbackLng: 'en',
     initAsync: false,
+    postProcess: directionMarker.name,
     interpolation: { alwaysFormat: true, escapeValue: false },
   });
 

@@ -14,6 +14,7 @@ const TEXT_PAIRS = [
   ['success', 'card'],
   ['warning', 'card'],
   ['ink', 'accent'],
+  ['onHeader', 'toast'],
 ];
 
 /** Relative luminance of a `#RRGGBB` colour, as WCAG 2 defines it. */

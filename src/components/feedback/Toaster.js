@@ -9,9 +9,9 @@ import AppText from '../AppText';
 import Icon from '../Icon';
 
 const TOAST_KINDS = {
-  success: { icon: CircleCheck, duration: 2500 },
-  info: { icon: Info, duration: 5000 },
-  danger: { icon: CircleAlert, duration: 6000 },
+  success: { icon: CircleCheck, color: 'toastSuccess', duration: 2500 },
+  info: { icon: Info, color: 'toastInfo', duration: 5000 },
+  danger: { icon: CircleAlert, color: 'toastDanger', duration: 6000 },
 };
 
 // Above the footer, so that a toast covers neither the header's nor the footer's buttons.
@@ -30,10 +30,11 @@ export function showToast(message, tone = 'success') {
 
 function ToastMessage({ message, tone, isVisible }) {
   const styles = useStyles();
+  const { icon, color } = TOAST_KINDS[tone];
   return (
     <View role="status" aria-hidden={!isVisible} style={styles.toast}>
-      <Icon icon={TOAST_KINDS[tone].icon} tone={tone} />
-      <AppText variant="smallStrong" style={styles.message}>
+      <Icon icon={icon} color={color} />
+      <AppText variant="smallStrong" color="onHeader" style={styles.message}>
         {message}
       </AppText>
     </View>
@@ -73,9 +74,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radius.lg,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.raised,
+    backgroundColor: colors.toast,
     boxShadow: `0 6px 20px ${colors.shadowStrong}`,
     pointerEvents: 'none',
   },
