@@ -166,3 +166,14 @@ test('an edit reaches the server', async ({ company, openPhone }) => {
     .poll(() => getNewestShipment(company))
     .toMatchObject({ weightKg: 3.5 });
 });
+
+test("the keyboard's Next key moves to the following field", async ({
+  openPhone,
+}) => {
+  const phone = await openPhone('kabul.manager');
+  await phone.tap('New shipment');
+
+  await phone.getField("Sender's city").press('Enter');
+
+  await expect(phone.getField("Receiver's phone")).toBeFocused();
+});
