@@ -102,6 +102,11 @@ describe('recordHandover', () => {
 });
 
 describe('expenses', () => {
+  const image = {
+    uri: 'file:///receipt.jpeg',
+    type: 'image/jpeg',
+    fileSize: 1000,
+  };
   const getValues = overrides => ({
     category: 'fuel',
     amount: 250,
@@ -141,16 +146,24 @@ describe('expenses', () => {
 
   test('deletes the local photo once the server has it', async () => {
     const { api, services } = await startTestSession();
-    const image = {
-      uri: 'file:///receipt.jpeg',
-      type: 'image/jpeg',
-      fileSize: 1000,
-    };
 
     const { id } = await createExpense(getValues(), image);
     await syncNow();
 
     expect(api.get('expenses', id).hasReceipt).toBe(true);
+    expect(services.imagePicker.deleteImage).toHaveBeenCalledWith(image);
+  });
+
+  test('deleting a refused expense also discards its photo', async () => {
+    const { api, services } = await startTestSession();
+    api.failNext('POST /expenses', 422, 'validation_failed');
+    const { id } = await createExpense(getValues(), image);
+    await syncNow();
+
+    await deleteExpense(id);
+    await syncNow();
+
+    expect(useSyncStore.getState().items).toEqual([]);
     expect(services.imagePicker.deleteImage).toHaveBeenCalledWith(image);
   });
 

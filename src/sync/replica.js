@@ -102,9 +102,12 @@ export function createReplica({ storage, user, files, listeners }) {
   async function discardItem(id) {
     const item = outbox.get(id);
     if (DISCARDABLE_STATES.includes(item?.state)) {
-      await outbox.applyChange({ removed: [item] });
+      const removed = OPERATIONS[item.op].discardsLaterWrites
+        ? outbox.list().filter(({ payload }) => payload.id === item.payload.id)
+        : [item];
+      await outbox.applyChange({ removed });
       rebuildRecords();
-      releaseItems([item]);
+      releaseItems(removed);
     }
   }
 

@@ -109,7 +109,9 @@ function CollectSheet({ shipment, dueParts, onClose }) {
   function selectKind(nextKind) {
     setKind(nextKind);
     form.resetField('amount', {
-      defaultValue: formatInputNumber(sumAmounts(selectParts(dueParts, nextKind))),
+      defaultValue: formatInputNumber(
+        sumAmounts(selectParts(dueParts, nextKind)),
+      ),
     });
   }
 

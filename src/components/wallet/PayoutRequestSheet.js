@@ -52,7 +52,9 @@ export default function PayoutRequestSheet({ available, onClose }) {
       <ChipRow>
         <Chip
           label={t('wallet.allAvailable', { amount: available })}
-          onPress={() => form.fillFields({ amount: formatInputNumber(available) })}
+          onPress={() =>
+            form.fillFields({ amount: formatInputNumber(available) })
+          }
         />
       </ChipRow>
       <FormField form={form} name="note" label={t('common.optionalNote')} />

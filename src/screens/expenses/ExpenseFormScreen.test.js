@@ -74,11 +74,17 @@ test('Dari shows an Afghan month name and sends a Gregorian date', async () => {
   await pressControl('تیل');
   fireEvent.changeText(screen.getByLabelText('مبلغ'), '۲۵۰');
 
-  fireEvent(screen.getByTestId('date-picker'), 'confirm', new Date(2025, 0, 10));
+  fireEvent(
+    screen.getByTestId('date-picker'),
+    'confirm',
+    new Date(2025, 0, 10),
+  );
   expect(await screen.findByText('۲۱ جدی ۱۴۰۳')).toBeOnTheScreen();
   await pressControl('ثبت');
 
-  await waitFor(() => expect(api.list('expenses')).toMatchObject([{ date: '2025-01-10' }]));
+  await waitFor(() =>
+    expect(api.list('expenses')).toMatchObject([{ date: '2025-01-10' }]),
+  );
 });
 
 test('an expense is edited on its creation day', async () => {

@@ -47,7 +47,9 @@ test('a filter with no match can be cleared', async () => {
 test('an older range loads every page on request to show its totals', async () => {
   const { api } = await renderApp();
   const buildPage = (length, nextCursor) => ({
-    items: Array.from({ length }, () => buildPayment({ amount: 10, shipmentCode: 'KBL-000001' })),
+    items: Array.from({ length }, () =>
+      buildPayment({ amount: 10, shipmentCode: 'KBL-000001' }),
+    ),
     nextCursor,
   });
   api.stub('GET /payments', ({ params }) =>

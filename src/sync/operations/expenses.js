@@ -15,6 +15,7 @@ export const EXPENSE_OPERATIONS = {
         isCorrectable: state === 'failed',
       }),
     provides: listRecordKeys,
+    discardsLaterWrites: true,
     correction: 'expense',
   },
   updateExpense: {

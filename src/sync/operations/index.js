@@ -17,6 +17,8 @@ import { SHIPMENT_OPERATIONS } from './shipments';
  * a BulkResult.
  * @property {boolean} [isVersioned] The request carries one shipment's version.
  * @property {boolean} [isDeferrable] Other items go ahead when this times out.
+ * @property {boolean} [discardsLaterWrites] Discarding the item also discards
+ * the other writes of its record, which can no longer succeed.
  * @property {string} [correction] The form that corrects a failed item.
  * @property {(item, files) => Promise} [release] Frees what a removed item held.
  */
