@@ -31,10 +31,12 @@ export function parseNumber(text) {
   return PLAIN_NUMBER.test(compact) ? Number(compact.replace(',', '.')) : null;
 }
 
-/** Returns null for a fraction, and for `1.000`, which can mean 1 or 1000. */
+/** Returns null for a fraction, and for `1.000` and `10,00`, whose separator may have meant thousands. */
 export function parseAmount(text) {
   const value = parseNumber(text);
-  const isAmbiguous = /\.\d{3}$/.test(compactNumber(text));
+  const compact = compactNumber(text);
+  const hasStrayComma = compact.includes(',') && !GROUPED_NUMBER.test(compact);
+  const isAmbiguous = hasStrayComma || /\.\d{3,}$/.test(compact);
   return Number.isInteger(value) && !isAmbiguous ? value : null;
 }
 

@@ -20,6 +20,8 @@ test.each([
 test.each([
   ['shippingCharge', '1.5', { code: 'not_whole' }],
   ['shippingCharge', '1,5', { code: 'not_whole' }],
+  ['shippingCharge', '10,00', { code: 'not_whole' }],
+  ['shippingCharge', '1,0000', { code: 'not_whole' }],
   ['shippingCharge', '1.000', { code: 'not_whole' }],
   ['shippingCharge', '1e3', { code: 'invalid' }],
   ['shippingCharge', '-5', { code: 'too_small', limit: 0 }],
