@@ -4,13 +4,11 @@ import { sortNewestFirst } from '../../domain/ordering';
 import { useFormatters, useTranslation } from '../../i18n';
 import { useShipment } from '../../store/shipments';
 import AppText from '../AppText';
-import Avatar from '../Avatar';
 import ButtonRow from '../ButtonRow';
 import Card from '../Card';
 import ListRow from '../ListRow';
-import Column from '../layout/Column';
 import DividedRows from '../layout/DividedRows';
-import Row from '../layout/Row';
+import DriverHeading from './DriverHeading';
 import { openHandoverSheet } from './HandoverSheet';
 
 function HeldPayment({ payment }) {
@@ -39,20 +37,14 @@ export default function DriverCashCard({ driverCash }) {
   const payments = sortNewestFirst(driverCash.payments, 'at');
   return (
     <Card>
-      <Row gap="md">
-        <Avatar name={driverName} />
-        <Column isFlexible>
-          <AppText variant="strong" numberOfLines={2}>
-            {driverName}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {t('driverCash.oldest', {
-              time: formatDateTime(payments.at(-1).at),
-            })}
-          </AppText>
-        </Column>
+      <DriverHeading
+        name={driverName}
+        caption={t('driverCash.oldest', {
+          time: formatDateTime(payments.at(-1).at),
+        })}
+      >
         <AppText variant="title">{formatNumber(amount)}</AppText>
-      </Row>
+      </DriverHeading>
       <ButtonRow
         secondaryAction={{
           label: isExpanded

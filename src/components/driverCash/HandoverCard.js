@@ -1,11 +1,9 @@
 import { useFormatters, useTranslation } from '../../i18n';
 import AppText from '../AppText';
-import Avatar from '../Avatar';
 import Card from '../Card';
 import StatRow from '../StatRow';
 import SyncBadge from '../SyncBadge';
-import Column from '../layout/Column';
-import Row from '../layout/Row';
+import DriverHeading from './DriverHeading';
 import describeDifference from './describeDifference';
 
 export default function HandoverCard({ handover }) {
@@ -15,20 +13,13 @@ export default function HandoverCard({ handover }) {
   const { driverName, expected, counted, difference, note } = handover;
   return (
     <Card>
-      <Row gap="md">
-        <Avatar name={driverName} />
-        <Column isFlexible>
-          <AppText variant="strong" numberOfLines={2}>
-            {driverName}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {joinParts(
-              formatDateTime(handover.at),
-              t('driverCash.receivedBy', { name: handover.receivedByName }),
-            )}
-          </AppText>
-        </Column>
-      </Row>
+      <DriverHeading
+        name={driverName}
+        caption={joinParts(
+          formatDateTime(handover.at),
+          t('driverCash.receivedBy', { name: handover.receivedByName }),
+        )}
+      />
       <StatRow
         variant="strong"
         stats={[

@@ -74,6 +74,8 @@ export default function PrintSheet({ title, loadPages, onClose }) {
         }
       >
         {error && <PrinterPrompt error={error} />}
+        {(!error || job.printedCount > 0) && <JobProgress job={job} />}
+        <PagePreview raster={job.raster} isCompact />
         {error?.code === 'printer_unreachable' && (
           <Button
             variant="text"
@@ -81,8 +83,6 @@ export default function PrintSheet({ title, loadPages, onClose }) {
             onPress={pairAndResume}
           />
         )}
-        <PagePreview raster={job.raster} isCompact />
-        {(!error || job.printedCount > 0) && <JobProgress job={job} />}
       </Sheet>
       {job.offscreenPage}
     </>
