@@ -34,6 +34,14 @@ function NoteSheet({
         onPress: submit,
       }}
     >
+      <FormField
+        form={form}
+        name="note"
+        label={fieldLabel}
+        kind="multiline"
+        autoFocus={suggestions.length === 0}
+      />
+      <FormError form={form} />
       {suggestions.length > 0 && (
         <View style={styles.suggestions}>
           {suggestions.map(suggestion => (
@@ -45,14 +53,6 @@ function NoteSheet({
           ))}
         </View>
       )}
-      <FormField
-        form={form}
-        name="note"
-        label={fieldLabel}
-        kind="multiline"
-        autoFocus={suggestions.length === 0}
-      />
-      <FormError form={form} />
     </Sheet>
   );
 }

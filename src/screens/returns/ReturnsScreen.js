@@ -49,7 +49,7 @@ export default function ReturnsScreen({ route, navigation }) {
               options={Object.entries(groups).map(([value, shipments]) => ({
                 value,
                 label: t(`returns.groups.${value}.label`),
-                count: value === 'closed' ? 0 : shipments.length,
+                count: value === 'ownBranch' ? shipments.length : 0,
               }))}
             />
           </>
