@@ -1,7 +1,7 @@
 import { useFormatters, useTranslation } from '../../i18n';
-import Amount from '../Amount';
 import AppText from '../AppText';
 import Column from '../layout/Column';
+import HeaderAmount from '../layout/HeaderAmount';
 
 const UNKNOWN_AMOUNT = '–';
 
@@ -12,16 +12,7 @@ export default function WalletBalance({ wallet }) {
   const requested = wallet ? wallet.balance - wallet.available : 0;
   return (
     <Column>
-      <AppText variant="caption" color="onHeaderSecondary">
-        {t('wallet.balance')}
-      </AppText>
-      {wallet ? (
-        <Amount amount={wallet.balance} variant="display" isOnHeader />
-      ) : (
-        <AppText variant="display" color="onHeaderSecondary">
-          {UNKNOWN_AMOUNT}
-        </AppText>
-      )}
+      <HeaderAmount label={t('wallet.balance')} amount={wallet?.balance} />
       <AppText variant="small" color="onHeaderSecondary">
         {joinParts(
           t('wallet.available', {
