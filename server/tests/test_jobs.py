@@ -43,7 +43,7 @@ async def test_summary_reports_yesterday_in_kabul(factory, engine, recipient, cr
     await queue_daily_summaries(engine)
 
     lines = (await load_summary(factory)).splitlines()
-    assert {"Shipments booked: 1", "Revenue: AFN 100", "Net: AFN 100"} <= set(lines)
+    assert {"Shipments booked: 1", "Revenue: 100 AFN", "Net: 100 AFN"} <= set(lines)
 
 
 async def test_summary_is_in_the_language_of_the_manager(factory, engine, kabul):

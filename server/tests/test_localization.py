@@ -46,7 +46,7 @@ def test_time_is_shown_in_kabul():
 
 
 @pytest.mark.parametrize(
-    ("language", "expected"), [(Language.ENGLISH, "AFN 1,500"), (Language.PASHTO, "۱٬۵۰۰ افغانۍ")]
+    ("language", "expected"), [(Language.ENGLISH, "1,500 AFN"), (Language.PASHTO, "۱٬۵۰۰ افغانۍ")]
 )
 def test_amount_uses_the_digits_of_the_language(language, expected):
     assert format_amount(1500, language) == expected

@@ -49,9 +49,9 @@ async def test_only_active_users_of_the_role_and_branch_get_mail(
 @pytest.mark.parametrize(
     ("language", "expected_subject"),
     [
-        (Language.ENGLISH, "Payout of AFN 1,500: Approved"),
+        (Language.ENGLISH, "Payout of 1,500 AFN: Approved"),
         (Language.DARI, "برداشت ۱٬۵۰۰ افغانی: منظور شده"),
-        (Language.PASHTO, "د ۱٬۵۰۰ افغانۍ ایستل: منظور شوی"),
+        (Language.PASHTO, "د پیسو ایستل (۱٬۵۰۰ افغانۍ): منظور شوی"),
     ],
 )
 async def test_mail_is_in_the_language_of_the_recipient(

@@ -50,7 +50,7 @@ async def test_timeline_lists_the_newest_event_first(anonymous, kabul_manager, h
 async def test_counter_pickup_is_one_row(anonymous, herat_manager, shipment):
     await post_action(herat_manager, shipment, "pickup", recipientName="Zarghona")
 
-    assert get_timeline(await get_page(anonymous, shipment)) == ["Collected at the branch"]
+    assert get_timeline(await get_page(anonymous, shipment)) == ["Picked up at the branch"]
 
 
 async def test_change_of_driver_is_one_row(anonymous, factory, herat, herat_manager, shipment):

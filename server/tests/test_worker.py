@@ -74,4 +74,4 @@ async def test_worker_sends_a_payout_request_once_smtp_returns(
     await wait_for_message(factory, MailMessage.sent_at.is_not(None))
 
     subjects = [message["Subject"] for message in smtp_server.messages]
-    assert subjects == ["Payout request from Kabul: AFN 800"]
+    assert subjects == ["Payout request from Kabul: 800 AFN"]

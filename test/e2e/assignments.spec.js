@@ -70,7 +70,7 @@ test('a failed attempt records its reason and keeps the status', async ({
 
   await phone.tap('Failed attempt');
   await phone.tap('Nobody at the address');
-  await phone.tap('Log attempt');
+  await phone.tap('Record attempt');
 
   await expect
     .poll(() => readShipment(company, shipment))

@@ -147,7 +147,7 @@ test('a failed save scrolls back to the first error', async ({ openPhone }) => {
   const phone = await openPhone('kabul.manager');
   await phone.tap('New shipment');
   await fillShipmentForm(phone, { senderPhone: '0798' });
-  await phone.fill('Notes (optional)', 'Fragile');
+  await phone.fill('Note (optional)', 'Fragile');
 
   await phone.tap('Save');
 

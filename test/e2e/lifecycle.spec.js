@@ -33,7 +33,7 @@ test('two branches take a shipment from booking to Delivered', async ({
 
   await herat.openRoute('Assignments');
   await herat.tap(herat.getRow(CODE, 'checkbox'));
-  await herat.tap('Give 1 to a driver');
+  await herat.tap('Assign 1 to a driver');
   await herat.tap(/Nasir Tokhi/);
   await expect(kabul.getRow(CODE)).toContainText('Assigned');
 

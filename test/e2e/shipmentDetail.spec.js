@@ -59,8 +59,8 @@ test('a counter pickup takes at most three taps after the scan, offline too', as
   await phone.openShipment(shipment.code);
   phone.tapCount = 0;
 
-  await phone.tap('Hand over');
-  await phone.tap('Collect 1,200 AFN and hand over');
+  await phone.tap('Counter pickup');
+  await phone.tap('Collect 1,200 AFN and deliver');
 
   await expect(phone.getText('Delivered', { exact: true })).toBeVisible();
   expect(phone.tapCount).toBeLessThanOrEqual(3);
@@ -83,9 +83,9 @@ test('a counter pickup is one timeline row that names who took the shipment', as
   await destination.openShipment(shipment.code);
   await origin.openShipment(shipment.code);
 
-  await destination.tap('Hand over');
+  await destination.tap('Counter pickup');
   await destination.fill('Picked up by', 'Omid Ahmadi');
-  await destination.tap('Confirm handover');
+  await destination.tap('Confirm pickup');
 
   await expect(origin.screen.getByRole('listitem')).toHaveText([
     /Picked up at the counter by Omid Ahmadi/,

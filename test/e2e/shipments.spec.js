@@ -160,7 +160,7 @@ test('a shipment closed months ago is listed from the server and opens', async (
   );
   const recent = await company.createShipment();
   const phone = await openShipments(openPhone);
-  await expect(phone.getText('Closed more than 30 days ago')).toBeVisible();
+  await expect(phone.getText('Finished more than 30 days ago')).toBeVisible();
   await expect(phone.getRow(recent.code)).toBeVisible();
 
   await phone.tap(phone.getRow(old.code));

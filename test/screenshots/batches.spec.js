@@ -20,7 +20,7 @@ test('outgoing batch', async ({ company, openPhone }) => {
   await phone.tap(t('batches.newBatch'));
   await phone.tap(t('batches.create'));
   await captureScreen(phone, 'batch-form-invalid');
-  await phone.tap(new RegExp(t('batches.destination')));
+  await phone.tap(new RegExp(t('shipmentForm.fields.destBranchId')));
   await captureScreen(phone, 'batch-destinations');
   await phone.tap(/Jalalabad|جلال/, 'radio');
   await phone.fill(t('batches.vehiclePlate'), 'KBL 4-52817');

@@ -20,7 +20,7 @@ test('manager', async ({ openPhone }) => {
 
   await phone.setAirplaneMode(true);
   await phone.page.reload();
-  await expect(phone.getControl(t('dashboard.status'), 'tab')).toBeVisible();
+  await expect(phone.getControl(t('common.status'), 'tab')).toBeVisible();
   await captureScreen(phone, 'dashboard-offline');
 });
 

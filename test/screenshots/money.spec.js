@@ -39,7 +39,7 @@ test('collecting and voiding', async ({ company, openPhone }) => {
   const { t } = phone;
   await phone.openShipment(shipment.code);
 
-  await phone.tap(t('shipmentDetail.collectAmount', { amount: 1200 }));
+  await phone.tap(t('payments.collectAmount', { amount: 1200 }));
   await phone.tap(t('payments.markDelivered'), 'checkbox');
   await captureScreen(phone, 'collect');
 

@@ -115,7 +115,7 @@ for (const paperMm of [58, 80]) {
 
       await phone.openRoute('Batches');
       await phone.tap(phone.getRow(batch.code));
-      await phone.tap(t('batches.manifest'));
+      await phone.tap(t('printing.documents.manifest'));
       await savePrintout('manifest');
 
       await phone.openRoute('Assignments');

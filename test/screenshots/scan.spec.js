@@ -17,7 +17,7 @@ test('camera', async ({ openPhone }) => {
   await captureScreen(phone, 'scan-offline');
 
   await phone.tap(t('scan.enterCode'));
-  await phone.fill(t('scan.trackingCode'), '123');
+  await phone.fill(t('common.trackingCode'), '123');
   await phone.tap(t('scan.findShipment'));
   await captureScreen(phone, 'scan-enter-code');
 });

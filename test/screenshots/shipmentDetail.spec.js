@@ -28,7 +28,7 @@ test('out for delivery', async ({ company, openPhone }) => {
   await phone.openShipment(shipment.code);
   await captureScreen(phone, 'shipment');
 
-  await phone.tap(t('shipmentDetail.changeStatus'));
+  await phone.tap(t('bulk.changeStatus'));
   await captureScreen(phone, 'shipment-change-status');
   await phone.callDevice('pressBack');
 
@@ -88,7 +88,7 @@ test('long text, in the dark theme, at the origin', async ({
   await phone.openShipment(shipment.code);
   await captureScreen(phone, 'shipment-long-text');
 
-  await phone.tap(phone.t('shipmentDetail.changeStatus'));
+  await phone.tap(phone.t('bulk.changeStatus'));
   await captureScreen(phone, 'shipment-status-unavailable');
 });
 
@@ -149,6 +149,6 @@ test('outside the cache', async ({ company, openPhone }) => {
   await captureScreen(phone, 'shipment-no-connection');
 
   await phone.tap(t('common.retry'));
-  await expect(phone.getText(t('shipmentDetail.notFound'))).toBeVisible();
+  await expect(phone.getText(t('common.shipmentNotFound'))).toBeVisible();
   await captureScreen(phone, 'shipment-not-found');
 });

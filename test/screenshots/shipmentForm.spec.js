@@ -74,7 +74,7 @@ test('refused by the server', async ({ openPhone }) => {
   await expect(phone.getText(t('common.notSaved'))).toBeVisible();
   await captureScreen(phone, 'shipment-refused');
 
-  await phone.tap(t('shipmentDetail.correct'));
+  await phone.tap(t('common.correct'));
   await captureScreen(phone, 'shipment-form-refused');
 });
 

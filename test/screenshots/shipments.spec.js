@@ -19,7 +19,7 @@ test('list and filters', async ({ openPhone }) => {
   const { t } = phone;
   await captureScreen(phone, 'shipments');
 
-  await phone.tap(t('shipments.status'));
+  await phone.tap(t('common.status'));
   await phone.tap(new RegExp(t('status.delivered')), 'checkbox');
   await phone.tap(new RegExp(t('status.returned')), 'checkbox');
   await captureScreen(phone, 'shipments-status-filter');

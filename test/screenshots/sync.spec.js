@@ -59,10 +59,10 @@ test('refused payments', async ({ company, openPhone }) => {
   await expect(phone.getControl(phone.t('sync.openShipment'))).toBeVisible();
   await captureScreen(phone, 'sync-payments');
 
-  await phone.tap(phone.t('sync.correct'));
+  await phone.tap(phone.t('common.correct'));
   await captureScreen(phone, 'sync-correct-payment');
   await phone.callDevice('pressBack');
-  await phone.tap(phone.getControl(phone.t('sync.dismiss')).first());
+  await phone.tap(phone.getControl(phone.t('common.dismiss')).first());
   await captureScreen(phone, 'sync-dismiss-payment');
 });
 

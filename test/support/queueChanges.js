@@ -4,7 +4,7 @@ import { expect } from '@playwright/test';
 export async function collectAmountDue(phone, shipment) {
   const amount = shipment.itemValue;
   await phone.openShipment(shipment.code);
-  await phone.tap(phone.t('shipmentDetail.collectAmount', { amount }));
+  await phone.tap(phone.t('payments.collectAmount', { amount }));
   const checkbox = phone.sheet.getByRole('checkbox');
   if (await checkbox.isChecked()) {
     await phone.tap(checkbox);
@@ -17,7 +17,7 @@ export async function collectAmountDue(phone, shipment) {
 /** Takes an Assigned `shipment` back from its driver, from the Dashboard and back to it. */
 export async function unassignShipment(phone, shipment) {
   await phone.openShipment(shipment.code);
-  await phone.tap(phone.t('shipmentDetail.changeStatus'));
+  await phone.tap(phone.t('bulk.changeStatus'));
   await phone.tap(phone.t('status.arrived'));
   await expect(
     phone.getText(phone.t('common.waitingToSync')).first(),

@@ -1,4 +1,4 @@
-"""The text of the tracking page and of mail. The Dari and Pashto are model-written."""
+"""The text of the tracking page, mail and CSV files. The Dari and Pashto are model-written."""
 
 import json
 from functools import cache

@@ -7,8 +7,8 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 from karwan.branches.models import Branch
 from karwan.branches.translations import get_branch_name
 from karwan.dates import KABUL, DateRange
+from karwan.localization.catalog import load_catalog
 from karwan.payments.models import Payment, PaymentKind, PaymentState
-from karwan.reports.labels import get_labels
 from karwan.reports.schemas import ReportResponse
 from karwan.reports.spreadsheet import BYTE_ORDER_MARK, Cell, format_phone, format_rows
 from karwan.rules import Language
@@ -56,10 +56,15 @@ PAYMENT_EXPORT_ROWS = (
 )
 
 
+def load_labels(language: Language) -> dict[str, str]:
+    catalog = load_catalog(language)
+    return {**catalog["statuses"], **catalog["csv"]}
+
+
 def build_summary_rows(
     report: ReportResponse, branch: Branch | None, language: Language
 ) -> Iterator[list[Cell]]:
-    labels = get_labels(language)
+    labels = load_labels(language)
     yield [
         labels["branch"],
         get_branch_name(branch, language) if branch else labels["all_branches"],
@@ -138,7 +143,7 @@ async def stream_payments(
     engine: AsyncEngine, branches: Sequence[Branch], date_range: DateRange, language: Language
 ) -> AsyncIterator[str]:
     """Yield the payment rows branch by branch, oldest first."""
-    labels = get_labels(language)
+    labels = load_labels(language)
     yield BYTE_ORDER_MARK + format_rows([[labels[column] for column in PAYMENT_COLUMNS]])
     for branch in branches:
         branch_name = get_branch_name(branch, language)

@@ -51,7 +51,7 @@ export default function DriverList({ loads, header }) {
             message={!canAddDriver && t('bulk.driver.askManager')}
             action={
               canAddDriver && {
-                label: t('bulk.driver.add'),
+                label: t('employees.addDriver'),
                 icon: Plus,
                 onPress: () => navigation.navigate('EmployeeForm'),
               }

@@ -54,7 +54,7 @@ function NoDrivers({ hasExcludedDriver, onClose }) {
       title={t(hasExcludedDriver ? 'bulk.driver.noOther' : 'bulk.driver.none')}
       message={canAddDriver ? undefined : t('bulk.driver.askManager')}
       action={
-        canAddDriver && { label: t('bulk.driver.add'), onPress: addDriver }
+        canAddDriver && { label: t('employees.addDriver'), onPress: addDriver }
       }
     />
   );

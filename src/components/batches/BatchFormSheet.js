@@ -66,7 +66,7 @@ export default function BatchFormSheet({ batch, onClose }) {
         <FormSelect
           form={form}
           name="destBranchId"
-          label={t('batches.destination')}
+          label={t('shipmentForm.fields.destBranchId')}
           options={destinationOptions}
         />
       )}

@@ -59,7 +59,10 @@ export default function BatchSummary({ batch, totals }) {
               label: t('menu.routes.Shipments'),
               value: formatNumber(totals.count),
             },
-            { label: t('batches.pieces'), value: formatNumber(totals.pieces) },
+            {
+              label: t('shipmentForm.fields.pieces'),
+              value: formatNumber(totals.pieces),
+            },
             {
               label: t('batches.weight'),
               value: formatNumber(totals.weightKg, 1),

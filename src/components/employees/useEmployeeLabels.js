@@ -12,7 +12,7 @@ export default function useEmployeeLabels(employee, performance) {
 
   function formatLoad({ activeLoad, overdue }) {
     if (activeLoad === 0) {
-      return t('employees.free');
+      return t('assignments.free');
     }
     return joinParts(
       t('employees.onTheRoad', { activeLoad }),

@@ -18,7 +18,7 @@ export default function FailedItemCard({ item }) {
   const { retryAction, createDiscardAction } = useItemActions(item);
   const { correction, summary, lastError } = item;
   const correctAction = correction && {
-    label: t('sync.correct'),
+    label: t('common.correct'),
     onPress: () =>
       navigation.navigate(...CORRECTION_ROUTES[correction](summary)),
   };

@@ -43,7 +43,7 @@ export default function NoticeCard({ item }) {
           : t('sync.skipped.message', { count: item.skipped.length })
       }
       primaryAction={openAction}
-      secondaryAction={createDiscardAction(t('sync.dismiss'))}
+      secondaryAction={createDiscardAction(t('common.dismiss'))}
     >
       {isDropped ? (
         <CurrentStatus item={item} />

@@ -39,7 +39,7 @@ export default function RefusedPaymentCard({ item }) {
   const { amountDue, excess } = assessment;
   const advice = useAdvice(item, assessment);
   const correctAction = {
-    label: t('sync.correct'),
+    label: t('common.correct'),
     onPress: () => showSheet(CorrectPaymentSheet, { item, amountDue }),
   };
   return (
@@ -52,7 +52,7 @@ export default function RefusedPaymentCard({ item }) {
       })}
       message={advice}
       primaryAction={amountDue > 0 ? correctAction : openAction}
-      secondaryAction={createDiscardAction(t('sync.dismiss'), {
+      secondaryAction={createDiscardAction(t('common.dismiss'), {
         title: t('sync.payment.dismissTitle', { amount }),
         message: t('sync.payment.dismissMessage'),
         confirmLabel: t('sync.payment.dismissConfirm'),

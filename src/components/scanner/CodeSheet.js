@@ -18,7 +18,7 @@ function CodeSheet({ onClose }) {
       <FormField
         form={form}
         name="code"
-        label={t('scan.trackingCode')}
+        label={t('common.trackingCode')}
         kind="code"
         placeholder="KBL-000123"
         autoFocus

@@ -36,7 +36,7 @@ export default function LookupFailure({ text, error, onRetry, onDismiss }) {
           size={48}
         />
         <Column isFlexible>
-          <AppText variant="title">{t('scan.notFound')}</AppText>
+          <AppText variant="title">{t('common.shipmentNotFound')}</AppText>
           {code && (
             <AppText variant="smallStrong" color="textSecondary">
               {formatCode(code)}

@@ -41,7 +41,7 @@ export default function BookedCard({ shipment }) {
           icon={X}
           size={18}
           color="success"
-          label={t('shipmentDetail.dismiss')}
+          label={t('common.dismiss')}
           onPress={() => navigation.setParams({ isNew: false })}
         />
       </Row>

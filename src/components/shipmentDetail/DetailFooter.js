@@ -26,7 +26,7 @@ export default function DetailFooter({ shipment, user }) {
 
   function pickStatus() {
     pickAction({
-      title: t('shipmentDetail.changeStatus'),
+      title: t('bulk.changeStatus'),
       subtitle: t('shipmentDetail.currentStatus', {
         status: t(`status.${shipment.status}`),
       }),
@@ -44,7 +44,7 @@ export default function DetailFooter({ shipment, user }) {
     switch (type) {
       case 'correct':
         return {
-          label: t('shipmentDetail.correct'),
+          label: t('common.correct'),
           icon: Pencil,
           onPress: () =>
             navigation.navigate('ShipmentForm', { shipmentId: shipment.id }),
@@ -57,7 +57,7 @@ export default function DetailFooter({ shipment, user }) {
         };
       case 'collect':
         return {
-          label: t('shipmentDetail.collectAmount', {
+          label: t('payments.collectAmount', {
             amount: getAmountsDue(shipment)[side],
           }),
           icon: Banknote,
@@ -84,7 +84,7 @@ export default function DetailFooter({ shipment, user }) {
     <Footer
       secondaryAction={
         statusOptions.length > 0 && {
-          label: t('shipmentDetail.changeStatus'),
+          label: t('bulk.changeStatus'),
           onPress: pickStatus,
         }
       }

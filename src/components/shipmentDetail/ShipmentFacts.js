@@ -18,7 +18,7 @@ export default function ShipmentFacts({ shipment }) {
   const { code, tempCode, assignedAt } = shipment;
 
   const valuesByLabelKey = {
-    'shipmentDetail.facts.code': formatCode(code),
+    'common.trackingCode': formatCode(code),
     'shipmentDetail.facts.tempCode':
       tempCode && tempCode !== code && formatCode(tempCode),
     'shipmentDetail.facts.origin': formatBranchName(origin),
@@ -32,7 +32,7 @@ export default function ShipmentFacts({ shipment }) {
     'common.note': shipment.notes,
     'shipmentDetail.facts.assignedAt':
       assignedAt && !shipment.recipientName && formatFullDateTime(assignedAt),
-    'shipmentDetail.facts.recipient': shipment.recipientName,
+    'pickup.recipient': shipment.recipientName,
     'shipmentDetail.facts.cancelNote': shipment.cancelNote,
     'shipmentDetail.facts.createdBy': shipment.createdByName,
     'shipmentDetail.facts.createdAt': formatFullDateTime(shipment.createdAt),

@@ -15,7 +15,7 @@ function QueryState({ query: { error, refetch } }) {
     return (
       <EmptyState
         icon={SearchX}
-        title={t('shipmentDetail.notFound')}
+        title={t('common.shipmentNotFound')}
         message={t('shipmentDetail.notFoundHint')}
         action={{
           label: t('shipmentDetail.goBack'),

@@ -64,7 +64,7 @@ export default function ShipmentForm({
   async function saveChanges(values) {
     if (form.isDirty || refusal) {
       await updateShipment(original, values);
-      showToast(t('shipmentForm.changesSaved'));
+      showToast(t('common.changesSaved'));
     }
     navigation.goBack();
     return original.id;

@@ -17,7 +17,7 @@ function StatusFilterChip({ filter, onChange }) {
     if (statuses.length > 1) {
       return t('shipments.statusCount', { statusCount: statuses.length });
     }
-    return t(statuses[0] ? `status.${statuses[0]}` : 'shipments.status');
+    return t(statuses[0] ? `status.${statuses[0]}` : 'common.status');
   }
 
   async function selectStatuses() {

@@ -51,7 +51,7 @@ export default function ShipmentPicker({
             label:
               selectedShipments.length > 0
                 ? getSubmitLabel(selectedShipments.length)
-                : t('assignments.selectShipments'),
+                : t('common.selectShipments'),
             isDisabled: selectedShipments.length === 0,
             isLoading: isRunning,
             onPress: () => run(() => onSubmit(selectedShipments)),

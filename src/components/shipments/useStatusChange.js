@@ -33,7 +33,7 @@ async function offerCollection(shipment) {
         amount: getAmountsDue(shipment).receiver,
       }),
     }),
-    confirmLabel: i18n.t('bulk.paymentDue.collect'),
+    confirmLabel: i18n.t('payments.collectTitle'),
   });
   return isAccepted && openCollectSheet(shipment.id, { side: 'receiver' });
 }

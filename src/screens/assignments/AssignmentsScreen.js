@@ -94,7 +94,7 @@ export default function AssignmentsScreen({ route, navigation }) {
             label:
               selectedCount > 0
                 ? t('assignments.assignCount', { number: selectedCount })
-                : t('assignments.selectShipments'),
+                : t('common.selectShipments'),
             isDisabled: selectedCount === 0,
             onPress: assignSelection,
           }}

@@ -56,7 +56,7 @@ function BatchDetailScreen({ batch, navigation }) {
             {totals.count > 0 && (
               <HeaderButton
                 icon={Printer}
-                label={t('batches.manifest')}
+                label={t('printing.documents.manifest')}
                 onPress={() => printManifest(batch.id)}
               />
             )}

@@ -33,7 +33,7 @@ function OverviewCard({ range, query }) {
       tabs={[
         {
           value: 'status',
-          label: t('dashboard.status'),
+          label: t('common.status'),
           content: (
             <StatusOverview
               counts={counts}

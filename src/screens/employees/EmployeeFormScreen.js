@@ -75,7 +75,7 @@ export default function EmployeeFormScreen({ navigation, route }) {
       showToast(t('employees.added', { name: values.name }));
     } else {
       await updateEmployee(employee.id, { ...employee, ...values });
-      showToast(t('employees.saved'));
+      showToast(t('common.changesSaved'));
     }
     navigation.goBack();
   });

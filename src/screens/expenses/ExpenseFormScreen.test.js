@@ -165,7 +165,7 @@ test('a denied camera leads to Settings', async () => {
   );
   await pressControl('Camera');
 
-  await pressControl(/may not use the camera/);
+  await pressControl(/Camera access is off/);
 
   expect(services.permissions.openSettings).toHaveBeenCalled();
 });

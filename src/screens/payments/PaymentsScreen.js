@@ -62,7 +62,7 @@ export default function PaymentsScreen({ navigation, route }) {
         title={t('payments.empty')}
         message={t('payments.emptyHint')}
         action={{
-          label: t('payments.scanToCollect'),
+          label: t('scan.title'),
           icon: ScanLine,
           onPress: () => navigation.navigate('Scan'),
         }}

@@ -100,7 +100,9 @@ export default function SettingsScreen({ navigation }) {
               <ListRow
                 icon={Printer}
                 title={t('menu.routes.PrinterSettings')}
-                subtitle={printer?.name ?? t('settings.noPrinter')}
+                subtitle={
+                  printer?.name ?? t('printing.prompts.no_printer.title')
+                }
                 onPress={() => navigation.navigate('PrinterSettings')}
               />
             )}

@@ -99,10 +99,10 @@ test('the destination is told that only the origin cancels', async () => {
 
 test('an online payment at the counter needs a reference', async () => {
   await renderShipmentDetail(buildIncomingShipment({ itemValue: 500 }));
-  await pressControl('Hand over');
+  await pressControl('Counter pickup');
 
   await pressControl('Online', 'radio');
-  await pressControl('Collect 500 AFN and hand over');
+  await pressControl('Collect 500 AFN and deliver');
 
   expect(screen.getByText('This is required')).toBeOnTheScreen();
 });

@@ -60,7 +60,7 @@ export default function ShipmentsScreen({ navigation, route }) {
         {shipments.length > 0 && (
           <HeaderButton
             icon={ListChecks}
-            label={t('bulk.selectShipments')}
+            label={t('common.selectShipments')}
             onPress={selection.startSelection}
           />
         )}

@@ -115,7 +115,9 @@ describe('older history', () => {
     await openRoute('Shipments');
 
     expect(await screen.findByText(oldShipment.code)).toBeOnTheScreen();
-    expect(screen.getByText('Closed more than 30 days ago')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Finished more than 30 days ago'),
+    ).toBeOnTheScreen();
   });
 
   test('is searched once for a burst of keystrokes', async () => {

@@ -31,11 +31,11 @@ function Totals({ shipments }) {
         value={formatNumber(count)}
       />
       <PaperRow
-        label={t('printing.list.pieces')}
+        label={t('shipmentForm.fields.pieces')}
         value={formatNumber(pieces)}
       />
       <PaperRow
-        label={t('printing.list.weight')}
+        label={t('shipmentForm.fields.weightKg')}
         value={formatWeight(weightKg)}
       />
       <PaperRow

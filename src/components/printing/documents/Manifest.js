@@ -17,11 +17,11 @@ function ManifestHeader({ batch }) {
       )}
       <PaperRoute record={batch} variant="title" />
       <PaperRow
-        label={t('printing.manifest.vehicle')}
+        label={t('batches.vehicle')}
         value={batch.vehiclePlate && formatCode(batch.vehiclePlate)}
       />
       <PaperRow
-        label={t('printing.manifest.driverPhone')}
+        label={t('common.roles.driver')}
         value={batch.driverPhone && formatPhone(batch.driverPhone)}
       />
       <PaperRow

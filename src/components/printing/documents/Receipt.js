@@ -59,7 +59,7 @@ function Balance({ shipment }) {
     return (
       <PaperRow
         variant="title"
-        label={t('printing.receipt.refundDue')}
+        label={t('shipments.refundDue')}
         value={formatMoney(getRefundDue(shipment))}
       />
     );
@@ -112,7 +112,7 @@ export default function Receipt({ shipment }) {
         />
         <PaperRow
           variant="small"
-          label={t('printing.receipt.status')}
+          label={t('common.status')}
           value={t(`status.${shipment.status}`)}
         />
       </PaperSection>
