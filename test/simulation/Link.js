@@ -20,6 +20,7 @@ export default class Link {
   exchanges = [];
   expiredTokens = new Set();
   lastAcceptedWrite = null;
+  lastSyncPage = null;
 
   constructor(server) {
     this.server = server;
@@ -75,6 +76,9 @@ export default class Link {
     ]);
     if (isWrite && exchange.response.status < 400) {
       this.lastAcceptedWrite = config;
+    }
+    if (config.url === '/sync' && exchange.response.status === 200) {
+      this.lastSyncPage = exchange.response.data;
     }
     return isDuplicated ? 'concurrent duplicates' : 'requests';
   }

@@ -98,6 +98,22 @@ export default class Phone {
     this.link.expiredTokens.add(accessToken);
   }
 
+  /**
+   * Lists the shipments of the last page that the phone lacks, although its
+   * waiting request continues from that page's cursor.
+   */
+  listMissedShipments() {
+    const { exchanges, lastSyncPage } = this.link;
+    const cursor = exchanges[0]?.config.params?.cursor;
+    if (!cursor || cursor !== lastSyncPage.cursor) {
+      return [];
+    }
+    return lastSyncPage.shipments.filter(
+      ({ id, updatedAt }) =>
+        this.records.shipments.get(id)?.updatedAt !== updatedAt,
+    );
+  }
+
   /** Syncs over a faultless network, until the app has no request left. */
   async syncFully() {
     this.app.syncNow();

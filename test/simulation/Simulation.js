@@ -24,6 +24,8 @@ export default class Simulation {
   voidedPaymentIds = new Set();
   /** The actions whose result disagreed with what reached storage. */
   falseResults = [];
+  /** Checked at each pull, since a later change repairs a missed one. */
+  missedShipmentCodes = [];
   offlinePhones = new Set();
 
   /** Pairs of a weight and a step, which takes a phone. */
@@ -98,7 +100,11 @@ export default class Simulation {
     }
   }
 
-  async advanceNetwork({ link }) {
+  async advanceNetwork(phone) {
+    const { link } = phone;
+    this.missedShipmentCodes.push(
+      ...phone.listMissedShipments().map(({ code }) => code),
+    );
     if (link.exchanges.length > 0) {
       const fault = this.random.pickWeighted(NETWORK_FAULTS);
       this.countEvent(await link.advance(fault));

@@ -123,6 +123,10 @@ test('an action succeeds exactly when its operation is stored', () => {
   expect(simulation.falseResults).toEqual([]);
 });
 
+test('no cursor moves past a shipment that its phone lacks', () => {
+  expect(simulation.missedShipmentCodes).toEqual([]);
+});
+
 test('no error reaches the crash reporter', () => {
   expect(simulation.phones.flatMap(phone => phone.reportedErrors)).toEqual([]);
 });
@@ -162,10 +166,11 @@ test('each note and status change is in its timeline once, unless reported as sk
       .map(shipmentId => `${shipmentId}: ${payload.note}`);
   });
 
-  const rows = [...shipmentDetails.values()]
-    .flatMap(({ events }) => events)
-    .filter(({ kind, note }) => note && kind !== 'pickup')
-    .map(({ shipmentId, note }) => `${shipmentId}: ${note}`);
+  const rows = [...shipmentDetails.values()].flatMap(({ id, events }) =>
+    events
+      .filter(({ kind, note }) => note && kind !== 'pickup')
+      .map(({ note }) => `${id}: ${note}`),
+  );
 
   expect(rows.sort()).toEqual(expectedRows.sort());
 });
