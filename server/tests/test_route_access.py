@@ -58,6 +58,7 @@ ACCESS = {
     "GET /sync": Access(OPERATORS | ADMIN),
     "GET /driver/assignments": Access(DRIVER),
     "GET /shipments": Access(OPERATORS),
+    "GET /shipments/count": Access(OPERATORS),
     "POST /shipments": Access(OPERATORS),
     "GET /shipments/lookup": Access(OPERATORS | DRIVER),
     "POST /shipments/bulk-status": Access(OPERATORS),
@@ -78,6 +79,7 @@ ACCESS = {
     "POST /shipments/{shipment_id}/failed-attempts": Access(OPERATORS | DRIVER, {"note": "Away"}),
     "POST /shipments/{shipment_id}/return-state": Access(OPERATORS, {"to": "closed"}),
     "GET /payments": Access(OPERATORS),
+    "GET /payments/subtotals": Access(OPERATORS),
     "POST /payments": Access(OPERATORS | DRIVER),
     "POST /payments/{payment_id}/void": Access(MANAGER, {"reason": "Entered twice"}),
     "GET /wallet": Access(MANAGER),
@@ -86,6 +88,7 @@ ACCESS = {
     "POST /payouts": Access(MANAGER),
     "POST /payouts/{payout_id}/state": Access(ADMIN),
     "GET /expenses": Access(OPERATORS),
+    "GET /expenses/subtotals": Access(OPERATORS),
     "POST /expenses": Access(OPERATORS),
     "PUT /expenses/{expense_id}": Access(
         OPERATORS, {"category": "fuel", "amount": 250, "date": "2026-01-01"}

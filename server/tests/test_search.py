@@ -177,3 +177,21 @@ async def test_invalid_query_names_its_parameter(kabul_manager, query, field):
     response = await kabul_manager.get(f"/shipments?{query}")
 
     assert list(response.json()["fields"]) == [field]
+
+
+@pytest.mark.parametrize(
+    ("params", "expected_count"),
+    [
+        ({}, 3),
+        ({"status": "waiting"}, 2),
+        ({"direction": "incoming"}, 0),
+        ({"to": "2020-01-01"}, 0),
+    ],
+)
+async def test_count_follows_the_filter(kabul_manager, create_shipment, params, expected_count):
+    for status in (Status.PENDING, Status.WAITING, Status.WAITING):
+        await create_shipment(status=status)
+
+    response = await kabul_manager.get("/shipments/count", params=params)
+
+    assert response.json() == {"count": expected_count}

@@ -7,6 +7,11 @@ export function listExpenses(request, params) {
   return request({ url: '/expenses', params });
 }
 
+/** @returns {Promise<Schemas['ExpenseSubtotals']>} */
+export function getExpenseSubtotals(request, params) {
+  return request({ url: '/expenses/subtotals', params });
+}
+
 /**
  * @param {Schemas['ExpenseCreate']} data
  * @returns {Promise<Schemas['ExpenseResponse']>}

@@ -5,6 +5,11 @@ export function listPayments(request, params) {
   return request({ url: '/payments', params });
 }
 
+/** @returns {Promise<Schemas['PaymentSubtotals']>} */
+export function getPaymentSubtotals(request, params) {
+  return request({ url: '/payments/subtotals', params });
+}
+
 /**
  * @param {Schemas['PaymentCreate']} data
  * @returns {Promise<Schemas['PaymentResponse']>}

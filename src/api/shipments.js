@@ -5,6 +5,11 @@ export function listShipments(request, params) {
   return request({ url: '/shipments', params });
 }
 
+/** @returns {Promise<Schemas['ShipmentCount']>} */
+export function countShipments(request, params) {
+  return request({ url: '/shipments/count', params });
+}
+
 /** @returns {Promise<Schemas['ShipmentDetailResponse']>} */
 export function getShipment(request, id) {
   return request({ url: `/shipments/${id}` });

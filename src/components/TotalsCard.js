@@ -1,41 +1,11 @@
-import { useEffect, useState } from 'react';
 import { useFormatters, useTranslation } from '../i18n';
 import Amount from './Amount';
 import AppText from './AppText';
-import Button from './Button';
 import Card from './Card';
 import StaleDataNote from './feedback/StaleDataNote';
 import Column from './layout/Column';
 
-function LoadAllButton({ paged }) {
-  const { t } = useTranslation();
-  const [isRequested, setIsRequested] = useState(false);
-  const { error, loadMore } = paged;
-  const isLoading = isRequested && !error;
-
-  useEffect(() => {
-    if (isLoading) {
-      loadMore();
-    }
-  }, [isLoading, loadMore]);
-
-  return (
-    <Button
-      variant="outlined"
-      label={t('payments.loadAllForTotals')}
-      isLoading={isLoading}
-      onPress={() => {
-        setIsRequested(true);
-        loadMore();
-      }}
-    />
-  );
-}
-
-/**
- * The sum of a `paged` range list, with `children` as its breakdown.
- * While pages are missing there is no sum, so it offers to load them.
- */
+/** The sum of a `paged` range list, with `children` as its breakdown. */
 export default function TotalsCard({
   paged,
   label,
@@ -47,7 +17,7 @@ export default function TotalsCard({
   const { formatMoney } = useFormatters();
   const { totals } = paged;
   if (!totals) {
-    return paged.hasMore ? <LoadAllButton paged={paged} /> : null;
+    return null;
   }
   return (
     <Card>

@@ -8,6 +8,23 @@ export function isRangeCached(range, today) {
   return range.from >= addDays(today, 1 - LIMITS.cacheDays);
 }
 
+/** Returns the part of `range` that precedes the cached days. Without `range`, it has no start. */
+export function getUncachedRange(range, today) {
+  const lastUncachedDay = addDays(today, -LIMITS.cacheDays);
+  return {
+    from: range?.from,
+    to: range?.to < lastUncachedDay ? range.to : lastUncachedDay,
+  };
+}
+
+/** Leaves out the shipments that closed on or before `lastDay`, which a server count includes. */
+export function omitClosedThrough(shipments, lastDay) {
+  const { end } = getDayBounds({ from: lastDay, to: lastDay });
+  return shipments.filter(
+    ({ status, statusAt }) => !isFinalStatus(status) || statusAt >= end,
+  );
+}
+
 /**
  * Returns the GET /shipments parameters for the matches of `filter` that closed
  * before the cached days, or null when the cache holds every match.
@@ -21,13 +38,11 @@ export function getHistoryParams(filter, today) {
   if (isCached || status.length === 0 || assigneeId || attention) {
     return null;
   }
-  const lastUncachedDay = addDays(today, -LIMITS.cacheDays);
   return {
     search: search?.trim() || undefined,
     status,
     direction: direction ?? undefined,
-    from: range?.from,
-    to: range?.to < lastUncachedDay ? range.to : lastUncachedDay,
+    ...getUncachedRange(range, today),
   };
 }
 

@@ -5,7 +5,11 @@ import { getAttentionItems } from '../domain/attention';
 import { createRangeMatcher } from '../domain/calendar';
 import { sumPayments } from '../domain/money';
 import { selectNewest } from '../domain/ordering';
-import { isRangeCached } from '../domain/retention';
+import {
+  getUncachedRange,
+  isRangeCached,
+  omitClosedThrough,
+} from '../domain/retention';
 import { FINAL_STATUSES } from '../domain/rules';
 import { countByStatus, countDelivered } from '../domain/shipmentFilter';
 import { useBranchId, usePermission, useUser } from './currentUser';
@@ -17,20 +21,36 @@ export function useDashboardFigures(range) {
   return useFigures('dashboard', reportsApi.getDashboard, range);
 }
 
-/** Returns the server's figures where the cache cannot answer for `range`. */
-function useUncachedFigures(range) {
+/**
+ * Returns the server's `figures` for the part of `range` that the cache cannot answer, and the
+ * cached `shipments` that those leave out. An administrator has no cache.
+ */
+function useCountSources(range) {
+  const today = useToday();
+  const allShipments = useAllShipments();
   const isAdministrator = usePermission('view_all_branches');
-  const isCached = isRangeCached(range, useToday()) && !isAdministrator;
-  const { data } = useFigures('dashboard', reportsApi.getDashboard, range, {
-    enabled: !isCached,
-  });
-  return { isAdministrator, figures: isCached ? undefined : data };
+  const isCached = isRangeCached(range, today) && !isAdministrator;
+  const serverRange = isAdministrator ? range : getUncachedRange(range, today);
+  const { data } = useFigures(
+    'dashboard',
+    reportsApi.getDashboard,
+    serverRange,
+    {
+      enabled: !isCached,
+    },
+  );
+  const figures = isCached ? undefined : data;
+  const shipments = useMemo(
+    () =>
+      figures ? omitClosedThrough(allShipments, serverRange.to) : allShipments,
+    [figures, allShipments, serverRange.to],
+  );
+  return { isAdministrator, figures, shipments };
 }
 
 /** Counts come from the cache, so they include queued writes and work offline. */
 export function useStatusCounts({ from, to }) {
-  const shipments = useAllShipments();
-  const { isAdministrator, figures } = useUncachedFigures({ from, to });
+  const { isAdministrator, figures, shipments } = useCountSources({ from, to });
   return useMemo(() => {
     if (isAdministrator) {
       return figures?.statusCounts;
@@ -38,7 +58,7 @@ export function useStatusCounts({ from, to }) {
     const counts = countByStatus(shipments, { from, to });
     if (figures) {
       FINAL_STATUSES.forEach(status => {
-        counts[status] = figures.statusCounts[status];
+        counts[status] += figures.statusCounts[status];
       });
     }
     return counts;
@@ -46,14 +66,15 @@ export function useStatusCounts({ from, to }) {
 }
 
 export function useDeliveredCount({ from, to }) {
-  const shipments = useAllShipments();
   const branchId = useBranchId();
-  const { isAdministrator, figures } = useUncachedFigures({ from, to });
+  const { isAdministrator, figures, shipments } = useCountSources({ from, to });
   const cachedCount = useMemo(
     () => countDelivered(shipments, { from, to }, branchId),
     [shipments, from, to, branchId],
   );
-  return figures || isAdministrator ? figures?.deliveredCount : cachedCount;
+  return isAdministrator
+    ? figures?.deliveredCount
+    : cachedCount + (figures?.deliveredCount ?? 0);
 }
 
 export function useUnsyncedRevenue({ from, to }) {

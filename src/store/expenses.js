@@ -23,23 +23,27 @@ import { useRecordList, useRecordStore } from './recordStore';
 import { discardItem, getNow, useSyncStore } from './syncStore';
 import { useRangeList } from './useRangeList';
 
+const EXPENSE_SOURCE = {
+  name: 'expenses',
+  listRecords: expensesApi.listExpenses,
+  getSubtotals: expensesApi.getExpenseSubtotals,
+  getDay: expense => expense.date,
+  sumItems: sumExpenses,
+};
+
 export function useExpenses({ from, to }) {
   const expenses = useRecordList('expenses', 'createdAt');
   const cachedItems = useMemo(
-    () =>
-      sortNewestFirst(
-        expenses.filter(({ date }) => date >= from && date <= to),
-        'date',
-      ),
+    () => expenses.filter(({ date }) => date >= from && date <= to),
     [expenses, from, to],
   );
-  return useRangeList({
-    name: 'expenses',
-    listRecords: expensesApi.listExpenses,
-    params: { from, to },
-    cachedItems,
-    sumItems: sumExpenses,
-  });
+  const list = useRangeList(EXPENSE_SOURCE, { from, to }, cachedItems);
+  // The server orders by `createdAt`, which separates a backdated expense from its day.
+  const items = useMemo(
+    () => sortNewestFirst(list.items, 'date'),
+    [list.items],
+  );
+  return { ...list, items };
 }
 
 function findListedExpense(id) {

@@ -29,6 +29,7 @@ import {
   useShipmentHistory,
   useShipmentList,
   useShipmentTimeline,
+  useTotalMatchCount,
 } from './shipments';
 import { getToday, syncNow } from './syncStore';
 import { useWallet } from './wallet';
@@ -149,6 +150,42 @@ test("useStatusCounts follows an administrator's selected branch", async () => {
   const { result } = renderStoreHook(() => useStatusCounts(getLastDays(1)));
 
   await waitFor(() => expect(result.current).toEqual({ pending: 2 }));
+});
+
+test("useStatusCounts adds the server's older days to the cached ones, once", async () => {
+  const shipments = [0, 60].map(daysAgo =>
+    buildShipment({
+      status: 'delivered',
+      statusAt: getTimestamp({ daysAgo }),
+      updatedAt: getTimestamp({ daysAgo: 0 }),
+    }),
+  );
+  const { api } = await startTestSession({ shipments });
+  api.stub('GET /dashboard', {
+    statusCounts: { delivered: 70, cancelled: 0, returned: 0 },
+  });
+
+  const { result } = renderStoreHook(() => useStatusCounts(getLastDays(90)));
+
+  await waitFor(() => expect(result.current.delivered).toBe(71));
+});
+
+test('useTotalMatchCount counts the pages that are not loaded', async () => {
+  const shipments = [
+    buildShipment({
+      status: 'delivered',
+      statusAt: getTimestamp({ daysAgo: 0 }),
+    }),
+  ];
+  const { api } = await startTestSession({ shipments });
+  api.stub('GET /shipments/count', { count: 70 });
+  const filter = { statuses: ['delivered'], range: getLastDays(90) };
+
+  const { result } = renderStoreHook(() =>
+    useTotalMatchCount(filter, shipments),
+  );
+
+  await waitFor(() => expect(result.current).toBe(71));
 });
 
 test('useUnreadCount falls offline', async () => {

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import * as paymentsApi from '../api/payments';
-import { createRangeMatcher } from '../domain/calendar';
+import { createRangeMatcher, getKabulDay } from '../domain/calendar';
 import { throwIfBlocked } from '../domain/errors';
 import { listBranchPayments, sumPayments } from '../domain/money';
 import { sortNewestFirst } from '../domain/ordering';
@@ -16,6 +16,14 @@ import {
 import { requireShipment } from './shipments';
 import { syncNow } from './syncStore';
 import { useRangeList } from './useRangeList';
+
+const PAYMENT_SOURCE = {
+  name: 'payments',
+  listRecords: paymentsApi.listPayments,
+  getSubtotals: paymentsApi.getPaymentSubtotals,
+  getDay: payment => getKabulDay(payment.at),
+  sumItems: sumPayments,
+};
 
 /** Returns every cached payment that the user's branch collected. */
 export function useBranchPayments() {
@@ -49,13 +57,7 @@ export function usePayments({ range: { from, to }, kind, method }) {
     }));
   }, [payments, shipments, from, to, kind, method]);
 
-  return useRangeList({
-    name: 'payments',
-    listRecords: paymentsApi.listPayments,
-    params: { from, to, kind, method },
-    cachedItems,
-    sumItems: sumPayments,
-  });
+  return useRangeList(PAYMENT_SOURCE, { from, to, kind, method }, cachedItems);
 }
 
 /** Queues one payment per part and, optionally, Delivered: all or none. */

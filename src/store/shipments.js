@@ -6,10 +6,10 @@ import * as shipmentsApi from '../api/shipments';
 import { getRecentReceivers, suggestCustomers } from '../domain/customers';
 import { AppError } from '../domain/errors';
 import { sortNewestFirst } from '../domain/ordering';
-import { getHistoryParams } from '../domain/retention';
+import { getHistoryParams, omitClosedThrough } from '../domain/retention';
 import { extractLookupKey, findShipmentByCode } from '../domain/scanning';
 import { searchShipments } from '../domain/search';
-import { filterShipments } from '../domain/shipmentFilter';
+import { filterShipments, hasCriteria } from '../domain/shipmentFilter';
 import { buildTimeline } from '../domain/timeline';
 import { findConnection, request, requireRecord } from './connection';
 import { useUser } from './currentUser';
@@ -51,6 +51,24 @@ export function useShipmentHistory(filter, { enabled = true } = {}) {
     [isEnabled, paged.items, cached],
   );
   return { ...paged, items, isAvailable: params !== null };
+}
+
+/**
+ * Counts the matches of `filter` on every page: the server's older ones, and the rest from
+ * `cachedMatches`. Returns undefined until the server answers, and for a search, which it matches
+ * by other rules than the cache.
+ */
+export function useTotalMatchCount(filter, cachedMatches) {
+  const params = getHistoryParams(filter, useToday());
+  const isEnabled = params !== null && hasCriteria(filter) && !params.search;
+  const { data } = useQuery({
+    queryKey: ['shipmentCount', params],
+    queryFn: () => shipmentsApi.countShipments(request, params),
+    enabled: isEnabled,
+  });
+  return isEnabled && data
+    ? data.count + omitClosedThrough(cachedMatches, params.to).length
+    : undefined;
 }
 
 export function useShipmentsById(ids) {

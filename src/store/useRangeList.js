@@ -1,25 +1,46 @@
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { isRangeCached } from '../domain/retention';
+import { getUncachedRange, isRangeCached } from '../domain/retention';
+import { request } from './connection';
 import { usePagedQuery } from './queryClient';
 import { syncNow, useToday } from './syncStore';
 
-/**
- * Lists the records of a date range: `cachedItems` when the cache covers the
- * range, or else the server's pages after the queued records. `totals` is null
- * while pages are missing, because a partial sum would mislead.
- */
-export function useRangeList({
-  name,
-  listRecords,
-  params,
-  cachedItems,
-  sumItems,
-}) {
-  const isCached = isRangeCached(params, useToday());
-  const paged = usePagedQuery(name, listRecords, params, {
+/** Adds the server's subtotals of the days before the cache to the cached and queued records. */
+function useRangeTotals(source, params, cachedItems) {
+  const today = useToday();
+  const isCached = isRangeCached(params, today);
+  const uncachedParams = { ...params, ...getUncachedRange(params, today) };
+  const lastUncachedDay = uncachedParams.to;
+  const { data } = useQuery({
+    queryKey: [`${source.name}Subtotals`, uncachedParams],
+    queryFn: () => source.getSubtotals(request, uncachedParams),
     enabled: !isCached,
   });
+  return useMemo(() => {
+    if (isCached) {
+      return source.sumItems(cachedItems);
+    }
+    const uncountedItems = cachedItems.filter(
+      item => item.isQueued || source.getDay(item) > lastUncachedDay,
+    );
+    return data ? source.sumItems([...data.items, ...uncountedItems]) : null;
+  }, [source, isCached, cachedItems, lastUncachedDay, data]);
+}
+
+/**
+ * Lists the records of a date range: `cachedItems` when the cache covers the
+ * range, or else the server's pages with the queued records. `totals` covers
+ * the whole range, and is null until the server's part is known.
+ *
+ * @param source `{name, listRecords, getSubtotals, getDay, sumItems}` of one record type.
+ */
+export function useRangeList(source, params, cachedItems) {
+  const isCached = isRangeCached(params, useToday());
+  const paged = usePagedQuery(source.name, source.listRecords, params, {
+    enabled: !isCached,
+  });
+  const totals = useRangeTotals(source, params, cachedItems);
   const items = useMemo(() => {
     if (isCached) {
       return cachedItems;
@@ -31,11 +52,6 @@ export function useRangeList({
       ...paged.items.filter(item => !queuedIds.has(item.id)),
     ];
   }, [isCached, cachedItems, paged.items]);
-  const isComplete = isCached || (paged.updatedAt > 0 && !paged.hasMore);
-  const totals = useMemo(
-    () => (isComplete ? sumItems(items) : null),
-    [isComplete, items, sumItems],
-  );
   return {
     ...paged,
     items,

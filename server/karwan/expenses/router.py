@@ -10,7 +10,13 @@ from karwan.database import Session
 from karwan.dates import FilterRange
 from karwan.expenses import service
 from karwan.expenses.receipts import MEDIA_TYPES
-from karwan.expenses.schemas import ExpenseCreate, ExpenseResponse, ExpenseUpdate, ReceiptUpload
+from karwan.expenses.schemas import (
+    ExpenseCreate,
+    ExpenseResponse,
+    ExpenseSubtotals,
+    ExpenseUpdate,
+    ReceiptUpload,
+)
 from karwan.idempotency.service import IDEMPOTENT
 from karwan.pagination import Page, PageQuery
 from karwan.routing import create_router
@@ -35,6 +41,14 @@ async def list_expenses(
 ) -> Page[ExpenseResponse]:
     """Filtered by `date`, and ordered by `createdAt`, newest first."""
     return await service.list_expenses(session, actor.get_branch_id(), date_range, page)
+
+
+@router.get("/expenses/subtotals")
+async def sum_expenses(
+    session: Session, actor: Recorder, date_range: FilterRange
+) -> ExpenseSubtotals:
+    """The sum of every page of `GET /expenses`, by `category`."""
+    return await service.sum_expenses(session, actor.get_branch_id(), date_range)
 
 
 @router.post("/expenses", status_code=201, dependencies=[IDEMPOTENT])

@@ -33,3 +33,12 @@ class ExpenseResponse(ResponseSchema):
     created_by: UUID
     created_by_name: str
     created_at: dt.datetime
+
+
+class ExpenseSubtotal(ResponseSchema):
+    category: ExpenseCategory
+    amount: int
+
+
+class ExpenseSubtotals(ResponseSchema):
+    items: list[ExpenseSubtotal]

@@ -3,7 +3,7 @@ from pathlib import Path
 from uuid import UUID
 
 from pydantic_core import to_jsonable_python
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from karwan.auth.actor import Actor
@@ -12,7 +12,14 @@ from karwan.errors import ErrorCode, FieldCode, FieldError, ForbiddenError, NotF
 from karwan.expenses.models import AuditAction, Expense, ExpenseAudit
 from karwan.expenses.queries import EXPENSE_ROWS
 from karwan.expenses.receipts import read_receipt, save_receipt
-from karwan.expenses.schemas import ExpenseCreate, ExpenseResponse, ExpenseUpdate, ReceiptUpload
+from karwan.expenses.schemas import (
+    ExpenseCreate,
+    ExpenseResponse,
+    ExpenseSubtotal,
+    ExpenseSubtotals,
+    ExpenseUpdate,
+    ReceiptUpload,
+)
 from karwan.inserts import insert_record
 from karwan.pagination import Page, PageRequest, fetch_page
 from karwan.rules import Role
@@ -145,17 +152,35 @@ async def load_receipt(
     return await read_receipt(upload_directory, file_name)
 
 
+def build_filter_conditions(
+    branch_id: UUID, date_range: DateRange | None
+) -> list[ColumnElement[bool]]:
+    conditions = [Expense.branch_id == branch_id]
+    if date_range:
+        conditions.append(Expense.date.between(date_range.first_day, date_range.last_day))
+    return conditions
+
+
 async def list_expenses(
     session: AsyncSession, branch_id: UUID, date_range: DateRange | None, page: PageRequest
 ) -> Page[ExpenseResponse]:
-    statement = EXPENSE_ROWS.where(Expense.branch_id == branch_id)
-    if date_range:
-        statement = statement.where(Expense.date.between(date_range.first_day, date_range.last_day))
     return await fetch_page(
         session,
-        statement,
+        EXPENSE_ROWS.where(*build_filter_conditions(branch_id, date_range)),
         page,
         schema=ExpenseResponse,
         time_column=Expense.created_at,
         id_column=Expense.id,
     )
+
+
+async def sum_expenses(
+    session: AsyncSession, branch_id: UUID, date_range: DateRange | None
+) -> ExpenseSubtotals:
+    rows = await session.execute(
+        select(Expense.category, func.sum(Expense.amount).label("amount"))
+        .where(*build_filter_conditions(branch_id, date_range))
+        .group_by(Expense.category)
+        .order_by(Expense.category)
+    )
+    return ExpenseSubtotals(items=[ExpenseSubtotal.model_validate(row) for row in rows])

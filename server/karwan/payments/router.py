@@ -9,7 +9,13 @@ from karwan.idempotency.service import IDEMPOTENT
 from karwan.pagination import Page, PageQuery
 from karwan.payments import service
 from karwan.payments.models import PaymentKind, PaymentMethod
-from karwan.payments.schemas import PaymentCreate, PaymentListItem, PaymentResponse, PaymentVoid
+from karwan.payments.schemas import (
+    PaymentCreate,
+    PaymentListItem,
+    PaymentResponse,
+    PaymentSubtotals,
+    PaymentVoid,
+)
 from karwan.routing import create_router
 from karwan.rules import Permission
 
@@ -38,6 +44,20 @@ async def list_payments(
     """The payments that the user's branch collected, voided ones included."""
     return await service.list_payments(
         session, actor.get_branch_id(), page, date_range=date_range, kind=kind, method=method
+    )
+
+
+@router.get("/payments/subtotals")
+async def sum_payments(
+    session: Session,
+    actor: Operator,
+    date_range: FilterRange,
+    kind: PaymentKind | None = None,
+    method: PaymentMethod | None = None,
+) -> PaymentSubtotals:
+    """The sum of every page of `GET /payments`, by `kind`, `method` and `state`."""
+    return await service.sum_payments(
+        session, actor.get_branch_id(), date_range=date_range, kind=kind, method=method
     )
 
 

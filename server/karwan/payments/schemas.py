@@ -56,3 +56,14 @@ class PaymentResponse(ResponseSchema):
 
 class PaymentListItem(PaymentResponse):
     shipment_code: str
+
+
+class PaymentSubtotal(ResponseSchema):
+    kind: PaymentKind
+    method: PaymentMethod
+    state: PaymentState
+    amount: int
+
+
+class PaymentSubtotals(ResponseSchema):
+    items: list[PaymentSubtotal]

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import ColumnElement, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -10,7 +10,13 @@ from karwan.errors import ErrorCode, FieldCode, FieldError, NotFoundError, RuleE
 from karwan.pagination import Page, PageRequest, fetch_page
 from karwan.payments.models import Payment, PaymentKind, PaymentMethod, PaymentState
 from karwan.payments.queries import PAYMENT_ROWS
-from karwan.payments.schemas import PaymentCreate, PaymentListItem, PaymentResponse
+from karwan.payments.schemas import (
+    PaymentCreate,
+    PaymentListItem,
+    PaymentResponse,
+    PaymentSubtotal,
+    PaymentSubtotals,
+)
 from karwan.rules import LIMITS, Role, Status
 from karwan.shipments.amounts import AmountsDue, load_amounts_due
 from karwan.shipments.locking import LockedShipment, lock_shipment, update_shipments
@@ -140,6 +146,22 @@ async def void_payment(
     return payment.model_copy(update=changes)
 
 
+def build_filter_conditions(
+    branch_id: UUID,
+    date_range: DateRange | None,
+    kind: PaymentKind | None,
+    method: PaymentMethod | None,
+) -> list[ColumnElement[bool]]:
+    conditions = [Payment.branch_id == branch_id]
+    if date_range:
+        conditions.append(date_range.contains(Payment.at))
+    if kind:
+        conditions.append(Payment.kind == kind)
+    if method:
+        conditions.append(Payment.method == method)
+    return conditions
+
+
 async def list_payments(
     session: AsyncSession,
     branch_id: UUID,
@@ -149,18 +171,29 @@ async def list_payments(
     kind: PaymentKind | None,
     method: PaymentMethod | None,
 ) -> Page[PaymentListItem]:
-    statement = LIST_ROWS.where(Payment.branch_id == branch_id)
-    if date_range:
-        statement = statement.where(date_range.contains(Payment.at))
-    if kind:
-        statement = statement.where(Payment.kind == kind)
-    if method:
-        statement = statement.where(Payment.method == method)
     return await fetch_page(
         session,
-        statement,
+        LIST_ROWS.where(*build_filter_conditions(branch_id, date_range, kind, method)),
         page,
         schema=PaymentListItem,
         time_column=Payment.at,
         id_column=Payment.id,
     )
+
+
+async def sum_payments(
+    session: AsyncSession,
+    branch_id: UUID,
+    *,
+    date_range: DateRange | None,
+    kind: PaymentKind | None,
+    method: PaymentMethod | None,
+) -> PaymentSubtotals:
+    group_columns = (Payment.kind, Payment.method, Payment.state)
+    rows = await session.execute(
+        select(*group_columns, func.sum(Payment.amount).label("amount"))
+        .where(*build_filter_conditions(branch_id, date_range, kind, method))
+        .group_by(*group_columns)
+        .order_by(*group_columns)
+    )
+    return PaymentSubtotals(items=[PaymentSubtotal.model_validate(row) for row in rows])

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Query
+from fastapi import Depends, Query
 
 from karwan.auth.actor import Actor
 from karwan.auth.dependencies import Operator, require_permission
@@ -22,6 +22,7 @@ from karwan.shipments.schemas import (
     PickupRequest,
     ReassignRequest,
     ReturnStateRequest,
+    ShipmentCount,
     ShipmentCreate,
     ShipmentDetailResponse,
     ShipmentResponse,
@@ -39,21 +40,34 @@ OperatorOrDriver = Annotated[
 ]
 
 
-@router.get("/shipments")
-async def list_shipments(
-    session: Session,
-    actor: Operator,
-    page: PageQuery,
+async def get_shipment_filter(
     date_range: FilterRange,
     search_text: Annotated[str, Query(alias="search", max_length=LIMITS.name_length)] = "",
     statuses: Annotated[list[Status] | None, Query(alias="status")] = None,
     direction: Direction | None = None,
-) -> Page[ShipmentResponse]:
-    """Newest first. Dates apply to the closing time of a final shipment, else to its booking."""
-    shipment_filter = search.ShipmentFilter(
+) -> search.ShipmentFilter:
+    return search.ShipmentFilter(
         search_text.strip(), frozenset(statuses or ()), date_range, direction
     )
+
+
+FilterQuery = Annotated[search.ShipmentFilter, Depends(get_shipment_filter)]
+
+
+@router.get("/shipments")
+async def list_shipments(
+    session: Session, actor: Operator, page: PageQuery, shipment_filter: FilterQuery
+) -> Page[ShipmentResponse]:
+    """Newest first. Dates apply to the closing time of a final shipment, else to its booking."""
     return await search.list_shipments(session, actor, shipment_filter, page)
+
+
+@router.get("/shipments/count")
+async def count_shipments(
+    session: Session, actor: Operator, shipment_filter: FilterQuery
+) -> ShipmentCount:
+    """The number of rows on every page of `GET /shipments`."""
+    return await search.count_shipments(session, actor, shipment_filter)
 
 
 @router.get("/driver/assignments")

@@ -175,3 +175,7 @@ class SkippedShipment(ResponseSchema):
 class BulkResult(ResponseSchema):
     changed: list[ChangedShipment]
     skipped: list[SkippedShipment]
+
+
+class ShipmentCount(ResponseSchema):
+    count: int

@@ -12,6 +12,7 @@ from sqlalchemy import (
     and_,
     bindparam,
     false,
+    func,
     or_,
     select,
     true,
@@ -28,7 +29,12 @@ from karwan.pagination import Page, PageRequest, encode_cursor, fetch_page
 from karwan.rules import ASSIGNED_STATUSES, Status
 from karwan.shipments.models import Shipment
 from karwan.shipments.queries import SHIPMENT_ROWS, load_shipment_detail, match_visible
-from karwan.shipments.schemas import Direction, ShipmentDetailResponse, ShipmentResponse
+from karwan.shipments.schemas import (
+    Direction,
+    ShipmentCount,
+    ShipmentDetailResponse,
+    ShipmentResponse,
+)
 from karwan.shipments.search_key import SHORT_QUERY_LENGTH
 from karwan.text import build_search_key, normalize_characters, normalize_code
 
@@ -99,6 +105,16 @@ def split_by_status(shipment_filter: ShipmentFilter) -> list[ColumnElement[bool]
     return [or_(*conditions)] if shipment_filter.search else conditions
 
 
+def build_filter_conditions(shipment_filter: ShipmentFilter) -> list[ColumnElement[bool]]:
+    """Return the conditions that every index scan of `shipment_filter` shares."""
+    conditions = []
+    if shipment_filter.search:
+        conditions.append(match_search(shipment_filter.search))
+    if shipment_filter.date_range:
+        conditions.append(match_range(shipment_filter.date_range))
+    return conditions
+
+
 @lru_cache
 def select_page(
     branch_id: UUID, shipment_filter: ShipmentFilter, row_count: int
@@ -107,11 +123,9 @@ def select_page(
 
     The statement is cached because building it takes longer than running it.
     """
-    keys = select(Shipment.created_at, Shipment.id).where(IS_AFTER_CURSOR)
-    if shipment_filter.search:
-        keys = keys.where(match_search(shipment_filter.search))
-    if shipment_filter.date_range:
-        keys = keys.where(match_range(shipment_filter.date_range))
+    keys = select(Shipment.created_at, Shipment.id).where(
+        IS_AFTER_CURSOR, *build_filter_conditions(shipment_filter)
+    )
 
     def take_newest(statement: Any) -> Any:
         created_at, shipment_id = statement.selected_columns
@@ -151,6 +165,19 @@ async def list_shipments(
         items=items,
         next_cursor=encode_cursor(items[-1].created_at, items[-1].id) if has_more else None,
     )
+
+
+async def count_shipments(
+    session: AsyncSession, actor: Actor, shipment_filter: ShipmentFilter
+) -> ShipmentCount:
+    result = await session.execute(
+        select(func.count()).where(
+            or_(*split_by_side(actor.get_branch_id(), shipment_filter.direction)),
+            or_(*split_by_status(shipment_filter)),
+            *build_filter_conditions(shipment_filter),
+        )
+    )
+    return ShipmentCount(count=result.scalar_one())
 
 
 async def list_assignments(

@@ -136,3 +136,12 @@ async def test_deletion_syncs_as_a_removal(factory, kabul_manager):
 
     changes = await get_json(kabul_manager, "/sync", {"cursor": cursor})
     assert changes["removed"]["expenses"] == [str(expense.id)]
+
+
+async def test_subtotals_sum_the_range_by_category(kabul_manager, expense):
+    await post_expense(kabul_manager, date="2027-01-02", amount=100)
+    await post_expense(kabul_manager, date="2027-01-03", amount=200)
+
+    assert await get_items(kabul_manager, "/expenses/subtotals", {"to": "2027-01-03"}) == [
+        {"category": "fuel", "amount": 300}
+    ]

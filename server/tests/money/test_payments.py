@@ -210,3 +210,15 @@ async def test_delivery_locks_only_the_receivers_payments(
     payment = await collect_payment(herat_manager, delivered, 200, kind=kind)
 
     assert (await post_void(herat_manager, payment)).json().get("code") == expected_code
+
+
+async def test_subtotals_sum_the_branchs_payments_by_state(herat_manager, kabul_manager, shipment):
+    await post_void(herat_manager, await collect_payment(herat_manager, shipment, 50))
+    await collect_payment(herat_manager, shipment, 100)
+    await collect_payment(herat_manager, shipment, 200)
+    await collect_payment(kabul_manager, shipment, 25)
+
+    assert await get_items(herat_manager, "/payments/subtotals") == [
+        {"kind": "item", "method": "cash", "state": "recorded", "amount": 300},
+        {"kind": "item", "method": "cash", "state": "voided", "amount": 50},
+    ]

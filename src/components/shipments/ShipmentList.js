@@ -5,7 +5,7 @@ import { memo, useEffect, useMemo, useRef } from 'react';
 import { LIMITS } from '../../domain/rules';
 import { hasCriteria } from '../../domain/shipmentFilter';
 import { useTranslation } from '../../i18n';
-import { useHasShipments } from '../../store/shipments';
+import { useHasShipments, useTotalMatchCount } from '../../store/shipments';
 import { syncNow } from '../../store/syncStore';
 import AppText from '../AppText';
 import Fab from '../Fab';
@@ -27,13 +27,13 @@ const HISTORY_VALUES = { dayCount: LIMITS.cacheDays };
 
 const getItemType = row => (row === HISTORY_HEADING ? 'heading' : 'shipment');
 
-function MatchCount({ count, hasMore }) {
+function MatchCount({ totalCount, loadedCount, hasMore }) {
   const { t } = useTranslation();
   return (
     <SectionTitle aria-live="polite">
-      {hasMore
-        ? t('shipments.moreThan', { loadedCount: count })
-        : t('common.shipmentCount', { count })}
+      {hasMore && totalCount === undefined
+        ? t('shipments.moreThan', { loadedCount })
+        : t('common.shipmentCount', { count: totalCount ?? loadedCount })}
     </SectionTitle>
   );
 }
@@ -108,6 +108,7 @@ function ShipmentList({
     [shipments, history.items],
   );
   const matchCount = shipments.length + history.items.length;
+  const totalCount = useTotalMatchCount(filter, shipments);
   const isFiltered = hasCriteria(filter);
   const isBranchEmpty = !useHasShipments() && !isFiltered && matchCount === 0;
 
@@ -155,7 +156,11 @@ function ShipmentList({
               />
             )}
             {isFiltered && matchCount > 0 && (
-              <MatchCount count={matchCount} hasMore={history.hasMore} />
+              <MatchCount
+                totalCount={totalCount}
+                loadedCount={matchCount}
+                hasMore={history.hasMore}
+              />
             )}
           </>
         }

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import moment from 'moment';
 import { buildPayment, buildShipment } from '../../../test/factories';
 import { openRoute, pressControl, renderApp } from '../../../test/renderApp';
 import { endTestSession } from '../../../test/session';
+import { getToday } from '../../store/syncStore';
 
 afterEach(endTestSession);
 
@@ -44,25 +46,29 @@ test('a filter with no match can be cleared', async () => {
   expect(screen.getByText('+200')).toBeOnTheScreen();
 });
 
-test('an older range loads every page on request to show its totals', async () => {
-  const { api } = await renderApp();
-  const buildPage = (length, nextCursor) => ({
-    items: Array.from({ length }, () =>
-      buildPayment({ amount: 10, shipmentCode: 'KBL-000001' }),
-    ),
-    nextCursor,
+test("an older range adds the server's subtotals to the cached payments", async () => {
+  const shipment = buildShipment();
+  const payment = buildPayment({ shipmentId: shipment.id, amount: 200 });
+  const { api } = await renderApp({
+    shipments: [{ ...shipment, payments: [payment] }],
   });
-  api.stub('GET /payments', ({ params }) =>
-    params.cursor ? buildPage(40, null) : buildPage(50, 'second'),
-  );
+  api.stub('GET /payments', {
+    items: [{ ...payment, shipmentCode: shipment.code }],
+    nextCursor: null,
+  });
+  api.stub('GET /payments/subtotals', {
+    items: [{ kind: 'item', method: 'cash', state: 'recorded', amount: 700 }],
+  });
   await openRoute('Payments');
   await pressControl('Custom');
   await pressControl('Previous month');
   await pressControl('Previous month');
   await pressControl(/^1 /);
-  await pressControl('Apply');
+  await pressControl('Next month');
+  await pressControl('Next month');
+  await pressControl(moment(getToday()).format('D MMM YYYY'));
 
-  await pressControl('Load all to see the totals');
+  await pressControl('Apply');
 
   expect(await screen.findByText('Shipping 0 + items 900')).toBeOnTheScreen();
 });
