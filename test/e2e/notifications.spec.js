@@ -85,6 +85,21 @@ test("a payout request opens the administrator's queue", async ({
   await expect(phone.getControl('Payouts', 'heading')).toBeVisible();
 });
 
+test('a payout request is shown while another branch is selected', async ({
+  company,
+  openPhone,
+}) => {
+  await requestPayout(company);
+  const phone = await openPhone('admin');
+  await phone.tap(/All branches/);
+  await phone.tap(/Herat/, 'radio');
+
+  await phone.tap('Notifications · 1 unread');
+  await phone.tap(/Kabul requests a payout of 150 AFN/);
+
+  await expect(phone.getControl('Approve')).toBeVisible();
+});
+
 test("a payout decision opens the manager's wallet", async ({
   company,
   openPhone,

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { getNotificationRoute } from '../../navigation/notificationRoutes';
+import { selectBranch } from '../../store/branches';
 import { markNotificationsRead } from '../../store/notifications';
 import { useUser } from '../../store/sessionStore';
 import useAction from '../feedback/useAction';
@@ -11,6 +12,10 @@ export default function useOpenNotification() {
   const { run } = useAction();
   return notification => {
     const { name, params } = getNotificationRoute(notification, user);
+    if (name === 'Payouts') {
+      // Another selected branch would hide the request.
+      selectBranch(null);
+    }
     navigation.navigate(name, params);
     if (notification.id) {
       run(() => markNotificationsRead([notification.id]));
