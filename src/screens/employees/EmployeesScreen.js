@@ -1,7 +1,5 @@
-import Building2 from 'lucide-react-native/icons/building-2';
 import Users from 'lucide-react-native/icons/users';
-import Chip from '../../components/Chip';
-import ChipRow from '../../components/ChipRow';
+import BranchSwitcher from '../../components/BranchSwitcher';
 import Fab from '../../components/Fab';
 import DateRangeChips from '../../components/dates/DateRangeChips';
 import useDateRange from '../../components/dates/useDateRange';
@@ -16,7 +14,6 @@ import SyncedPlaceholder from '../../components/feedback/SyncedPlaceholder';
 import Header from '../../components/layout/Header';
 import List from '../../components/layout/List';
 import Screen from '../../components/layout/Screen';
-import useBranchSwitcher from '../../components/useBranchSwitcher';
 import { groupEmployees } from '../../domain/employees';
 import { useTranslation } from '../../i18n';
 import {
@@ -29,15 +26,6 @@ import { syncNow } from '../../store/syncStore';
 const INITIAL_DAY_COUNT = 7;
 
 const getDriverId = ({ employee }) => employee.id;
-
-function BranchChip() {
-  const { label, openSwitcher } = useBranchSwitcher();
-  return (
-    <ChipRow>
-      <Chip icon={Building2} label={label} hasMenu onPress={openSwitcher} />
-    </ChipRow>
-  );
-}
 
 /** The names come from the cache, so the list stays when its figures cannot be read. */
 function FiguresNote({ query }) {
@@ -71,7 +59,9 @@ export default function EmployeesScreen({ navigation }) {
 
   return (
     <Screen>
-      <Header title={t('menu.routes.Employees')} />
+      <Header title={t('menu.routes.Employees')}>
+        {canSwitchBranch && <BranchSwitcher />}
+      </Header>
       <List
         data={drivers}
         keyExtractor={getDriverId}
@@ -83,7 +73,6 @@ export default function EmployeesScreen({ navigation }) {
         header={
           <>
             <SyncBanner />
-            {canSwitchBranch && <BranchChip />}
             <DateRangeChips dateRange={dateRange} />
             {drivers.length > 0 && <FiguresNote query={performanceQuery} />}
           </>
