@@ -128,20 +128,26 @@ test('a refused payment is corrected to what is still due, and syncs', async ({
   await expect.poll(() => getBalance(company)).toBe(500);
 });
 
+/** The app applies the server's rules first, so the next request to `url` is damaged on its way. */
+function overrideNextRequest(phone, url, fields) {
+  return phone.page.route(
+    url,
+    route =>
+      route.continue({
+        postData: { ...route.request().postDataJSON(), ...fields },
+      }),
+    { times: 1 },
+  );
+}
+
 test('a refused booking is corrected in its form, and syncs', async ({
   company,
   openPhone,
 }) => {
   const phone = await bookOffline(openPhone);
-  // The app applies the server's rules first, so the request is damaged on its way.
-  await phone.page.route(
-    `${company.serverUrl}/shipments`,
-    route =>
-      route.continue({
-        postData: { ...route.request().postDataJSON(), weightKg: 0 },
-      }),
-    { times: 1 },
-  );
+  await overrideNextRequest(phone, `${company.serverUrl}/shipments`, {
+    weightKg: 0,
+  });
   await reconnectOnSyncScreen(phone);
 
   await phone.tap('Correct');
@@ -152,6 +158,51 @@ test('a refused booking is corrected in its form, and syncs', async ({
   await expect
     .poll(() => listShipments(company))
     .toMatchObject([{ weightKg: 6 }]);
+});
+
+test("the form's refusal banner replaces the toast", async ({
+  company,
+  openPhone,
+}) => {
+  const phone = await bookOffline(openPhone);
+  await overrideNextRequest(phone, `${company.serverUrl}/shipments`, {
+    weightKg: 0,
+  });
+  await phone.setAirplaneMode(false);
+  const toast = phone.screen.getByRole('status');
+  await expect(toast).toBeVisible();
+  await phone.openRoute('Sync');
+
+  await phone.tap('Correct');
+
+  await expect(phone.getField('Weight')).toBeVisible();
+  await expect(toast).toBeHidden({ timeout: 1000 });
+});
+
+test('a refused expense is corrected in its form, and syncs', async ({
+  company,
+  openPhone,
+}) => {
+  const phone = await openPhone('kabul.supervisor');
+  await phone.setAirplaneMode(true);
+  await phone.openRoute('Expenses');
+  await phone.tap('New expense');
+  await phone.tap('Fuel');
+  await phone.fill('Amount', '250');
+  await phone.tap('Save');
+  await overrideNextRequest(phone, `${company.serverUrl}/expenses`, {
+    amount: 0,
+  });
+  await reconnectOnSyncScreen(phone);
+
+  await phone.tap('Correct');
+  await phone.fill('Amount', '300');
+  await phone.tap('Save');
+
+  await expect(phone.getText('Everything is synced')).toBeVisible();
+  await expect
+    .poll(() => company.send('kabul.manager', 'GET /expenses'))
+    .toMatchObject({ items: [{ amount: 300 }] });
 });
 
 test('an expired session returns to Sign-in and keeps the outbox', async ({

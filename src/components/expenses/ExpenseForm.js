@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Trash from 'lucide-react-native/icons/trash';
 import { EXPENSE_FIELDS } from '../../domain/validation';
 import { useFormatters, useTranslation } from '../../i18n';
@@ -12,7 +11,6 @@ import {
 import { useToday } from '../../store/syncStore';
 import Card from '../Card';
 import DateField from '../dates/DateField';
-import Banner from '../feedback/Banner';
 import { showToast } from '../feedback/Toaster';
 import useAction from '../feedback/useAction';
 import FormError from '../forms/FormError';
@@ -22,31 +20,16 @@ import useFormField from '../forms/useFormField';
 import useValidatedForm from '../forms/useValidatedForm';
 import Footer from '../layout/Footer';
 import ScrollContent from '../layout/ScrollContent';
+import RefusalBanner from '../outbox/RefusalBanner';
 import { requestConfirmation } from '../sheets/ConfirmSheet';
 import CategoryField from './CategoryField';
 import ReceiptField from './ReceiptField';
 import useReceiptDraft from './useReceiptDraft';
 
-function RefusalBanner({ expenseId }) {
-  const { t } = useTranslation();
-  const { formatError } = useFormatters();
-  const error = useExpenseRefusal(expenseId);
-  if (!error) {
-    return null;
-  }
-  return (
-    <Banner
-      tone="danger"
-      icon={CloudAlert}
-      message={t('expenses.refused', { reason: formatError(error) })}
-    />
-  );
-}
-
 /** Creates an expense, or edits and deletes `expense`. */
 export default function ExpenseForm({ expense }) {
   const { t } = useTranslation();
-  const { formatMoney, formatInputNumber } = useFormatters();
+  const { formatError, formatMoney, formatInputNumber } = useFormatters();
   const navigation = useNavigation();
   const today = useToday();
   const form = useValidatedForm(EXPENSE_FIELDS, {
@@ -55,6 +38,7 @@ export default function ExpenseForm({ expense }) {
     date: expense?.date ?? today,
     note: expense?.note ?? '',
   });
+  const refusal = useExpenseRefusal(expense?.id);
   const dateField = useFormField(form, 'date');
   const receiptDraft = useReceiptDraft();
   const deletion = useAction();
@@ -90,7 +74,11 @@ export default function ExpenseForm({ expense }) {
   return (
     <>
       <ScrollContent>
-        {expense && <RefusalBanner expenseId={expense.id} />}
+        {expense && refusal && (
+          <RefusalBanner
+            message={t('expenses.refused', { reason: formatError(refusal) })}
+          />
+        )}
         <Card>
           <CategoryField form={form} />
           <FormField

@@ -28,6 +28,10 @@ export function showToast(message, tone = 'success') {
   });
 }
 
+export function hideToast() {
+  Toast.hide();
+}
+
 function ToastMessage({ message, tone, isVisible }) {
   const styles = useStyles();
   const { icon, color } = TOAST_KINDS[tone];

@@ -1,4 +1,3 @@
-import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import Lock from 'lucide-react-native/icons/lock';
 import Printer from 'lucide-react-native/icons/printer';
 import { StyleSheet } from 'react-native';
@@ -7,6 +6,7 @@ import { useFormatters, useTranslation } from '../../i18n';
 import Banner from '../feedback/Banner';
 import FormError from '../forms/FormError';
 import Footer from '../layout/Footer';
+import RefusalBanner from '../outbox/RefusalBanner';
 import { printLabels } from '../printing/print';
 import ReceiverTotal from './ReceiverTotal';
 
@@ -55,9 +55,7 @@ export default function FormFooter({
       }}
     >
       {refusal && !form.isDirty && (
-        <Banner
-          icon={CloudAlert}
-          tone="danger"
+        <RefusalBanner
           message={t('shipmentForm.refused', { reason: formatError(refusal) })}
         />
       )}
