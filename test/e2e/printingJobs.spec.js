@@ -136,3 +136,23 @@ test('the test page prints at the chosen paper width', async ({
   const [{ png }] = await waitForPrintouts(phone, 1);
   expect(png.width).toBe(576);
 });
+
+test('a selection prints the label of each selected shipment', async ({
+  company,
+  openPhone,
+}) => {
+  const [first, , third] = await company.createShipments(3);
+  const phone = await openPhone('kabul.manager');
+  await pairPrinter(phone);
+  await phone.openRoute('Shipments');
+  await phone.longPress(phone.getRow(first.code));
+  await phone.tap(phone.getRow(third.code, 'checkbox'));
+
+  await phone.tap('Print labels');
+
+  const printouts = await waitForPrintouts(phone, 2);
+  expect(printouts.map(({ text }) => text)).toEqual([
+    expect.stringContaining(first.code),
+    expect.stringContaining(third.code),
+  ]);
+});

@@ -1,7 +1,10 @@
 import moment from 'moment';
 import { runSql } from '../../dev/stack/database';
+import { addDays, getKabulDay } from '../../src/domain/calendar';
+import { createFormatters } from '../../src/i18n/formatters';
 import i18n from '../../src/i18n/i18n';
 import { expect, test } from '../support/fixtures';
+import { selectLongRange } from '../support/money';
 
 const SHIPMENT_CODE = /[A-Z]{3}-\d{6}/;
 const INCOMING = { origin: 'herat', destination: 'kabul' };
@@ -209,4 +212,56 @@ test.describe('with a month of history', () => {
       ).toBeVisible();
     });
   }
+
+  test('a tile of a range older than the cache opens a list with the same count', async ({
+    openPhone,
+    server,
+  }) => {
+    await runSql(
+      server.database,
+      `UPDATE shipments SET created_at = $1, status_at = $1, updated_at = $1 WHERE status = 'delivered'`,
+      [moment().subtract(40, 'days').toISOString()],
+    );
+    const phone = await openPhone('kabul.manager');
+    await selectLongRange(phone);
+    const tile = phone.getControl(/^\d{3} Delivered$/);
+    const [count] = (await tile.innerText()).match(/\d+/);
+
+    await phone.tap(tile);
+
+    await expect(
+      phone.getControl(`${count} shipments`, 'heading'),
+    ).toBeVisible();
+  });
+});
+
+test('chosen dates list only the shipments of those days', async ({
+  company,
+  openPhone,
+  server,
+}) => {
+  const yesterday = addDays(getKabulDay(Date.now()), -1);
+  const { formatDay } = createFormatters({
+    t: i18n.t,
+    language: 'en',
+    calendar: 'gregorian',
+  });
+  const expected = await company.createShipment();
+  await runSql(server.database, `UPDATE shipments SET created_at = $1`, [
+    `${yesterday}T06:00:00Z`,
+  ]);
+  await company.createShipment();
+  const phone = await openShipments(openPhone);
+  await phone.tap('Any date');
+  await phone.tap('Choose dates', 'radio');
+  if (getKabulDay(Date.now()).endsWith('-01')) {
+    await phone.tap('Previous month');
+  }
+
+  await phone.tap(formatDay(yesterday));
+  await phone.tap('Apply');
+
+  await expect(phone.getRow(SHIPMENT_CODE)).toHaveText([
+    new RegExp(expected.code),
+  ]);
 });
