@@ -1,23 +1,21 @@
 const { defineConfig } = require('@playwright/test');
 const { findChromium } = require('./dev/stack/prerequisites');
 
-const APPEARANCES = [
-  { language: 'en', colorScheme: 'light' },
-  { language: 'ps', colorScheme: 'dark' },
-];
-const VIEWPORTS = [
-  { width: 390, height: 844 },
-  { width: 320, height: 640 },
-];
+const PHONE = { width: 390, height: 844 };
+const SMALL_PHONE = { width: 320, height: 640 };
 
-const screenshotProjects = APPEARANCES.flatMap(appearance =>
-  VIEWPORTS.map(viewport => ({
-    name: `screenshots-${appearance.language}-${viewport.width}`,
-    testDir: 'test/screenshots',
-    timeout: 180_000,
-    use: { ...appearance, viewport, hasDemoHistory: true },
-  })),
-);
+const screenshotProjects = [
+  { language: 'en', colorScheme: 'light', viewport: PHONE },
+  { language: 'en', colorScheme: 'light', viewport: SMALL_PHONE },
+  { language: 'ps', colorScheme: 'dark', viewport: PHONE },
+  { language: 'ps', colorScheme: 'dark', viewport: SMALL_PHONE },
+  { language: 'fa-AF', colorScheme: 'light', viewport: PHONE },
+].map(variant => ({
+  name: `screenshots-${variant.language}-${variant.viewport.width}`,
+  testDir: 'test/screenshots',
+  timeout: 180_000,
+  use: { ...variant, hasDemoHistory: true },
+}));
 
 module.exports = defineConfig({
   globalSetup: './test/support/globalSetup.js',
@@ -35,7 +33,7 @@ module.exports = defineConfig({
     },
   },
   projects: [
-    { name: 'e2e', testDir: 'test/e2e', use: { viewport: VIEWPORTS[0] } },
+    { name: 'e2e', testDir: 'test/e2e', use: { viewport: PHONE } },
     ...screenshotProjects,
   ],
 });

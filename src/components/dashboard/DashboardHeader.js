@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormatters, useTranslation } from '../../i18n';
 import { useOwnBranch } from '../../store/branches';
@@ -20,6 +20,8 @@ import Row from '../layout/Row';
 import useBranchSwitcher from '../useBranchSwitcher';
 
 const MAX_BADGE_COUNT = 99;
+// On a narrower screen the branch name needs the room, and the menu also opens Settings.
+const MIN_WIDTH_FOR_AVATAR = 360;
 
 function selectConnectionKey({ isOnline, isLive, hasSnapshot }) {
   if (!isOnline) {
@@ -97,6 +99,7 @@ export default function DashboardHeader() {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const user = useUser();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
       <Logo />
@@ -104,13 +107,15 @@ export default function DashboardHeader() {
       <NotificationsButton
         onPress={() => navigation.navigate('Notifications')}
       />
-      <Touchable
-        aria-label={t('dashboard.account')}
-        onPress={() => navigation.navigate('Settings')}
-        style={styles.account}
-      >
-        <Avatar name={user.name} size={32} isOnHeader />
-      </Touchable>
+      {width / fontScale >= MIN_WIDTH_FOR_AVATAR && (
+        <Touchable
+          aria-label={t('dashboard.account')}
+          onPress={() => navigation.navigate('Settings')}
+          style={styles.account}
+        >
+          <Avatar name={user.name} size={32} isOnHeader />
+        </Touchable>
+      )}
       <MenuButton />
     </View>
   );

@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
   state: {
     alignItems: 'center',
     gap: spacing.lg,
-    paddingTop: 72,
+    paddingTop: 48,
     paddingBottom: spacing.xl,
     paddingHorizontal: spacing.sm,
   },

@@ -22,6 +22,7 @@ import {
   radius,
   spacing,
 } from '../../theme';
+import { hideToast } from '../feedback/Toaster';
 import { confirmDiscard } from './ConfirmSheet';
 import { SheetDirtyRefContext } from './SheetContext';
 
@@ -54,6 +55,9 @@ export default function SheetFrame({ sheet, isTop }) {
   const isDirtyRef = useRef(false);
   const progress = useTransition(sheet);
   const { Component, props, close } = sheet;
+
+  // The previous action's toast would cover this sheet.
+  useEffect(hideToast, []);
 
   const dismiss = useCallback(async () => {
     if (!isDirtyRef.current || (await confirmDiscard())) {

@@ -14,6 +14,7 @@ import Card from '../Card';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
 import ListRow from '../ListRow';
+import FadeIn from '../feedback/FadeIn';
 import DividedRows from '../layout/DividedRows';
 import Row from '../layout/Row';
 import { openCollectSheet } from '../payments/CollectSheet';
@@ -26,51 +27,57 @@ export default function BookedCard({ shipment }) {
   const navigation = useNavigation();
   const senderDue = getAmountsDue(shipment).sender;
   return (
-    <Card padding="none">
-      <Row style={styles.heading}>
-        <Icon icon={CircleCheck} tone="success" />
-        <AppText
-          variant="strong"
-          tone="success"
-          role="alert"
-          style={styles.title}
-        >
-          {t('shipmentDetail.booked')}
-        </AppText>
-        <IconButton
-          icon={X}
-          size={18}
-          color="success"
-          label={t('common.dismiss')}
-          onPress={() => navigation.setParams({ isNew: false })}
-        />
-      </Row>
-      <View style={styles.actions}>
-        <DividedRows>
-          <ListRow
-            icon={Printer}
-            title={t('shipmentDetail.actions.printLabel')}
-            onPress={() => printLabels([shipment.id])}
+    <FadeIn>
+      <Card padding="none">
+        <Row style={styles.heading}>
+          <Icon icon={CircleCheck} tone="success" />
+          <AppText
+            variant="strong"
+            tone="success"
+            role="alert"
+            style={styles.title}
+          >
+            {t('shipmentDetail.booked')}
+          </AppText>
+          <IconButton
+            icon={X}
+            size={18}
+            color="success"
+            label={t('common.dismiss')}
+            onPress={() => navigation.setParams({ isNew: false })}
           />
-          {senderDue > 0 && (
+        </Row>
+        <View style={styles.actions}>
+          <DividedRows>
             <ListRow
-              icon={Banknote}
-              title={t('shipmentDetail.collectShipping', { amount: senderDue })}
-              onPress={() => openCollectSheet(shipment.id, { side: 'sender' })}
+              icon={Printer}
+              title={t('shipmentDetail.actions.printLabel')}
+              onPress={() => printLabels([shipment.id])}
             />
-          )}
-          <ListRow
-            icon={PackagePlus}
-            title={t('shipmentDetail.actions.newFromSender')}
-            onPress={() =>
-              navigation.replace('ShipmentForm', {
-                senderShipmentId: shipment.id,
-              })
-            }
-          />
-        </DividedRows>
-      </View>
-    </Card>
+            {senderDue > 0 && (
+              <ListRow
+                icon={Banknote}
+                title={t('shipmentDetail.collectShipping', {
+                  amount: senderDue,
+                })}
+                onPress={() =>
+                  openCollectSheet(shipment.id, { side: 'sender' })
+                }
+              />
+            )}
+            <ListRow
+              icon={PackagePlus}
+              title={t('shipmentDetail.actions.newFromSender')}
+              onPress={() =>
+                navigation.replace('ShipmentForm', {
+                  senderShipmentId: shipment.id,
+                })
+              }
+            />
+          </DividedRows>
+        </View>
+      </Card>
+    </FadeIn>
   );
 }
 

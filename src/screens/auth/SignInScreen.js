@@ -62,6 +62,8 @@ export default function SignInScreen() {
     password: '',
   });
   const submit = form.createSubmitHandler(signIn);
+  // The keyboard or an error message would otherwise push the button out of view.
+  const showFormEnd = () => scrollRef.current?.scrollToEnd();
 
   return (
     <Screen style={styles.screen}>
@@ -70,8 +72,8 @@ export default function SignInScreen() {
         ref={scrollRef}
         bounces={false}
         keyboardShouldPersistTaps="handled"
-        // The keyboard shrinks this view; both fields and the button then stay above it.
-        onLayout={() => scrollRef.current.scrollToEnd()}
+        onLayout={showFormEnd}
+        onContentSizeChange={showFormEnd}
         contentContainerStyle={{ paddingBottom: insets.bottom }}
       >
         <View style={styles.header}>
