@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from typing import Annotated
@@ -51,6 +52,24 @@ def create_read_engine(engine: AsyncEngine) -> AsyncEngine:
     return engine.execution_options(isolation_level="AUTOCOMMIT")
 
 
+def create_admission(settings: DatabaseSettings) -> asyncio.Semaphore:
+    """A first-in, first-out queue in front of the pool, where a new request can pass a waiting one.
+
+    It admits more requests than there are connections, since a sign-in hashes without one.
+    """
+    return asyncio.Semaphore(2 * settings.database_pool_size)
+
+
+@asynccontextmanager
+async def admit_request(admission: asyncio.Semaphore) -> AsyncIterator[None]:
+    async with asyncio.timeout(POOL_TIMEOUT_SECONDS):
+        await admission.acquire()
+    try:
+        yield
+    finally:
+        admission.release()
+
+
 def is_transient_error(error: BaseException | None) -> bool:
     if isinstance(error, exc.DBAPIError) and error.connection_invalidated:
         return True
@@ -79,7 +98,7 @@ async def get_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]
     state = connection.app.state
     engine = state.read_engine if connection.scope.get("method") == "GET" else state.engine
     try:
-        async with open_transaction(engine) as session:
+        async with admit_request(state.admission), open_transaction(engine) as session:
             yield session
     except Exception as error:
         # A refusal can have an OSError as its cause, as for an unreadable image.

@@ -12,7 +12,7 @@ from karwan import health
 from karwan.auth.router import router as auth_router
 from karwan.batches.router import router as batches_router
 from karwan.body_limit import BodyLimitMiddleware
-from karwan.database import create_engine, create_read_engine
+from karwan.database import create_admission, create_engine, create_read_engine
 from karwan.employees.router import router as employees_router
 from karwan.error_handlers import add_error_handlers
 from karwan.expenses.router import router as expenses_router
@@ -79,9 +79,10 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.settings = settings
     app.state.engine = create_engine(settings)
     app.state.read_engine = create_read_engine(app.state.engine)
+    app.state.admission = create_admission(settings)
     app.state.live_hub = LiveHub(settings)
     app.add_middleware(BodyLimitMiddleware)
-    app.add_middleware(GZipMiddleware, compresslevel=7)
+    app.add_middleware(GZipMiddleware)
     if settings.cors_origins:
         app.add_middleware(
             CORSMiddleware,

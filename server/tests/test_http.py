@@ -1,5 +1,6 @@
 """Behavior common to all routes: settings, availability, body limit, compression, CORS, logs."""
 
+import asyncio
 import json
 import socket
 
@@ -76,6 +77,14 @@ async def test_write_rolls_back_on_a_connection_that_served_a_read(kabul_manager
 
     response = await kabul_manager.post("/shipments", json=build_shipment_body(herat))
     assert response.json()["code"] == "KBL-000002"
+
+
+async def test_request_that_waits_too_long_for_admission_is_refused(settings, monkeypatch):
+    monkeypatch.setattr("karwan.database.POOL_TIMEOUT_SECONDS", 0.01)
+    worker = create_app(settings)
+    worker.state.admission = asyncio.Semaphore(0)
+
+    assert get_error(await ApiClient(worker).get("/health")) == (503, "service_unavailable")
 
 
 async def test_oversized_body_is_refused_with_the_limit(anonymous):

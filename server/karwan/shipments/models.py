@@ -33,11 +33,14 @@ class EventKind(StrEnum):
     EDIT = auto()
 
 
-def build_branch_indexes(branch_column: str) -> list[Index]:
-    """Indexes for one side's list, list by status and sync window."""
+def build_branch_indexes(branch_column: str, *filter_columns: str) -> list[Index]:
+    """Indexes for one side's list, list by status and sync window.
+
+    The list's index includes `filter_columns`, so that a date filter reads no table row.
+    """
     return [
-        Index(None, branch_column, "created_at", "id"),
-        Index(None, branch_column, "status", "created_at", "id", postgresql_include=["range_at"]),
+        Index(None, branch_column, "created_at", "id", postgresql_include=list(filter_columns)),
+        Index(None, branch_column, "status", "created_at", "id"),
         Index(None, branch_column, "updated_at"),
     ]
 
@@ -52,8 +55,8 @@ class Shipment(Base):
             "status NOT IN ('assigned', 'out_for_delivery') OR assignee_id IS NOT NULL",
             name="assignee",
         ),
-        *build_branch_indexes("origin_branch_id"),
-        *build_branch_indexes("dest_branch_id"),
+        *build_branch_indexes("origin_branch_id", "status", "range_at"),
+        *build_branch_indexes("dest_branch_id", "status", "range_at", "origin_branch_id"),
         # Totals by status, and delivery performance, read only these two indexes.
         Index(None, "origin_branch_id", "status", "range_at"),
         Index(
@@ -63,7 +66,13 @@ class Shipment(Base):
             "range_at",
             postgresql_include=["assigned_at", "origin_branch_id"],
         ),
-        Index(None, "batch_id", postgresql_where=text("batch_id IS NOT NULL")),
+        Index(
+            None,
+            "batch_id",
+            "code",
+            postgresql_include=["id"],
+            postgresql_where=text("batch_id IS NOT NULL"),
+        ),
         Index(
             None,
             "assignee_id",

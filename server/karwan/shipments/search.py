@@ -97,12 +97,16 @@ def split_by_side(branch_id: UUID, direction: Direction | None) -> list[ColumnEl
 
 
 def split_by_status(shipment_filter: ShipmentFilter) -> list[ColumnElement[bool]]:
-    """An index yields one status in list order. A search would repeat its work for each."""
-    if not shipment_filter.statuses and not shipment_filter.date_range:
-        return [true()]
-    statuses = sorted(shipment_filter.statuses or Status)
-    conditions = [Shipment.status == inline_value(status.value) for status in statuses]
-    return [or_(*conditions)] if shipment_filter.search else conditions
+    """An index yields one status in list order, which helps only without another filter."""
+    if shipment_filter.statuses and not (shipment_filter.search or shipment_filter.date_range):
+        return [
+            Shipment.status == inline_value(status.value) for status in shipment_filter.statuses
+        ]
+    # Listing every status lets the (branch, status, range_at) indexes seek to a date range.
+    if shipment_filter.statuses or shipment_filter.date_range:
+        statuses = shipment_filter.statuses or Status
+        return [Shipment.status.in_([inline_value(status.value) for status in statuses])]
+    return [true()]
 
 
 def build_filter_conditions(shipment_filter: ShipmentFilter) -> list[ColumnElement[bool]]:

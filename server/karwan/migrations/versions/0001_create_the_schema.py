@@ -680,10 +680,11 @@ def upgrade() -> None:
         postgresql_where=sa.text("assignee_id IS NOT NULL"),
     )
     op.create_index(
-        op.f("ix_shipments_batch_id"),
+        op.f("ix_shipments_batch_id_code"),
         "shipments",
-        ["batch_id"],
+        ["batch_id", "code"],
         unique=False,
+        postgresql_include=["id"],
         postgresql_where=sa.text("batch_id IS NOT NULL"),
     )
     op.create_index(
@@ -691,13 +692,13 @@ def upgrade() -> None:
         "shipments",
         ["dest_branch_id", "created_at", "id"],
         unique=False,
+        postgresql_include=["status", "range_at", "origin_branch_id"],
     )
     op.create_index(
         op.f("ix_shipments_dest_branch_id_status_created_at_id"),
         "shipments",
         ["dest_branch_id", "status", "created_at", "id"],
         unique=False,
-        postgresql_include=["range_at"],
     )
     op.create_index(
         op.f("ix_shipments_dest_branch_id_status_range_at"),
@@ -717,13 +718,13 @@ def upgrade() -> None:
         "shipments",
         ["origin_branch_id", "created_at", "id"],
         unique=False,
+        postgresql_include=["status", "range_at"],
     )
     op.create_index(
         op.f("ix_shipments_origin_branch_id_status_created_at_id"),
         "shipments",
         ["origin_branch_id", "status", "created_at", "id"],
         unique=False,
-        postgresql_include=["range_at"],
     )
     op.create_index(
         op.f("ix_shipments_origin_branch_id_status_range_at"),
