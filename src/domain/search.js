@@ -1,6 +1,6 @@
 import Fuse from 'fuse.js';
 
-import { compactText } from './input';
+import { compactText, normalizeCode } from './input';
 
 // Letters that differ between Arabic, Dari and Pashto keyboards.
 const LETTER_VARIANTS = {
@@ -95,8 +95,14 @@ export function searchShipments(shipments, query) {
     return shipments;
   }
   const matches = filterBySearchKey(shipments, key);
+  if (matches.length > 0) {
+    return matches;
+  }
+  // A code may be typed without its leading zeros.
+  const code = normalizeCode(query);
+  if (code) {
+    return filterBySearchKey(shipments, getCodeKey(code));
+  }
   const isName = key.length >= FUZZY_MIN_LENGTH && !/\d/.test(key);
-  return matches.length === 0 && isName
-    ? searchMisspelledName(shipments, key)
-    : matches;
+  return isName ? searchMisspelledName(shipments, key) : matches;
 }

@@ -15,6 +15,7 @@ describe('searchShipments', () => {
   test.each([
     'کریم',
     'kbl 000123',
+    'kbl ۱۲۳',
     'tmp-7k2m',
     '۰۷۷ ۱۱۱',
     '+93 77 111 2233',
