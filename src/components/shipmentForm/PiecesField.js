@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { parseCount } from '../../domain/input';
 import { LIMITS } from '../../domain/rules';
-import { useTranslation } from '../../i18n';
+import { useFormatters, useTranslation } from '../../i18n';
 import IconButton from '../IconButton';
 import AppTextInput from '../forms/AppTextInput';
 import FieldFrame from '../forms/FieldFrame';
@@ -13,6 +13,7 @@ import useFormField from '../forms/useFormField';
 
 function Stepper({ form, name, label, nextField, frameRef }) {
   const { t } = useTranslation();
+  const { formatInputNumber } = useFormatters();
   const field = useFormField(form, name);
   const count = parseCount(field.value) ?? 0;
   return (
@@ -22,7 +23,7 @@ function Stepper({ form, name, label, nextField, frameRef }) {
         size={18}
         label={t('shipmentForm.removePiece')}
         isDisabled={count <= 1}
-        onPress={() => field.onChange(String(count - 1))}
+        onPress={() => field.onChange(formatInputNumber(count - 1))}
       />
       <AppTextInput
         ref={field.ref}
@@ -42,7 +43,7 @@ function Stepper({ form, name, label, nextField, frameRef }) {
         size={18}
         label={t('shipmentForm.addPiece')}
         isDisabled={count >= LIMITS.pieces}
-        onPress={() => field.onChange(String(count + 1))}
+        onPress={() => field.onChange(formatInputNumber(count + 1))}
       />
     </FieldFrame>
   );

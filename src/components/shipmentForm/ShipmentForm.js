@@ -40,16 +40,16 @@ export default function ShipmentForm({
   onReload,
 }) {
   const { t } = useTranslation();
-  const { formatBranchCity } = useFormatters();
+  const formatters = useFormatters();
   const navigation = useNavigation();
-  const branchCity = formatBranchCity(useOwnBranch());
+  const branchCity = formatters.formatBranchCity(useOwnBranch());
   const getBlockerMessage = useBlockerMessage(shipment);
   const [original] = useState(shipment);
   const refusal = useRefusal(shipment?.id);
   const form = useShipmentForm({
     defaultTexts: original
-      ? getShipmentTexts(original)
-      : getNewShipmentTexts({ branchCity, senderShipment }),
+      ? getShipmentTexts(original, formatters)
+      : getNewShipmentTexts({ branchCity, senderShipment }, formatters),
     lockedFields: shipment ? getLockedFields(shipment, user) : {},
     serverErrors: refusal?.fields,
   });

@@ -3,8 +3,6 @@ import { formatPhoneDigits } from '../../i18n/formatters';
 
 const BLANK_TEXTS = {
   ...Object.fromEntries(Object.keys(SHIPMENT_FIELDS).map(name => [name, ''])),
-  pieces: '1',
-  itemValue: '0',
   payer: 'sender',
 };
 
@@ -17,10 +15,15 @@ export function getCustomerTexts(role, { phone, name, city }) {
   };
 }
 
-export function getShipmentTexts(shipment) {
+export function getShipmentTexts(shipment, { formatInputNumber }) {
+  const formatValue = value =>
+    typeof value === 'number' ? formatInputNumber(value) : value;
   return {
     ...Object.fromEntries(
-      Object.keys(SHIPMENT_FIELDS).map(name => [name, String(shipment[name])]),
+      Object.keys(SHIPMENT_FIELDS).map(name => [
+        name,
+        formatValue(shipment[name]),
+      ]),
     ),
     senderPhone: formatPhoneDigits(shipment.senderPhone),
     receiverPhone: formatPhoneDigits(shipment.receiverPhone),
@@ -28,11 +31,22 @@ export function getShipmentTexts(shipment) {
 }
 
 /** `senderShipment` is an earlier shipment whose sender books this one too. */
-export function getNewShipmentTexts({ branchCity, senderShipment }) {
+export function getNewShipmentTexts(
+  { branchCity, senderShipment },
+  formatters,
+) {
+  const defaultTexts = {
+    ...BLANK_TEXTS,
+    senderCity: branchCity,
+    pieces: formatters.formatInputNumber(1),
+    itemValue: formatters.formatInputNumber(0),
+  };
   if (!senderShipment) {
-    return { ...BLANK_TEXTS, senderCity: branchCity };
+    return defaultTexts;
   }
-  const { senderPhone, senderName, senderCity, payer } =
-    getShipmentTexts(senderShipment);
-  return { ...BLANK_TEXTS, senderPhone, senderName, senderCity, payer };
+  const { senderPhone, senderName, senderCity, payer } = getShipmentTexts(
+    senderShipment,
+    formatters,
+  );
+  return { ...defaultTexts, senderPhone, senderName, senderCity, payer };
 }

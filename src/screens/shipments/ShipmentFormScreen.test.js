@@ -3,6 +3,7 @@ import { buildPayment, buildShipment } from '../../../test/factories';
 import { pressControl, renderApp } from '../../../test/renderApp';
 import renderShipmentDetail from '../../../test/renderShipmentDetail';
 import { endTestSession } from '../../../test/session';
+import { i18n } from '../../i18n';
 import { syncNow } from '../../store/syncStore';
 
 afterEach(endTestSession);
@@ -50,6 +51,17 @@ async function renderEditForm(shipment) {
 }
 
 describe('new shipment', () => {
+  test('Dari counts pieces in its own digits', async () => {
+    await renderApp({ preferences: { language: 'fa-AF' } });
+    await pressControl(i18n.t('shipments.newShipment'));
+
+    await pressControl(i18n.t('shipmentForm.addPiece'));
+
+    expect(getField(i18n.t('shipmentForm.fields.pieces'))).toHaveDisplayValue(
+      '۲',
+    );
+  });
+
   test('Persian digits are saved as numbers and an E.164 phone', async () => {
     const { api } = await renderCompletedForm({
       "Receiver's phone": '۰۷۰۱۲۳۴۵۶۷',
