@@ -16,8 +16,9 @@ import { i18n, useFormatters, useTranslation } from '../../i18n';
 import { showSheet } from '../../store/overlayStore';
 import { collectPayments } from '../../store/payments';
 import { useUser } from '../../store/sessionStore';
-import { getShipment } from '../../store/shipments';
+import { getShipment, useShipment } from '../../store/shipments';
 import AppText from '../AppText';
+import Banner from '../feedback/Banner';
 import { showToast } from '../feedback/Toaster';
 import Checkbox from '../forms/Checkbox';
 import FormError from '../forms/FormError';
@@ -31,6 +32,13 @@ import PaymentMethodFields, {
 } from './PaymentMethodFields';
 
 const ALL_KINDS = 'all';
+const REOPEN = 'reopen';
+
+function getCollectableAmount(shipment, side) {
+  return getCollectBlocker(shipment)
+    ? 0
+    : sumAmounts(getDueParts(shipment, side));
+}
 
 function selectParts(dueParts, kind) {
   return dueParts.filter(part => kind === ALL_KINDS || part.kind === kind);
@@ -86,10 +94,35 @@ function DeliveryCheckbox({ blocker, isChecked, onChange }) {
   );
 }
 
-function CollectSheet({ shipment, dueParts, onClose }) {
+/** Replaces the form when a change from another phone makes its amount wrong. */
+function ChangedAmountSheet({ amount, onClose }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const isDue = amount > 0;
+  return (
+    <Sheet
+      title={t('payments.collectTitle')}
+      primaryAction={{
+        label: t(isDue ? 'payments.collectRemainder' : 'common.close'),
+        onPress: () => onClose(isDue && REOPEN),
+      }}
+    >
+      <Banner message={t('errors.version_conflict')} />
+      <AppText variant="strong">
+        {isDue
+          ? t('payments.nowDue', { amount: formatMoney(amount) })
+          : t('payments.nothingDue')}
+      </AppText>
+    </Sheet>
+  );
+}
+
+function CollectSheet({ openedShipment, side, onClose }) {
   const { t } = useTranslation();
   const { formatMoney, formatInputNumber, joinParts } = useFormatters();
   const user = useUser();
+  const { shipment = openedShipment } = useShipment(openedShipment.id);
+  const dueParts = getDueParts(openedShipment, side);
   const [kind, setKind] = useState(ALL_KINDS);
   const [isDeliveryChecked, setIsDeliveryChecked] = useState(false);
 
@@ -142,6 +175,12 @@ function CollectSheet({ shipment, dueParts, onClose }) {
     onClose(true);
   });
 
+  const currentAmount = getCollectableAmount(shipment, side);
+  const isOwnChange = form.formState.isSubmitSuccessful || form.isSubmitting;
+  if (currentAmount !== sumAmounts(dueParts) && !isOwnChange) {
+    return <ChangedAmountSheet amount={currentAmount} onClose={onClose} />;
+  }
+
   return (
     <Sheet
       title={t('payments.collectTitle')}
@@ -186,13 +225,18 @@ function CollectSheet({ shipment, dueParts, onClose }) {
 export async function openCollectSheet(shipmentId, { side } = {}) {
   const shipment = getShipment(shipmentId);
   const blocker = getCollectBlocker(shipment);
-  const dueParts = getDueParts(shipment, side);
-  if (blocker || dueParts.length === 0) {
+  if (getCollectableAmount(shipment, side) === 0) {
     showToast(
       i18n.t(blocker ? `errors.${blocker}` : 'payments.nothingDue'),
       'info',
     );
     return false;
   }
-  return Boolean(await showSheet(CollectSheet, { shipment, dueParts }));
+  const result = await showSheet(CollectSheet, {
+    openedShipment: shipment,
+    side,
+  });
+  return result === REOPEN
+    ? openCollectSheet(shipmentId, { side })
+    : Boolean(result);
 }

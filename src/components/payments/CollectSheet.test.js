@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildIncomingShipment } from '../../../test/factories';
+import { buildIncomingShipment, buildPayment } from '../../../test/factories';
 import { pressControl, renderApp } from '../../../test/renderApp';
 import { endTestSession } from '../../../test/session';
+import { syncNow } from '../../store/syncStore';
 import { openCollectSheet } from './CollectSheet';
 
 afterEach(endTestSession);
@@ -101,4 +102,38 @@ test('delivery is not offered before the shipment is out for delivery', async ()
 
   expect(screen.getByText('Collect payment')).toBeOnTheScreen();
   expect(screen.queryByRole('checkbox')).toBeNull();
+});
+
+describe('when another phone collects while the sheet is open', () => {
+  async function openSheetAndSyncPayment(amount) {
+    const shipment = buildIncomingShipment({
+      itemValue: 950,
+      shippingCharge: 0,
+    });
+    const { api } = await renderApp({ shipments: [shipment] });
+    act(() => {
+      openCollectSheet(shipment.id);
+    });
+    api.update('shipments', shipment.id, {
+      payments: [
+        buildPayment({ shipmentId: shipment.id, kind: 'item', amount }),
+      ],
+    });
+    await act(syncNow);
+  }
+
+  test('it continues with the remainder', async () => {
+    await openSheetAndSyncPayment(900);
+
+    await pressControl('Collect the rest');
+
+    expect(await screen.findByText('Collect 50 AFN')).toBeOnTheScreen();
+  });
+
+  test('it offers nothing to collect once all is paid', async () => {
+    await openSheetAndSyncPayment(950);
+
+    expect(await screen.findByText('Nothing is due.')).toBeOnTheScreen();
+    expect(screen.queryByText('Collect 950 AFN')).toBeNull();
+  });
 });
