@@ -37,7 +37,7 @@ test('out for delivery', async ({ company, openPhone }) => {
   await phone.tap(t('shipmentDetail.actions.failedAttempt'));
   await phone.tap(t('assignments.reasons.absent'));
   await captureScreen(phone, 'shipment-failed-attempt');
-  await phone.tap(t('assignments.logAttempt'));
+  await phone.tap(t('assignments.recordAttempt'));
 
   for (const tab of ['timeline', 'payments', 'details']) {
     await openTab(phone, tab);
@@ -61,9 +61,9 @@ test('at the counter', async ({ company, openPhone }) => {
   await phone.callDevice('pressBack');
 
   await phone.setAirplaneMode(true);
-  await phone.tap(t('pickup.handOver'));
+  await phone.tap(t('pickup.start'));
   await captureScreen(phone, 'counter-pickup');
-  await phone.tap(t('pickup.collectAndHandOver', { amount: 1750 }));
+  await phone.tap(t('pickup.collectAndDeliver', { amount: 1750 }));
   await captureScreen(phone, 'shipment-delivered-offline');
 });
 

@@ -20,10 +20,10 @@ export function requestFailedAttempt(shipment) {
     }),
     fieldLabel: i18n.t('common.reason'),
     suggestions: COMMON_REASONS.map(key => i18n.t(key)),
-    confirmLabel: i18n.t('assignments.logAttempt'),
+    confirmLabel: i18n.t('assignments.recordAttempt'),
     async onSubmit(note) {
       await recordFailedAttempt(shipment.id, note);
-      showToast(i18n.t('assignments.attemptLogged'));
+      showToast(i18n.t('assignments.attemptRecorded'));
     },
   });
 }

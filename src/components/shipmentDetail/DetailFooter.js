@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Banknote from 'lucide-react-native/icons/banknote';
-import Handshake from 'lucide-react-native/icons/handshake';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Printer from 'lucide-react-native/icons/printer';
 
@@ -51,8 +50,7 @@ export default function DetailFooter({ shipment, user }) {
         };
       case 'pickup':
         return {
-          label: t('pickup.handOver'),
-          icon: Handshake,
+          label: t('pickup.start'),
           onPress: () => openPickupSheet(shipment),
         };
       case 'collect':

@@ -54,7 +54,7 @@ function PickupSheet({ openedShipment, onClose }) {
         payment: amount > 0 ? payment : undefined,
       });
       vibrate('success');
-      showToast(t('pickup.handedOver', { name: recipientName }));
+      showToast(t('pickup.delivered', { name: recipientName }));
       onClose();
     },
   );
@@ -69,7 +69,7 @@ function PickupSheet({ openedShipment, onClose }) {
       primaryAction={{
         label:
           amount > 0
-            ? t('pickup.collectAndHandOver', { amount })
+            ? t('pickup.collectAndDeliver', { amount })
             : t('pickup.confirm'),
         isLoading: form.isSubmitting,
         onPress: submit,
