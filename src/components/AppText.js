@@ -25,6 +25,13 @@ function applyScriptFonts(text, variant) {
   );
 }
 
+/** Returns the props that shrink a one-word `label` in a narrow column, where it would break in two. */
+export function fitWholeWords(label) {
+  return label.includes(' ')
+    ? {}
+    : { numberOfLines: 1, adjustsFontSizeToFit: true };
+}
+
 /** `color` names a theme colour. `tone` names a status or meaning and takes precedence. */
 export default function AppText({
   variant = 'body',

@@ -31,7 +31,7 @@ export default function ListRow({
     >
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.body}>
-        <AppText variant="strong" numberOfLines={2}>
+        <AppText variant="strong" numberOfLines={3}>
           {title}
         </AppText>
         {subtitle ? (

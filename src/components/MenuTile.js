@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { spacing } from '../theme';
-import AppText from './AppText';
+import AppText, { fitWholeWords } from './AppText';
 import IconTile from './IconTile';
 import Touchable from './Touchable';
 
@@ -8,7 +8,7 @@ export default function MenuTile({ icon, label, onPress }) {
   return (
     <Touchable onPress={onPress} style={styles.tile}>
       <IconTile icon={icon} size={52} />
-      <AppText variant="label" isCentered numberOfLines={2}>
+      <AppText variant="label" isCentered {...fitWholeWords(label)}>
         {label}
       </AppText>
     </Touchable>

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { createThemedStyles, spacing } from '../theme';
-import AppText from './AppText';
+import { createThemedStyles } from '../theme';
+import AppText, { fitWholeWords } from './AppText';
 import Touchable from './Touchable';
 
 /** Figures side by side with dividers. `stats` is a list of `{label, value, tone?, onPress?}`. */
@@ -28,7 +28,12 @@ export default function StatRow({ stats, variant = 'title' }) {
             >
               {value}
             </AppText>
-            <AppText variant="caption" color="textSecondary" isCentered>
+            <AppText
+              variant="caption"
+              color="textSecondary"
+              isCentered
+              {...fitWholeWords(label)}
+            >
               {label}
             </AppText>
           </Container>
@@ -40,7 +45,7 @@ export default function StatRow({ stats, variant = 'title' }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row' },
-  stat: { flex: 1, alignItems: 'center', paddingHorizontal: spacing.xs },
+  stat: { flex: 1, alignItems: 'center', paddingHorizontal: 2 },
   pressableStat: { minHeight: 48 },
   divided: { borderStartWidth: 1, borderColor: colors.border },
 }));

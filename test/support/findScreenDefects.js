@@ -1,6 +1,6 @@
 /**
  * Runs in the page, so it cannot use imports. Lists controls with no role, no name or a small
- * target, text beyond the screen's sides, and untranslated keys.
+ * target, text beyond the screen's sides, words broken across lines, and untranslated keys.
  */
 export default function findScreenDefects(root, minTargetSize) {
   const CALENDAR_COLUMN_COUNT = 7;
@@ -24,6 +24,19 @@ export default function findScreenDefects(root, minTargetSize) {
     element !== root &&
     (getComputedStyle(element).overflowX === 'auto' ||
       scrollsSideways(element.parentElement));
+  const findBrokenWords = ({ childNodes }) =>
+    [...childNodes]
+      .filter(node => node.nodeType === Node.TEXT_NODE)
+      .flatMap(node =>
+        [...node.data.matchAll(/\p{L}{4,}/gu)].filter(({ 0: word, index }) => {
+          const range = new Range();
+          range.setStart(node, index);
+          range.setEnd(node, index + word.length);
+          return (
+            new Set([...range.getClientRects()].map(box => box.top)).size > 1
+          );
+        }),
+      );
   const defects = [];
 
   for (const control of findVisible(
@@ -50,6 +63,9 @@ export default function findScreenDefects(root, minTargetSize) {
     const isOutside = left < screenBox.left - 1 || right > screenBox.right + 1;
     if (isOutside && !scrollsSideways(element)) {
       defects.push(`outside the screen: ${text}`);
+    }
+    for (const [word] of findBrokenWords(element)) {
+      defects.push(`word broken across lines: ${word}`);
     }
     if (TRANSLATION_KEY.test(text)) {
       defects.push(`untranslated or missing value: ${text}`);

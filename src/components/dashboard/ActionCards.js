@@ -10,7 +10,7 @@ import Svg, { Path } from 'react-native-svg';
 import { useTranslation } from '../../i18n';
 import { usePermission } from '../../store/sessionStore';
 import { createThemedStyles, radius, spacing, useTheme } from '../../theme';
-import AppText from '../AppText';
+import AppText, { fitWholeWords } from '../AppText';
 import Card from '../Card';
 import Icon from '../Icon';
 
@@ -48,7 +48,9 @@ function ActionCard({ label, icon, isPrimary, onPress }) {
           />
         </Svg>
       </View>
-      <AppText variant="smallStrong">{label}</AppText>
+      <AppText variant="smallStrong" {...fitWholeWords(label)}>
+        {label}
+      </AppText>
       <View style={[styles.iconTile, isPrimary && styles.primaryIconTile]}>
         <Icon icon={icon} color={isPrimary ? 'onAccent' : 'onPrimary'} />
       </View>

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormatters, useTranslation } from '../../i18n';
 import { selectBranch, useBranch } from '../../store/branches';
 import { useBranchComparison } from '../../store/reports';
@@ -29,27 +29,29 @@ function BranchRow({ figures, maxRevenue }) {
         <AppText variant="code">{formatMoney(figures.revenue)}</AppText>
       </Row>
       <ProgressBar ratio={figures.revenue / maxRevenue} tone="neutral" />
-      <StatRow
-        variant="smallStrong"
-        stats={[
-          {
-            label: t('dashboard.metrics.booked'),
-            value: formatNumber(figures.booked),
-          },
-          {
-            label: t('dashboard.metrics.delivered'),
-            value: formatNumber(figures.delivered),
-          },
-          {
-            label: t('dashboard.completion'),
-            value: formatPercent(figures.completionRate),
-          },
-          {
-            label: t('dashboard.balance'),
-            value: formatNumber(figures.walletBalance),
-          },
-        ]}
-      />
+      <View style={styles.stats}>
+        <StatRow
+          variant="smallStrong"
+          stats={[
+            {
+              label: t('dashboard.metrics.booked'),
+              value: formatNumber(figures.booked),
+            },
+            {
+              label: t('dashboard.metrics.delivered'),
+              value: formatNumber(figures.delivered),
+            },
+            {
+              label: t('dashboard.completion'),
+              value: formatPercent(figures.completionRate),
+            },
+            {
+              label: t('dashboard.balance'),
+              value: formatNumber(figures.walletBalance),
+            },
+          ]}
+        />
+      </View>
     </Touchable>
   );
 }
@@ -79,5 +81,6 @@ export default function BranchComparison({ range }) {
 
 const styles = StyleSheet.create({
   row: { gap: spacing.sm, paddingVertical: spacing.md },
+  stats: { marginHorizontal: -spacing.md },
   name: { flexShrink: 1 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../i18n';
 import { getMenuGroups } from '../../navigation/menu';
 import { useUser } from '../../store/sessionStore';
+import { spacing } from '../../theme';
 import MenuTile from '../MenuTile';
 import Column from '../layout/Column';
 import SectionTitle from '../layout/SectionTitle';
@@ -42,5 +43,10 @@ export default function MenuSheet({ onClose }) {
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap' },
+  // At 320 dp the longest label needs most of the sheet's side padding.
+  tiles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginHorizontal: -spacing.md,
+  },
 });
