@@ -13,8 +13,12 @@ function updateSheets(update) {
 /**
  * Renders `<Component {...props} onClose />` in a bottom sheet.
  * Resolves with the argument of `onClose`, or with undefined when the user dismisses the sheet.
+ * A double tap asks twice: the second call resolves with undefined at once.
  */
 export function showSheet(Component, props = {}) {
+  if (listOpenSheets().at(-1)?.Component === Component) {
+    return Promise.resolve();
+  }
   Keyboard.dismiss();
   return new Promise(resolve => {
     const id = nextSheetId++;
@@ -29,9 +33,20 @@ export function showSheet(Component, props = {}) {
     }
     updateSheets(sheets => [
       ...sheets,
-      { id, Component, props, close, isOpen: true },
+      {
+        id,
+        Component,
+        props,
+        close,
+        isOpen: true,
+        isDirtyRef: { current: false },
+      },
     ]);
   });
+}
+
+export function listOpenSheets() {
+  return useOverlayStore.getState().sheets.filter(sheet => sheet.isOpen);
 }
 
 /** Unmounts a closed sheet after its exit transition. */

@@ -124,3 +124,51 @@ test('signing in registers the push token', async ({ openPhone, server }) => {
     )
     .toEqual([{ token: 'karwan-phone-1' }]);
 });
+
+test.describe('a notification tapped while a sheet is open', () => {
+  async function openPickupSheet({ company, openPhone }) {
+    const [first, second] = await company.createShipments(2, {
+      status: 'arrived',
+    });
+    const phone = await openPhone('herat.manager');
+    await phone.openShipment(first.code);
+    await phone.tap(phone.t('pickup.handOver'));
+    const tapNotification = () =>
+      phone.callDevice('emitPushMessage', {
+        data: { target: { type: 'shipment', id: second.id } },
+        isOpened: true,
+      });
+    return { phone, tapNotification, notifiedCode: second.code };
+  }
+
+  test('closes the sheet and opens its shipment', async ({
+    company,
+    openPhone,
+  }) => {
+    const { phone, tapNotification, notifiedCode } = await openPickupSheet({
+      company,
+      openPhone,
+    });
+
+    await tapNotification();
+
+    await expect(phone.getControl(notifiedCode, 'heading')).toBeVisible();
+    await expect(phone.sheet).toBeHidden();
+  });
+
+  test('keeps typed text when the user says so', async ({
+    company,
+    openPhone,
+  }) => {
+    const { phone, tapNotification } = await openPickupSheet({
+      company,
+      openPhone,
+    });
+    await phone.fill('Picked up by', 'Ali Ahmadi');
+    await tapNotification();
+
+    await phone.tap('Keep editing');
+
+    await expect(phone.getField('Picked up by')).toHaveValue('Ali Ahmadi');
+  });
+});

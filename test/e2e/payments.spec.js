@@ -128,3 +128,18 @@ test('a range older than the cache is read from the server', async ({
   await expect(phone.getRow(shipment.code)).toBeVisible();
   await expect(phone.getText('Shipping 200 + items 0')).toBeVisible();
 });
+
+test('a double tap on Collect opens the sheet and records nothing', async ({
+  company,
+  openPhone,
+}) => {
+  const shipment = await createDelivery(company);
+  const phone = await openPhone('kabul.manager');
+  await phone.openShipment(shipment.code);
+
+  await phone.getControl('Collect 500').dblclick();
+
+  await phone.tap('Online', 'radio');
+  await expect(phone.getControl('Collect 500 AFN')).toBeVisible();
+  expect((await getKabulWallet(company)).balance).toBe(0);
+});

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import {
   Animated,
   Easing,
@@ -23,14 +23,15 @@ import {
   spacing,
 } from '../../theme';
 import { hideToast } from '../feedback/Toaster';
-import { confirmDiscard } from './ConfirmSheet';
 import { SheetDirtyRefContext } from './SheetContext';
+import dismissSheets from './dismissSheets';
 
 const SLIDE_DISTANCE = 120;
 
-/** Returns a value that runs from 0 to 1 as the sheet opens. The sheet unmounts after it returns to 0. */
+/** `progress` runs from 0 to 1 while `isOpening`. The sheet unmounts after it returns to 0. */
 function useTransition({ id, isOpen }) {
   const [progress] = useState(() => new Animated.Value(0));
+  const [isOpening, setIsOpening] = useState(true);
   useEffect(() => {
     Animated.timing(progress, {
       toValue: isOpen ? 1 : 0,
@@ -38,12 +39,14 @@ function useTransition({ id, isOpen }) {
       easing: Easing.out(Easing.cubic),
       useNativeDriver: true,
     }).start(() => {
-      if (!isOpen) {
+      if (isOpen) {
+        setIsOpening(false);
+      } else {
         removeSheet(id);
       }
     });
   }, [id, isOpen, progress]);
-  return progress;
+  return { progress, isOpening };
 }
 
 /** The backdrop and panel around one sheet. Backdrop, back button and a downward swipe dismiss it. */
@@ -52,18 +55,13 @@ export default function SheetFrame({ sheet, isTop }) {
   const { t } = useTranslation();
   const { backHandler } = useServices();
   const insets = useSafeAreaInsets();
-  const isDirtyRef = useRef(false);
-  const progress = useTransition(sheet);
-  const { Component, props, close } = sheet;
+  const { progress, isOpening } = useTransition(sheet);
+  const { Component, props, close, isDirtyRef } = sheet;
 
   // The previous action's toast would cover this sheet.
   useEffect(hideToast, []);
 
-  const dismiss = useCallback(async () => {
-    if (!isDirtyRef.current || (await confirmDiscard())) {
-      close();
-    }
-  }, [close]);
+  const dismiss = useCallback(() => dismissSheets([sheet]), [sheet]);
 
   useEffect(() => {
     if (isTop) {
@@ -114,6 +112,8 @@ export default function SheetFrame({ sheet, isTop }) {
           </SheetDirtyRefContext>
         </Animated.View>
       </KeyboardAvoidingView>
+      {/* Absorbs the second tap of a double tap, which would press a button or the backdrop. */}
+      {isOpening && <View collapsable={false} style={styles.touchBlocker} />}
     </Animated.View>
   );
 }
@@ -126,6 +126,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.backdrop,
   },
   fill: { flex: 1 },
+  touchBlocker: { position: 'absolute', inset: 0 },
   dismissArea: { flexGrow: 1, minHeight: TOUCH_TARGET },
   panel: {
     flexShrink: 1,
