@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import PackageMinus from 'lucide-react-native/icons/package-minus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Truck from 'lucide-react-native/icons/truck';
 import { getBatchEditBlocker } from '../../domain/batches';
 import { useFormatters, useTranslation } from '../../i18n';
@@ -10,11 +9,11 @@ import { deleteBatch, dispatchBatch } from '../../store/batches';
 import { showSheet } from '../../store/overlayStore';
 import { useUser } from '../../store/sessionStore';
 import ListRow from '../ListRow';
-import Banner from '../feedback/Banner';
 import { showToast } from '../feedback/Toaster';
 import useAction from '../feedback/useAction';
 import { requestConfirmation } from '../sheets/ConfirmSheet';
 import { pickOption } from '../sheets/OptionSheet';
+import UnpaidShippingBanner from '../shipments/UnpaidShippingBanner';
 import BatchFormSheet from './BatchFormSheet';
 import useBatchLabels from './useBatchLabels';
 
@@ -43,15 +42,7 @@ export default function useBatchActions(batch, totals) {
               batch.vehiclePlate,
             )}
           />
-          {totals.senderUnpaidCount > 0 && (
-            <Banner
-              icon={TriangleAlert}
-              message={t('batches.unpaidWarning', {
-                count: totals.senderUnpaidCount,
-                amount: totals.senderDue,
-              })}
-            />
-          )}
+          <UnpaidShippingBanner totals={totals} />
         </>
       ),
     });

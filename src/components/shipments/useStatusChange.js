@@ -38,11 +38,12 @@ async function offerCollection(shipment) {
   return isAccepted && openCollectSheet(shipment.id, { side: 'receiver' });
 }
 
-async function queueSingleChange({ id, code }, to) {
+async function queueSingleChange(shipment, to) {
+  const { id, code } = shipment;
   let isQueued = false;
   await promptForStatus({
     to,
-    count: 1,
+    shipments: [shipment],
     subject: code,
     async submit(input) {
       await changeStatus(id, to, input);
@@ -99,7 +100,7 @@ async function requestBulkChange(shipments, to, user) {
   let plan;
   await promptForStatus({
     to,
-    count,
+    shipments: preview.changed,
     subject: i18n.t('common.shipmentCount', { count }),
     async submit(input) {
       plan = await changeStatuses(ids, to, input);

@@ -106,3 +106,33 @@ test('an online payment at the counter needs a reference', async () => {
 
   expect(screen.getByText('This is required')).toBeOnTheScreen();
 });
+
+describe('dispatch without a batch', () => {
+  async function requestDispatch() {
+    const shipment = buildShipment({
+      status: 'waiting',
+      payer: 'sender',
+      shippingCharge: 200,
+    });
+    const { api } = await renderShipmentDetail(shipment);
+    await pressControl('Change status');
+    await pressControl(/^In Transit/);
+    return () => api.get('shipments', shipment.id).status;
+  }
+
+  test("warns about the sender's unpaid shipping", async () => {
+    await requestDispatch();
+
+    expect(
+      await screen.findByText(/has not paid shipping on 1 shipment: 200 AFN/),
+    ).toBeOnTheScreen();
+  });
+
+  test('is sent once it is confirmed', async () => {
+    const getServerStatus = await requestDispatch();
+
+    await pressControl('Dispatch');
+
+    await waitFor(() => expect(getServerStatus()).toBe('in_transit'));
+  });
+});
