@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import * as reportsApi from '../api/reports';
 import { getAttentionItems } from '../domain/attention';
 import { createRangeMatcher } from '../domain/calendar';
-import { sumPayments } from '../domain/money';
+import { listBranchPayments, sumPayments } from '../domain/money';
 import { selectNewest } from '../domain/ordering';
 import {
   getUncachedRange,
@@ -75,6 +75,32 @@ export function useDeliveredCount({ from, to }) {
   return isAdministrator
     ? figures?.deliveredCount
     : cachedCount + (figures?.deliveredCount ?? 0);
+}
+
+/**
+ * Stands in for the money figures of a `range` that the server was never asked for: the cached
+ * payments, and the wallet balance of today's last answer, whose query is `todayQuery`.
+ */
+export function useFallbackFigures({ from, to }, { enabled }) {
+  const today = useToday();
+  const shipments = useAllShipments();
+  const branchId = useBranchId();
+  const todayQuery = useFigures(
+    'dashboard',
+    reportsApi.getDashboard,
+    { from: today, to: today },
+    { enabled },
+  );
+  const revenue = useMemo(() => {
+    if (!enabled || !branchId || !isRangeCached({ from }, today)) {
+      return undefined;
+    }
+    const isInRange = createRangeMatcher({ from, to });
+    return sumPayments(
+      listBranchPayments(shipments, branchId).filter(({ at }) => isInRange(at)),
+    );
+  }, [enabled, shipments, branchId, from, to, today]);
+  return { revenue, walletBalance: todayQuery.data?.walletBalance, todayQuery };
 }
 
 export function useUnsyncedRevenue({ from, to }) {

@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { collectShipping } from '../support/money';
 
 test('a payment at the branch raises its revenue without a refresh', async ({
   company,
@@ -32,6 +33,32 @@ test('the last figures stay readable after an offline restart, with their time',
 
   await expect(phone.getControl('200 Wallet, AFN')).toBeVisible();
   await expect(phone.getText(/Figures as of Today \d\d:\d\d/)).toBeVisible();
+});
+
+test('a range first chosen offline shows the cached revenue and the last balance', async ({
+  company,
+  openPhone,
+}) => {
+  await collectShipping(company, 200);
+  const phone = await openPhone('kabul.supervisor');
+  await expect(phone.getControl('200 Revenue, AFN')).toBeVisible();
+  await phone.setAirplaneMode(true);
+
+  await phone.tap('7 days');
+
+  await expect(phone.getControl('200 Revenue, AFN')).toBeVisible();
+  await expect(phone.getText('Wallet, AFN').locator('..')).toContainText('200');
+});
+
+test("an administrator's range that needs a connection says so once", async ({
+  openPhone,
+}) => {
+  const phone = await openPhone('admin');
+  await phone.setAirplaneMode(true);
+
+  await phone.tap('7 days');
+
+  await expect(phone.getText('Could not load this')).toHaveCount(1);
 });
 
 test('an administrator switches from all branches to one', async ({

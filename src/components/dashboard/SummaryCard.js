@@ -3,7 +3,11 @@ import { StyleSheet } from 'react-native';
 import { getTileFilter } from '../../domain/shipmentFilter';
 import { useFormatters, useTranslation } from '../../i18n';
 import { canOpenRoute } from '../../navigation/routeAccess';
-import { useDeliveredCount, useUnsyncedRevenue } from '../../store/dashboard';
+import {
+  useDeliveredCount,
+  useFallbackFigures,
+  useUnsyncedRevenue,
+} from '../../store/dashboard';
 import { useUser } from '../../store/sessionStore';
 import { spacing } from '../../theme';
 import AppText from '../AppText';
@@ -19,7 +23,9 @@ export default function SummaryCard({ range, query }) {
   const user = useUser();
   const deliveredCount = useDeliveredCount(range);
   const unsyncedRevenue = useUnsyncedRevenue(range);
-  const { revenue, walletBalance } = query.data ?? {};
+  const isUnavailable = !query.data && query.errorUpdatedAt > 0;
+  const fallback = useFallbackFigures(range, { enabled: isUnavailable });
+  const { revenue, walletBalance } = query.data ?? fallback;
 
   const createStat = (labelKey, value, route, params) => ({
     label: t(labelKey),
@@ -55,7 +61,7 @@ export default function SummaryCard({ range, query }) {
           {t('common.unsyncedAmount', { amount: formatMoney(unsyncedRevenue) })}
         </AppText>
       )}
-      <StaleDataNote query={query} />
+      <StaleDataNote query={query.data ? query : fallback.todayQuery} />
     </Card>
   );
 }

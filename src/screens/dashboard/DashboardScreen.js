@@ -62,6 +62,8 @@ export default function DashboardScreen() {
   const query = useDashboardFigures(range);
   const isAdministrator = usePermission('view_all_branches');
   const selectedBranchId = useSelectedBranchId();
+  // The overview then shows the error, which the comparison would repeat.
+  const hasFailed = Boolean(query.error) && !query.data;
   return (
     <Screen>
       <DashboardHeader />
@@ -75,7 +77,7 @@ export default function DashboardScreen() {
           <SummaryCard range={range} query={query} />
           <OverviewCard range={range} query={query} />
           {!isAdministrator && <ActivityCard />}
-          {isAdministrator && !selectedBranchId && (
+          {isAdministrator && !selectedBranchId && !hasFailed && (
             <BranchComparison range={range} />
           )}
         </SyncedPlaceholder>
