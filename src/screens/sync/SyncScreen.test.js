@@ -112,3 +112,17 @@ test('a refusal shows a toast on another screen', async () => {
     screen.getByText(/The server refused: New shipment to Herat/),
   ).toBeOnTheScreen();
 });
+
+test('a waiting change opens its shipment', async () => {
+  const shipment = buildShipment();
+  const { network } = await renderApp({ shipments: [shipment] });
+  act(() => network.setConnected(false));
+  await act(() => addNote(shipment.id, 'Fragile'));
+  await openRoute('Sync');
+
+  await pressControl(new RegExp(shipment.code));
+
+  expect(
+    await screen.findByRole('heading', { name: shipment.code }),
+  ).toBeOnTheScreen();
+});
