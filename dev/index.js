@@ -51,6 +51,7 @@ window.device = {
   scanCode,
   pressBack,
   emitPushMessage,
+  writeStorage: entries => services.storage.setMany(entries),
 };
 
 createRoot(document.getElementById('phone')).render(

@@ -1,47 +1,23 @@
 // Checks the parts of a phone build that need neither Xcode nor the Android SDK.
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
+import {
+  buildReleaseBundle,
+  getPackageDirectory,
+  MAX_BYTECODE_BYTES,
+  measureBytecodeSize,
+  ROOT,
+  runReactNativeScript,
+  serverUrl,
+} from './native-build.mjs';
 
-const ROOT = path.dirname(path.dirname(fileURLToPath(import.meta.url)));
-const REACT_NATIVE = path.join(ROOT, 'node_modules/react-native');
 const PLATFORMS = ['android', 'ios'];
-const MAX_BYTECODE_BYTES = 5_000_000;
-const EXAMPLE_SERVER_URL = 'https://karwan.example.com';
 const DEVELOPMENT_DIRECTORIES = ['dev', 'test'];
-const HERMESC_BY_HOST = {
-  darwin: 'osx-bin/hermesc',
-  linux: 'linux64-bin/hermesc',
-  win32: 'win64-bin/hermesc.exe',
-};
-
-const serverUrl = process.env.KARWAN_SERVER_URL || EXAMPLE_SERVER_URL;
 
 function readJson(file) {
   return JSON.parse(fs.readFileSync(file, 'utf8'));
-}
-
-function runProgram(file, args) {
-  return execFileSync(file, args, {
-    cwd: ROOT,
-    encoding: 'utf8',
-    env: { ...process.env, KARWAN_SERVER_URL: serverUrl },
-    stdio: 'pipe',
-  });
-}
-
-function runReactNativeScript(script, args) {
-  return runProgram(process.execPath, [
-    path.join(REACT_NATIVE, script),
-    ...args,
-  ]);
-}
-
-function getPackageDirectory(name) {
-  return path.join(ROOT, 'node_modules', name);
 }
 
 function listNativeDependencies() {
@@ -97,21 +73,6 @@ function checkCodegen(platform, packageNames, outputDirectory) {
   console.log(`${platform}: codegen generates ${specNames.length} specs`);
 }
 
-function buildReleaseBundle(platform, outputDirectory) {
-  const bundleFile = path.join(outputDirectory, 'index.bundle');
-  // Gradle and Xcode also leave minification to hermesc.
-  runReactNativeScript('cli.js', [
-    'bundle',
-    ...['--platform', platform],
-    ...['--dev', 'false'],
-    ...['--minify', 'false'],
-    ...['--entry-file', 'index.js'],
-    ...['--bundle-output', bundleFile],
-    ...['--sourcemap-output', `${bundleFile}.map`],
-  ]);
-  return bundleFile;
-}
-
 function checkBundleContents(platform, bundleFile) {
   const { sources } = readJson(`${bundleFile}.map`);
   const developmentSources = sources
@@ -131,20 +92,7 @@ function checkBundleContents(platform, bundleFile) {
 }
 
 function checkBytecode(platform, bundleFile) {
-  const bytecodeFile = `${bundleFile}.hbc`;
-  const hermesc = path.join(
-    getPackageDirectory('hermes-compiler'),
-    'hermesc',
-    HERMESC_BY_HOST[process.platform],
-  );
-  // As in Gradle's build, the source map keeps debug data out of the bytecode.
-  runProgram(hermesc, [
-    ...['-O', '-w', '-emit-binary', '-output-source-map'],
-    ...['-out', bytecodeFile],
-    bundleFile,
-  ]);
-
-  const { size } = fs.statSync(bytecodeFile);
+  const size = measureBytecodeSize(bundleFile);
   console.log(`${platform}: ${(size / 1_000_000).toFixed(2)} MB of bytecode`);
   assert(
     size <= MAX_BYTECODE_BYTES,
