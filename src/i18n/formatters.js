@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 import moment from 'moment';
 import { addDays, getKabulDay } from '../domain/calendar';
 import { isolateText, markLineDirection } from './bidi';

@@ -2,6 +2,7 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  useIsFocused,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
@@ -10,6 +11,7 @@ import SheetHost from '../components/sheets/SheetHost';
 import SyncNoticeListener from '../components/outbox/SyncNoticeListener';
 import SignInScreen from '../screens/auth/SignInScreen';
 import { discardAllSheets } from '../store/overlayStore';
+import { ScreenFocusContext } from '../store/screenFocus';
 import { useSessionStore, useUser } from '../store/sessionStore';
 import { useTheme } from '../theme';
 import { canOpenRoute } from './routeAccess';
@@ -18,6 +20,17 @@ import { SCREENS } from './routes';
 const Stack = createNativeStackNavigator();
 
 const SCREEN_OPTIONS = { headerShown: false, freezeOnBlur: true };
+
+// `freezeOnBlur` leaves the screen directly under the focused one running.
+function ScreenFocusProvider({ children }) {
+  return (
+    <ScreenFocusContext value={useIsFocused()}>{children}</ScreenFocusContext>
+  );
+}
+
+function renderScreenLayout({ children }) {
+  return <ScreenFocusProvider>{children}</ScreenFocusProvider>;
+}
 
 function useNavigationTheme() {
   const { colors, isDark } = useTheme();
@@ -58,7 +71,10 @@ export default function RootNavigator() {
       direction={isRtl ? 'rtl' : 'ltr'}
     >
       <SheetHost>
-        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Navigator
+          screenOptions={SCREEN_OPTIONS}
+          screenLayout={renderScreenLayout}
+        >
           {user ? (
             Object.entries(SCREENS)
               .filter(([name]) => canOpenRoute(user, name))

@@ -1,7 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
+import { use } from 'react';
 
 import { useSelectedBranchId } from './branches';
 import { request } from './connection';
+import { ScreenFocusContext } from './screenFocus';
 
 /** Reads figures of `range`, for the branch that an administrator selected. */
 export function useFigures(name, getFigures, { from, to }, options) {
@@ -9,6 +11,7 @@ export function useFigures(name, getFigures, { from, to }, options) {
   return useQuery({
     queryKey: [name, params],
     queryFn: () => getFigures(request, params),
+    subscribed: use(ScreenFocusContext),
     ...options,
   });
 }

@@ -1,8 +1,9 @@
-import { useMemo } from 'react';
+import { use, useMemo, useSyncExternalStore } from 'react';
 import { create } from 'zustand';
 
 import { compareNewestFirst, sortNewestFirst } from '../domain/ordering';
 import { createEmptyRecords } from '../sync/cache';
+import { ScreenFocusContext } from './screenFocus';
 
 /**
  * The confirmed records with the queued writes applied, as one Map by id per
@@ -41,8 +42,13 @@ export function clearRecords() {
   setRecords(createEmptyRecords());
 }
 
+const subscribeToNothing = () => () => {};
+
 export function useAllShipments() {
-  return useRecordStore(state => state.shipmentList);
+  return useSyncExternalStore(
+    use(ScreenFocusContext) ? useRecordStore.subscribe : subscribeToNothing,
+    () => useRecordStore.getState().shipmentList,
+  );
 }
 
 /** Returns one collection as a list, latest `dateField` first. */

@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildShipment } from '../../../test/factories';
-import { renderApp } from '../../../test/renderApp';
+import { openRoute, renderApp } from '../../../test/renderApp';
 import { endTestSession } from '../../../test/session';
+import { syncNow } from '../../store/syncStore';
 
 afterEach(endTestSession);
 
@@ -33,4 +34,18 @@ test('losing the connection shows the offline banner', async () => {
   act(() => network.setConnected(false));
 
   expect(screen.getByRole('button', { name: 'Offline' })).toBeOnTheScreen();
+});
+
+test('a change made under another screen is counted on return', async () => {
+  const shipment = buildShipment({ status: 'pending' });
+  const { api } = await renderApp({ shipments: [shipment] });
+  await openRoute('Settings');
+  api.update('shipments', shipment.id, { status: 'waiting' });
+  await act(syncNow);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+
+  expect(
+    await screen.findByRole('button', { name: 'Waiting' }),
+  ).toHaveTextContent('1Waiting');
 });
