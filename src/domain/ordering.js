@@ -1,5 +1,5 @@
 /** Returns a comparator that puts the latest ISO date in `field` first. */
-export function compareNewestFirst(field) {
+function compareNewestFirst(field) {
   return (first, second) => {
     if (first[field] === second[field]) {
       return 0;
@@ -10,6 +10,22 @@ export function compareNewestFirst(field) {
 
 export function sortNewestFirst(records, field) {
   return Array.from(records).sort(compareNewestFirst(field));
+}
+
+/**
+ * Returns `sortedRecords` with `addedRecords` in their positions. Hermes has no
+ * fast path for sorting a list that is nearly in order.
+ */
+export function insertNewestFirst(sortedRecords, addedRecords, field) {
+  const merged = [];
+  let index = 0;
+  sortNewestFirst(addedRecords, field).forEach(added => {
+    while (sortedRecords[index]?.[field] > added[field]) {
+      merged.push(sortedRecords[index++]);
+    }
+    merged.push(added);
+  });
+  return merged.concat(sortedRecords.slice(index));
 }
 
 export function sortByText(records, field) {

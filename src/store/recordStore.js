@@ -1,7 +1,7 @@
 import { use, useMemo, useSyncExternalStore } from 'react';
 import { create } from 'zustand';
 
-import { compareNewestFirst, sortNewestFirst } from '../domain/ordering';
+import { insertNewestFirst, sortNewestFirst } from '../domain/ordering';
 import { createEmptyRecords } from '../sync/cache';
 import { ScreenFocusContext } from './screenFocus';
 
@@ -14,7 +14,7 @@ export const useRecordStore = create(() => ({
   shipmentList: [],
 }));
 
-/** Starts from the previous order, so that sorting has little to move. */
+/** Starts from the previous order, so that only new shipments are sorted. */
 function updateShipmentList(previous, shipments) {
   if (shipments === previous.shipments) {
     return previous.shipmentList;
@@ -25,10 +25,10 @@ function updateShipmentList(previous, shipments) {
   if (kept.length === shipments.size) {
     return kept;
   }
-  return Array.from(shipments.values())
-    .filter(shipment => !previous.shipments.has(shipment.id))
-    .concat(kept)
-    .sort(compareNewestFirst('createdAt'));
+  const added = Array.from(shipments.values()).filter(
+    shipment => !previous.shipments.has(shipment.id),
+  );
+  return insertNewestFirst(kept, added, 'createdAt');
 }
 
 export function setRecords(records) {
@@ -42,12 +42,16 @@ export function clearRecords() {
   setRecords(createEmptyRecords());
 }
 
+export function getAllShipments() {
+  return useRecordStore.getState().shipmentList;
+}
+
 const subscribeToNothing = () => () => {};
 
 export function useAllShipments() {
   return useSyncExternalStore(
     use(ScreenFocusContext) ? useRecordStore.subscribe : subscribeToNothing,
-    () => useRecordStore.getState().shipmentList,
+    getAllShipments,
   );
 }
 

@@ -14,7 +14,11 @@ import { buildTimeline } from '../domain/timeline';
 import { findConnection, request, requireRecord } from './connection';
 import { useUser } from './currentUser';
 import { NOT_PERSISTED, queryClient, usePagedQuery } from './queryClient';
-import { useAllShipments, useRecordStore } from './recordStore';
+import {
+  getAllShipments,
+  useAllShipments,
+  useRecordStore,
+} from './recordStore';
 import { getNow, useToday } from './syncStore';
 import { useStableValue } from './useStableValue';
 
@@ -149,7 +153,7 @@ export function useShipmentTimeline(shipment) {
 }
 
 export function findCachedShipment(text) {
-  return findShipmentByCode(useRecordStore.getState().shipmentList, text);
+  return findShipmentByCode(getAllShipments(), text);
 }
 
 /** @param text A code, a temporary code or a tracking URL, scanned or typed. */
@@ -179,18 +183,17 @@ export function useReturns() {
   );
 }
 
+// Suggestions follow the typed phone alone, so a sync does not search again.
 export function useCustomerSuggestions(phoneText, role) {
-  const shipments = useAllShipments();
   return useMemo(
-    () => suggestCustomers(shipments, phoneText, role),
-    [shipments, phoneText, role],
+    () => suggestCustomers(getAllShipments(), phoneText, role),
+    [phoneText, role],
   );
 }
 
 export function useRecentReceivers(senderPhoneText) {
-  const shipments = useAllShipments();
   return useMemo(
-    () => getRecentReceivers(shipments, senderPhoneText),
-    [shipments, senderPhoneText],
+    () => getRecentReceivers(getAllShipments(), senderPhoneText),
+    [senderPhoneText],
   );
 }

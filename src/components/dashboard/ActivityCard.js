@@ -15,8 +15,10 @@ import { STATUS_ICONS } from '../StatusBadge';
 import TabbedCard from '../TabbedCard';
 import EmptyState from '../feedback/EmptyState';
 import DividedRows from '../layout/DividedRows';
+import PagedRows from '../sheets/PagedRows';
 
 const RECENT_ACTIVITY_COUNT = 6;
+const INITIAL_ATTENTION_COUNT = 7;
 
 const ATTENTION_ROWS = {
   missing: { icon: PackageSearch, tone: 'danger' },
@@ -44,9 +46,22 @@ function IncomingBatchRow({ batch }) {
   );
 }
 
-function AttentionList() {
+function AttentionRow({ item: { kind, count, filter } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { route = 'Shipments', ...rowProps } = ATTENTION_ROWS[kind];
+  return (
+    <ListRow
+      {...rowProps}
+      title={t(`dashboard.attention.${kind}`, { count })}
+      subtitle={t(`dashboard.attentionHints.${kind}`)}
+      onPress={() => navigation.navigate(route, { filter })}
+    />
+  );
+}
+
+function AttentionList() {
+  const { t } = useTranslation();
   const items = useAttentionItems();
   const batches = useBatches('incoming').filter(
     batch => batch.state === 'dispatched',
@@ -57,23 +72,17 @@ function AttentionList() {
     );
   }
   return (
-    <DividedRows>
-      {batches.map(batch => (
-        <IncomingBatchRow key={batch.id} batch={batch} />
-      ))}
-      {items.map(({ kind, count, filter }) => {
-        const { route = 'Shipments', ...rowProps } = ATTENTION_ROWS[kind];
-        return (
-          <ListRow
-            key={kind}
-            {...rowProps}
-            title={t(`dashboard.attention.${kind}`, { count })}
-            subtitle={t(`dashboard.attentionHints.${kind}`)}
-            onPress={() => navigation.navigate(route, { filter })}
-          />
-        );
-      })}
-    </DividedRows>
+    <PagedRows
+      items={[...items, ...batches]}
+      initialCount={INITIAL_ATTENTION_COUNT}
+      renderRow={row =>
+        row.kind ? (
+          <AttentionRow key={row.kind} item={row} />
+        ) : (
+          <IncomingBatchRow key={row.id} batch={row} />
+        )
+      }
+    />
   );
 }
 
