@@ -58,7 +58,9 @@ function Startup() {
 
   useEffect(() => {
     if (isReady) {
-      services.layoutDirection.apply(isRtl);
+      services.layoutDirection
+        .apply(isRtl)
+        .catch(services.crashReporter.recordError);
     }
   }, [isReady, isRtl, services]);
 

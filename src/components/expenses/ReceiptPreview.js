@@ -64,7 +64,8 @@ export default function ReceiptPreview({ receipt: { uri, error, refetch } }) {
         </>
       ) : (
         <ActivityIndicator
-          aria-label={t('common.loading')}
+          accessible
+          accessibilityLabel={t('common.loading')}
           color={colors.primary}
         />
       )}

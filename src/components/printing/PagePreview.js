@@ -42,7 +42,8 @@ export default function PagePreview({ raster, isCompact = false }) {
         </ScrollView>
       ) : (
         <ActivityIndicator
-          aria-label={t('common.loading')}
+          accessible
+          accessibilityLabel={t('common.loading')}
           color={colors.primary}
           style={styles.spinner}
         />

@@ -19,7 +19,7 @@ function JobProgress({ job: { pageCount, printedCount, error } }) {
   const progressKey = error ? 'printing.stoppedAt' : 'printing.printingPage';
   return (
     <Column gap="sm">
-      <AppText variant="smallStrong" aria-live="polite">
+      <AppText variant="smallStrong" accessibilityLiveRegion="polite">
         {pageCount === 0
           ? t('printing.preparing')
           : t(progressKey, { pageNumber, pageCount })}

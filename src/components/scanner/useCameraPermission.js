@@ -4,13 +4,18 @@ import { useServices } from '../../services/ServicesProvider';
 
 /** Requests the camera on mount. `status` is null until it is 'granted', 'denied' or 'blocked'. */
 export default function useCameraPermission() {
-  const { permissions } = useServices();
+  const { permissions, crashReporter } = useServices();
   const [status, setStatus] = useState(null);
 
-  const requestPermission = useCallback(
-    () => permissions.request('camera').then(setStatus),
-    [permissions],
-  );
+  const requestPermission = useCallback(async () => {
+    try {
+      setStatus(await permissions.request('camera'));
+    } catch (error) {
+      // Android rejects a request while no activity is attached. 'denied' offers a retry and manual entry.
+      crashReporter.recordError(error);
+      setStatus('denied');
+    }
+  }, [permissions, crashReporter]);
 
   useEffect(() => {
     requestPermission();

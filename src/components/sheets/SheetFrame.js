@@ -91,11 +91,13 @@ export default function SheetFrame({ sheet, isTop }) {
         <Pressable
           role="button"
           aria-label={t('common.close')}
+          disabled={!sheet.isOpen}
           onPress={dismiss}
           style={styles.dismissArea}
         />
         <Animated.View
           role="dialog"
+          onAccessibilityEscape={dismiss}
           style={[
             styles.panel,
             !sheet.isOpen && styles.closingPanel,
@@ -103,7 +105,7 @@ export default function SheetFrame({ sheet, isTop }) {
           ]}
         >
           <GestureDetector gesture={swipeDown}>
-            <View style={styles.handleArea}>
+            <View collapsable={false} style={styles.handleArea}>
               <View style={styles.handle} />
             </View>
           </GestureDetector>

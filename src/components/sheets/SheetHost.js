@@ -11,7 +11,12 @@ export default function SheetHost({ children }) {
   const topSheet = sheets.findLast(sheet => sheet.isOpen);
   return (
     <>
-      <View aria-hidden={Boolean(topSheet)} style={styles.content}>
+      {/* A collapsable view exists natively only while aria-hidden, so each sheet would detach the navigator. */}
+      <View
+        collapsable={false}
+        aria-hidden={Boolean(topSheet)}
+        style={styles.content}
+      >
         {children}
       </View>
       {sheets.map(sheet => (

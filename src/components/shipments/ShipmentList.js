@@ -30,7 +30,7 @@ const getItemType = row => (row === HISTORY_HEADING ? 'heading' : 'shipment');
 function MatchCount({ totalCount, loadedCount, hasMore }) {
   const { t } = useTranslation();
   return (
-    <SectionTitle aria-live="polite">
+    <SectionTitle accessibilityLiveRegion="polite">
       {hasMore && totalCount === undefined
         ? t('shipments.moreThan', { loadedCount })
         : t('common.shipmentCount', { count: totalCount ?? loadedCount })}

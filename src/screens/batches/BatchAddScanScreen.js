@@ -65,7 +65,7 @@ function BatchAddScanScreen({ batch, navigation }) {
     >
       <Row isSpread>
         <Column isFlexible>
-          <AppText variant="title" aria-live="polite">
+          <AppText variant="title" accessibilityLiveRegion="polite">
             {t('batches.scan.inBatch', { number: count })}
           </AppText>
         </Column>

@@ -108,7 +108,7 @@ function BatchReceiveScanScreen({ batch, navigation }) {
     >
       <Row isSpread>
         <Column isFlexible>
-          <AppText variant="title" aria-live="polite">
+          <AppText variant="title" accessibilityLiveRegion="polite">
             {t('batches.scan.progress', {
               number: scannedCount,
               total: awaitedShipments.length,

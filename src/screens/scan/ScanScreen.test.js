@@ -141,6 +141,16 @@ describe('without the camera permission', () => {
     expect(screen.getByTestId('scanner')).toBeOnTheScreen();
   });
 
+  test('a failed permission request offers manual entry', async () => {
+    const { services } = await renderApp({ shipments });
+    services.permissions.request.mockRejectedValue(new Error('No activity'));
+
+    await pressControl('Scan');
+    await enterCode('KBL-000123');
+
+    expect(await findDetail('KBL-000123')).toBeOnTheScreen();
+  });
+
   test('a blocked permission leads to the system settings', async () => {
     const { services } = await renderScanner('blocked');
 
