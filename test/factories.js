@@ -23,7 +23,7 @@ export const HERAT = {
 
 let lastCodeNumber = 0;
 
-export function createCode(prefix, digitCount = 6) {
+function createCode(prefix, digitCount = 6) {
   lastCodeNumber += 1;
   return prefix + String(lastCodeNumber).padStart(digitCount, '0');
 }

@@ -1,7 +1,6 @@
-import { View } from 'react-native';
 import { createThemedStyles, radius, spacing } from '../theme';
 import AppText from './AppText';
-import Touchable from './Touchable';
+import OptionalTouchable from './OptionalTouchable';
 
 /** `padding` is 'all', 'rows' (for `ListRow` children) or 'none'. `onPress` makes the card a button. */
 export default function Card({
@@ -13,11 +12,10 @@ export default function Card({
   ...containerProps
 }) {
   const styles = useStyles();
-  const Container = onPress ? Touchable : View;
   return (
-    <Container
+    <OptionalTouchable
       {...containerProps}
-      {...(onPress && { onPress })}
+      onPress={onPress}
       style={[styles.card, styles[padding], style]}
     >
       {title && (
@@ -30,7 +28,7 @@ export default function Card({
         </AppText>
       )}
       {children}
-    </Container>
+    </OptionalTouchable>
   );
 }
 

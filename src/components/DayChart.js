@@ -29,10 +29,10 @@ export default function DayChart({ points, label, describePoint }) {
 
   function renderBar({ bar }) {
     const barWidth = Math.min(bar.width, MAX_BAR_WIDTH);
-    // A day with no value keeps a sliver, so that it can be seen and counted.
+    // A day with no value has a 2 dp bar, so that it stays visible.
     const height = Math.max(bar.height, 2);
     const point = points[bar.dataIndex];
-    const restingFill = point.value < 0 ? colors.danger : colors.primary;
+    const unselectedFill = point.value < 0 ? colors.danger : colors.primary;
     return (
       <Rect
         x={bar.x + (bar.width - barWidth) / 2}
@@ -40,7 +40,7 @@ export default function DayChart({ points, label, describePoint }) {
         width={barWidth}
         height={height}
         rx={Math.min(4, barWidth / 2, height / 2)}
-        fill={point === selectedPoint ? colors.accent : restingFill}
+        fill={point === selectedPoint ? colors.accent : unselectedFill}
       />
     );
   }
@@ -94,7 +94,7 @@ export default function DayChart({ points, label, describePoint }) {
 }
 
 const styles = StyleSheet.create({
-  // The negative margins offset the room that the library keeps for its hidden axis labels.
+  // The negative margins offset the padding that the library reserves for its hidden axis labels.
   plot: { height: CHART_HEIGHT, marginHorizontal: -14, marginBottom: -22 },
   leftToRight: { flexDirection: 'row-reverse' },
 });

@@ -4,7 +4,7 @@ import { spacing } from '../theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import IconTile from './IconTile';
-import Touchable from './Touchable';
+import OptionalTouchable from './OptionalTouchable';
 
 /**
  * An icon tile (or `leading`), a title with a subtitle, and `trailing`.
@@ -21,14 +21,9 @@ export default function ListRow({
   children,
   ...containerProps
 }) {
-  const Container = onPress ? Touchable : View;
   const hasChevron = Boolean(onPress) && trailing === undefined;
   return (
-    <Container
-      {...containerProps}
-      {...(onPress && { onPress })}
-      style={styles.row}
-    >
+    <OptionalTouchable {...containerProps} onPress={onPress} style={styles.row}>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.body}>
         <AppText variant="strong" numberOfLines={3}>
@@ -46,7 +41,7 @@ export default function ListRow({
       ) : (
         trailing
       )}
-    </Container>
+    </OptionalTouchable>
   );
 }
 

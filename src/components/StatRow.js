@@ -1,19 +1,17 @@
 import { View } from 'react-native';
 import { createThemedStyles } from '../theme';
 import AppText, { fitWholeWords } from './AppText';
-import Touchable from './Touchable';
+import OptionalTouchable from './OptionalTouchable';
 
 /** Figures side by side with dividers. `stats` is a list of `{label, value, tone?, onPress?}`. */
 export default function StatRow({ stats, variant = 'title' }) {
   const styles = useStyles();
   return (
     <View style={styles.row}>
-      {stats.map(({ label, value, tone, onPress }, index) => {
-        const Container = onPress ? Touchable : View;
-        return (
-          <Container
+      {stats.map(({ label, value, tone, onPress }, index) => (
+          <OptionalTouchable
             key={label}
-            {...(onPress && { onPress })}
+            onPress={onPress}
             style={[
               styles.stat,
               onPress && styles.pressableStat,
@@ -36,9 +34,8 @@ export default function StatRow({ stats, variant = 'title' }) {
             >
               {label}
             </AppText>
-          </Container>
-        );
-      })}
+          </OptionalTouchable>
+        ))}
     </View>
   );
 }

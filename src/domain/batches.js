@@ -34,6 +34,16 @@ export function getBatchAddBlocker(shipment, batch) {
   return shipment.batchId ? 'in_other_batch' : null;
 }
 
+/** Counts the outgoing `shipments` that a new batch to `destBranchId` could take. */
+export function countUnbatchedShipments(shipments, destBranchId) {
+  return shipments.filter(
+    shipment =>
+      shipment.destBranchId === destBranchId &&
+      isAwaitingDispatch(shipment) &&
+      !shipment.batchId,
+  ).length;
+}
+
 export function getDispatchBlocker(batch, user) {
   return (
     getBatchEditBlocker(batch, user) ??

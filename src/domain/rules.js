@@ -21,5 +21,3 @@ const FINAL_STATUS_SET = new Set(FINAL_STATUSES);
 export function isFinalStatus(status) {
   return FINAL_STATUS_SET.has(status);
 }
-
-export const OPEN_STATUSES = STATUSES.filter(status => !isFinalStatus(status));

@@ -8,7 +8,7 @@ const REQUIRED_INPUTS = {
   returned: 'note',
 };
 
-export function getNextStatuses(shipment) {
+function getNextStatuses(shipment) {
   return STATUSES.filter(status => TRANSITIONS[shipment.status]?.[status]);
 }
 
@@ -37,7 +37,7 @@ export function getStatusOptions(shipment, user) {
 }
 
 /** @returns {'note'|'assignee'|null} */
-export function getRequiredInput(to) {
+function getRequiredInput(to) {
   return REQUIRED_INPUTS[to] ?? null;
 }
 

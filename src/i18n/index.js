@@ -4,4 +4,4 @@ export {
   useFormatters,
 } from './FormattersProvider';
 export { default as i18n } from './i18n';
-export { LANGUAGES } from './languages';
+export { LANGUAGE_OPTIONS, LANGUAGES } from './languages';

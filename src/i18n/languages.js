@@ -4,6 +4,10 @@ export const LANGUAGES = {
   ps: { nativeName: 'پښتو', isRtl: true },
 };
 
+export const LANGUAGE_OPTIONS = Object.entries(LANGUAGES).map(
+  ([value, { nativeName }]) => ({ value, label: nativeName }),
+);
+
 /** Returns the app language that is closest to a BCP 47 `locale`. */
 export function matchLanguage(locale) {
   const [primaryTag] = locale.split('-');

@@ -1,6 +1,7 @@
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { buildCallUrl } from '../../domain/contactUrls';
 import { isOverdue } from '../../domain/drivers';
 import { useFormatters, useTranslation } from '../../i18n';
 import { getNow } from '../../store/syncStore';
@@ -43,7 +44,7 @@ function DeliveryActions({ shipment }) {
       secondaryAction={{
         variant: 'text',
         label: t('assignments.callReceiver'),
-        onPress: () => openLink(`tel:${shipment.receiverPhone}`),
+        onPress: () => openLink(buildCallUrl(shipment.receiverPhone)),
       }}
       primaryAction={{
         variant: 'text',

@@ -1,11 +1,9 @@
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import { LIMITS } from '../../domain/rules';
 import { useFormatters, useTranslation } from '../../i18n';
-import AppText from '../AppText';
-import Avatar from '../Avatar';
 import Badge from '../Badge';
+import DriverHeading from '../employees/DriverHeading';
 import StatRow from '../StatRow';
-import Column from '../layout/Column';
 import Row from '../layout/Row';
 
 /** The content of a card for a `load` of `useDriverLoads`. `trailing` ends the name's row. */
@@ -15,21 +13,12 @@ export default function DriverLoadSummary({ load, trailing }) {
   const { driver, shipments, overdueCount } = load;
   return (
     <>
-      <Row gap="md">
-        <Avatar name={driver.name} />
-        <Column isFlexible>
-          <AppText variant="strong" numberOfLines={2}>
-            {driver.name}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {formatPhone(driver.phone)}
-          </AppText>
-        </Column>
+      <DriverHeading name={driver.name} caption={formatPhone(driver.phone)}>
         {shipments.length === 0 && (
           <Badge tone="success" label={t('assignments.free')} />
         )}
         {trailing}
-      </Row>
+      </DriverHeading>
       {shipments.length > 0 && (
         <StatRow
           variant="code"

@@ -1,3 +1,4 @@
+import { countUnbatchedShipments } from '../../domain/batches';
 import { BATCH_FIELDS } from '../../domain/validation';
 import { useFormatters, useTranslation } from '../../i18n';
 import { formatPhoneDigits } from '../../i18n/formatters';
@@ -16,14 +17,9 @@ function useDestinationOptions() {
   const { t } = useTranslation();
   const { formatBranchName } = useFormatters();
   const branches = useBranches();
-  const shipments = useShipmentList({
-    direction: 'outgoing',
-    statuses: ['pending', 'waiting'],
-  });
+  const shipments = useShipmentList({ direction: 'outgoing' });
   return branches.map(branch => {
-    const count = shipments.filter(
-      shipment => shipment.destBranchId === branch.id && !shipment.batchId,
-    ).length;
+    const count = countUnbatchedShipments(shipments, branch.id);
     return {
       value: branch.id,
       label: formatBranchName(branch),

@@ -1,5 +1,6 @@
 import Phone from 'lucide-react-native/icons/phone';
 import Truck from 'lucide-react-native/icons/truck';
+import { buildCallUrl } from '../../domain/contactUrls';
 import { useFormatters, useTranslation } from '../../i18n';
 import Card from '../Card';
 import IconButton from '../IconButton';
@@ -30,7 +31,7 @@ function VehicleRow({ batch }) {
             icon={Phone}
             hasTile
             label={t('batches.callDriver')}
-            onPress={() => openLink(`tel:${driverPhone}`)}
+            onPress={() => openLink(buildCallUrl(driverPhone))}
           />
         )
       }

@@ -15,7 +15,7 @@ import Column from '../layout/Column';
 import Row from '../layout/Row';
 
 const LOG_HEIGHT_RATIO = 0.2;
-const SHOW_NEWEST_ROW = { disabled: true };
+const NO_SCROLL_ANCHORING = { disabled: true };
 
 function useScanMessage({ code, shipment, refusal, isDuplicate }) {
   const { t } = useTranslation();
@@ -118,7 +118,7 @@ export default function ScanLog({ entries, onUndo }) {
         ref={listRef}
         data={entries}
         keyExtractor={entry => entry.id}
-        maintainVisibleContentPosition={SHOW_NEWEST_ROW}
+        maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
         renderItem={({ item }) => <ScanRow entry={item} onUndo={onUndo} />}
       />
     </View>

@@ -11,6 +11,7 @@ import { useBatches } from '../../store/batches';
 import { useBranch } from '../../store/branches';
 import { useAttentionItems, useRecentActivity } from '../../store/dashboard';
 import ListRow from '../ListRow';
+import useOpenShipment from '../shipments/useOpenShipment';
 import { STATUS_ICONS } from '../StatusBadge';
 import TabbedCard from '../TabbedCard';
 import EmptyState from '../feedback/EmptyState';
@@ -89,7 +90,7 @@ function AttentionList() {
 function RecentActivityList() {
   const { t } = useTranslation();
   const { formatCode, formatTimeAgo, joinParts } = useFormatters();
-  const navigation = useNavigation();
+  const openShipment = useOpenShipment();
   const shipments = useRecentActivity(RECENT_ACTIVITY_COUNT);
   if (shipments.length === 0) {
     return <EmptyState isCompact title={t('dashboard.noActivity')} />;
@@ -103,9 +104,7 @@ function RecentActivityList() {
           tone={status}
           title={joinParts(formatCode(code), t(`status.${status}`))}
           subtitle={joinParts(receiverName, formatTimeAgo(statusAt))}
-          onPress={() =>
-            navigation.navigate('ShipmentDetail', { shipmentId: id })
-          }
+          onPress={() => openShipment({ id })}
         />
       ))}
     </DividedRows>

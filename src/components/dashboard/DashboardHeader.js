@@ -12,6 +12,7 @@ import { TOUCH_TARGET, createThemedStyles, radius, spacing } from '../../theme';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
 import Icon from '../Icon';
+import OptionalTouchable from '../OptionalTouchable';
 import Touchable from '../Touchable';
 import Logo from '../illustrations/Logo';
 import HeaderButton from '../layout/HeaderButton';
@@ -39,10 +40,9 @@ function BranchTitle() {
   const ownBranch = useOwnBranch();
   const connectionKey = useSyncStore(selectConnectionKey);
   const today = useToday();
-  const Container = canSwitchBranch ? Touchable : View;
   return (
-    <Container
-      {...(canSwitchBranch && { onPress: switcher.openSwitcher })}
+    <OptionalTouchable
+      onPress={canSwitchBranch ? switcher.openSwitcher : undefined}
       style={styles.titles}
     >
       <Row gap="xs">
@@ -64,7 +64,7 @@ function BranchTitle() {
       <AppText variant="caption" color="onHeaderSecondary" numberOfLines={2}>
         {joinParts(formatWeekdayAndDay(today), t(connectionKey))}
       </AppText>
-    </Container>
+    </OptionalTouchable>
   );
 }
 

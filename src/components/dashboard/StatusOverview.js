@@ -6,8 +6,8 @@ import { useFormatters, useTranslation } from '../../i18n';
 import { usePermission } from '../../store/sessionStore';
 import { radius, spacing, useTheme } from '../../theme';
 import AppText from '../AppText';
+import OptionalTouchable from '../OptionalTouchable';
 import ProgressBar from '../ProgressBar';
-import Touchable from '../Touchable';
 import Column from '../layout/Column';
 import Row from '../layout/Row';
 import StatusDonut from './StatusDonut';
@@ -16,11 +16,10 @@ function StatusTile({ status, count, onPress }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { tones } = useTheme();
-  const Container = onPress ? Touchable : View;
   return (
-    <Container
+    <OptionalTouchable
       accessible
-      {...(onPress && { onPress })}
+      onPress={onPress}
       style={[styles.tile, { backgroundColor: tones[status].fill }]}
     >
       <AppText variant="code" tone={status}>
@@ -29,7 +28,7 @@ function StatusTile({ status, count, onPress }) {
       <AppText variant="label" tone={status}>
         {t(`status.${status}`)}
       </AppText>
-    </Container>
+    </OptionalTouchable>
   );
 }
 

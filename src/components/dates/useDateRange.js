@@ -4,10 +4,11 @@ import { useToday } from '../../store/syncStore';
 
 export const PRESET_DAY_COUNTS = [1, 7, 30];
 
-/** A range that equals a preset becomes that preset, so that its chip is selected. */
-function normalizePeriod(period, today) {
-  const dayCount = period.to === today && countDays(period);
-  return PRESET_DAY_COUNTS.includes(dayCount) ? dayCount : period;
+/** Returns the preset that `range` equals, or undefined. */
+export function findPresetDayCount(range, today) {
+  return PRESET_DAY_COUNTS.find(
+    dayCount => range.to === today && countDays(range) === dayCount,
+  );
 }
 
 /**
@@ -16,8 +17,9 @@ function normalizePeriod(period, today) {
  */
 export default function useDateRange(initialPeriod = 1) {
   const today = useToday();
-  const [period, setPeriod] = useState(() =>
-    normalizePeriod(initialPeriod, today),
+  // A range that equals a preset becomes that preset, so that its chip is selected.
+  const [period, setPeriod] = useState(
+    () => findPresetDayCount(initialPeriod, today) ?? initialPeriod,
   );
   const range = useMemo(
     () =>

@@ -6,9 +6,9 @@ import { useShipment } from '../../store/shipments';
 import AppText from '../AppText';
 import ButtonRow from '../ButtonRow';
 import Card from '../Card';
+import DriverHeading from '../employees/DriverHeading';
 import ListRow from '../ListRow';
 import DividedRows from '../layout/DividedRows';
-import DriverHeading from './DriverHeading';
 import { openHandoverSheet } from './HandoverSheet';
 
 function HeldPayment({ payment }) {

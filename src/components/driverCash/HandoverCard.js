@@ -1,9 +1,9 @@
 import { useFormatters, useTranslation } from '../../i18n';
 import AppText from '../AppText';
 import Card from '../Card';
+import DriverHeading from '../employees/DriverHeading';
 import StatRow from '../StatRow';
 import SyncBadge from '../SyncBadge';
-import DriverHeading from './DriverHeading';
 import describeDifference from './describeDifference';
 
 export default function HandoverCard({ handover }) {

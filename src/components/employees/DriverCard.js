@@ -1,9 +1,7 @@
 import { useFormatters } from '../../i18n';
 import AppText from '../AppText';
-import Avatar from '../Avatar';
 import Card from '../Card';
-import Column from '../layout/Column';
-import Row from '../layout/Row';
+import DriverHeading from './DriverHeading';
 import PerformanceFigures from './PerformanceFigures';
 import useEmployeeLabels from './useEmployeeLabels';
 
@@ -15,20 +13,14 @@ export default function DriverCard({ employee, performance, onPress }) {
   );
   return (
     <Card onPress={() => onPress(employee)}>
-      <Row gap="md">
-        <Avatar name={employee.name} />
-        <Column isFlexible>
-          <AppText variant="strong" numberOfLines={1}>
-            {employee.name}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {joinParts(branchLabel, loadLabel ?? roleLabel)}
-          </AppText>
-        </Column>
+      <DriverHeading
+        name={employee.name}
+        caption={joinParts(branchLabel, loadLabel ?? roleLabel)}
+      >
         <AppText variant="title">
           {formatPercent(performance?.completionRate)}
         </AppText>
-      </Row>
+      </DriverHeading>
       <PerformanceFigures performance={performance} />
     </Card>
   );

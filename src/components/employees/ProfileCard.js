@@ -1,5 +1,6 @@
 import Phone from 'lucide-react-native/icons/phone';
 import UserX from 'lucide-react-native/icons/user-x';
+import { buildCallUrl } from '../../domain/contactUrls';
 import { useFormatters, useTranslation } from '../../i18n';
 import AppText from '../AppText';
 import Avatar from '../Avatar';
@@ -35,7 +36,7 @@ export default function ProfileCard({ employee }) {
           icon={Phone}
           label={t('common.call', { name })}
           hasTile
-          onPress={() => openLink(`tel:${phone}`)}
+          onPress={() => openLink(buildCallUrl(phone))}
         />
       </Row>
       {!active && (

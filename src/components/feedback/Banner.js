@@ -1,10 +1,10 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Info from 'lucide-react-native/icons/info';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { TOUCH_TARGET, radius, spacing, useTheme } from '../../theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
-import Touchable from '../Touchable';
+import OptionalTouchable from '../OptionalTouchable';
 
 export default function Banner({
   message,
@@ -13,10 +13,10 @@ export default function Banner({
   onPress,
 }) {
   const { tones } = useTheme();
-  const Container = onPress ? Touchable : View;
   return (
-    <Container
-      {...(onPress ? { onPress } : { role: 'alert' })}
+    <OptionalTouchable
+      role={onPress ? 'button' : 'alert'}
+      onPress={onPress}
       style={[styles.banner, { backgroundColor: tones[tone].fill }]}
     >
       <Icon icon={icon} size={18} tone={tone} />
@@ -24,7 +24,7 @@ export default function Banner({
         {message}
       </AppText>
       {onPress && <Icon icon={ChevronRight} size={18} tone={tone} />}
-    </Container>
+    </OptionalTouchable>
   );
 }
 

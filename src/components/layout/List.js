@@ -8,7 +8,7 @@ import useRefreshControl from './useRefreshControl';
 const getId = item => item.id;
 
 // Without this, a record that arrives at the top stays above the visible area.
-const FOLLOW_NEW_ROWS = { disabled: true };
+const NO_SCROLL_ANCHORING = { disabled: true };
 
 function RowGap() {
   return <View style={styles.rowGap} />;
@@ -38,7 +38,7 @@ export default function List({
       keyExtractor={getId}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={FOLLOW_NEW_ROWS}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={hasRowGaps ? RowGap : undefined}

@@ -17,7 +17,7 @@ import Sheet from '../sheets/Sheet';
 const VOID_SUGGESTIONS = ['wrongAmount', 'enteredTwice', 'refunded'];
 
 /** Returns the message key that says why a manager cannot void `payment` now, or null. */
-function getVoidObstacleKey(blocker, payment, isOnline) {
+function getDisabledReasonKey(blocker, payment, isOnline) {
   if (blocker === 'forbidden') {
     return 'payments.voidOtherBranch';
   }
@@ -49,9 +49,9 @@ export default function PaymentSheet({ payment: openedPayment, onClose }) {
   const branch = useBranch(payment.branchId);
   const hasVoidAction =
     usePermission('void_payments') && shipment && payment.state !== 'voided';
-  const obstacleKey =
+  const disabledReasonKey =
     hasVoidAction &&
-    getVoidObstacleKey(
+    getDisabledReasonKey(
       getVoidBlocker(payment, shipment, user),
       payment,
       isOnline,
@@ -83,7 +83,7 @@ export default function PaymentSheet({ payment: openedPayment, onClose }) {
         hasVoidAction && {
           label: t('payments.void'),
           icon: Ban,
-          isDisabled: Boolean(obstacleKey),
+          isDisabled: Boolean(disabledReasonKey),
           onPress: requestVoid,
         }
       }
@@ -111,7 +111,9 @@ export default function PaymentSheet({ payment: openedPayment, onClose }) {
           tone="danger"
         />
       )}
-      {obstacleKey && <Banner tone="neutral" message={t(obstacleKey)} />}
+      {disabledReasonKey && (
+        <Banner tone="neutral" message={t(disabledReasonKey)} />
+      )}
     </Sheet>
   );
 }

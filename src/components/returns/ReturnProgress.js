@@ -21,11 +21,11 @@ function NextStep({ shipment }) {
   const user = useUser();
   const { run, isRunning } = useAction();
   const otherBranch = useBranch(
-    shipment.originBranchId === user?.branchId
+    shipment.originBranchId === user.branchId
       ? shipment.destBranchId
       : shipment.originBranchId,
   );
-  const step = user && getReturnStep(shipment, user);
+  const step = getReturnStep(shipment, user);
 
   if (!step) {
     return null;

@@ -22,7 +22,7 @@ function PreferenceRow({ icon, name, value, values }) {
   const getLabel = option => t(`settings.${name}s.${option}`);
 
   async function changePreference() {
-    const picked = await pickOption({
+    const nextValue = await pickOption({
       title: t(`settings.${name}`),
       selectedValue: value,
       options: values.map(option => ({
@@ -30,8 +30,8 @@ function PreferenceRow({ icon, name, value, values }) {
         label: getLabel(option),
       })),
     });
-    if (picked) {
-      await updatePreferences({ [name]: picked });
+    if (nextValue) {
+      await updatePreferences({ [name]: nextValue });
     }
   }
 
@@ -53,11 +53,11 @@ export default function DisplaySettings() {
   const calendar = usePreferencesStore(selectCalendar);
 
   async function changeLanguage() {
-    const picked = await pickLanguage();
-    if (picked && picked !== language) {
+    const nextLanguage = await pickLanguage();
+    if (nextLanguage && nextLanguage !== language) {
       // The account's language, for mail, is queued first: the preference may restart the app.
-      await saveLanguage(picked);
-      await updatePreferences({ language: picked });
+      await saveLanguage(nextLanguage);
+      await updatePreferences({ language: nextLanguage });
     }
   }
 

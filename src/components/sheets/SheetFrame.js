@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import {
   Animated,
   Easing,
@@ -13,7 +13,6 @@ import {
 } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n';
-import { useServices } from '../../services/ServicesProvider';
 import { removeSheet } from '../../store/overlayStore';
 import {
   TOUCH_TARGET,
@@ -23,6 +22,7 @@ import {
   spacing,
 } from '../../theme';
 import { hideToast } from '../feedback/Toaster';
+import useBackButton from '../useBackButton';
 import { SheetDirtyRefContext } from './SheetContext';
 import dismissSheets from './dismissSheets';
 
@@ -53,7 +53,6 @@ function useTransition({ id, isOpen }) {
 export default function SheetFrame({ sheet, isTop }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { backHandler } = useServices();
   const insets = useSafeAreaInsets();
   const { progress, isOpening } = useTransition(sheet);
   const { Component, props, close, isDirtyRef } = sheet;
@@ -61,17 +60,9 @@ export default function SheetFrame({ sheet, isTop }) {
   // The previous action's toast would cover this sheet.
   useEffect(hideToast, []);
 
-  const dismiss = useCallback(() => dismissSheets([sheet]), [sheet]);
+  const dismiss = () => dismissSheets([sheet]);
 
-  useEffect(() => {
-    if (isTop) {
-      const listener = backHandler.addEventListener('hardwareBackPress', () => {
-        dismiss();
-        return true;
-      });
-      return () => listener.remove();
-    }
-  }, [backHandler, dismiss, isTop]);
+  useBackButton(isTop, dismiss);
 
   const swipeDown = useFlingGesture({
     direction: Directions.DOWN,

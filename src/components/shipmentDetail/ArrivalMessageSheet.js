@@ -4,7 +4,12 @@ import { useState } from 'react';
 import { Platform, View } from 'react-native';
 
 import { buildSmsUrl, buildWhatsAppUrl } from '../../domain/contactUrls';
-import { LANGUAGES, useFormatters, useTranslation } from '../../i18n';
+import {
+  LANGUAGE_OPTIONS,
+  LANGUAGES,
+  useFormatters,
+  useTranslation,
+} from '../../i18n';
 import { buildArrivalMessage } from '../../i18n/arrivalMessage';
 import { showSheet } from '../../store/overlayStore';
 import { getTrackingUrl } from '../../store/sessionStore';
@@ -13,10 +18,6 @@ import AppText from '../AppText';
 import SegmentedControl from '../forms/SegmentedControl';
 import Sheet from '../sheets/Sheet';
 import useOpenLink from '../useOpenLink';
-
-const LANGUAGE_OPTIONS = Object.entries(LANGUAGES).map(
-  ([value, { nativeName }]) => ({ value, label: nativeName }),
-);
 
 function ArrivalMessageSheet({ shipment, branch, onClose }) {
   const styles = useStyles();

@@ -1,30 +1,20 @@
 import Calendar from 'lucide-react-native/icons/calendar';
-import { countDays, getRangeEndingOn } from '../../domain/calendar';
+import { getRangeEndingOn } from '../../domain/calendar';
 import { useFormatters, useTranslation } from '../../i18n';
 import { useToday } from '../../store/syncStore';
 import Chip from '../Chip';
 import { pickDateRange } from '../dates/DateRangeSheet';
-import { PRESET_DAY_COUNTS } from '../dates/useDateRange';
+import { findPresetDayCount, PRESET_DAY_COUNTS } from '../dates/useDateRange';
 import { pickOption } from '../sheets/OptionSheet';
 
 const PERIODS = ['any', ...PRESET_DAY_COUNTS, 'custom'];
-
-function getPeriod(range, today) {
-  if (!range) {
-    return 'any';
-  }
-  const dayCount = countDays(range);
-  return range.to === today && PRESET_DAY_COUNTS.includes(dayCount)
-    ? dayCount
-    : 'custom';
-}
 
 /** Shows and picks an optional `range`: any date, a number of days up to today, or two dates. */
 export default function DateFilterChip({ range, onChange }) {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatters();
   const today = useToday();
-  const period = getPeriod(range, today);
+  const period = range ? (findPresetDayCount(range, today) ?? 'custom') : 'any';
 
   function formatPeriod(value) {
     const labels = {

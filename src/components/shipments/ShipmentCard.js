@@ -1,7 +1,11 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { getAmountsDue, getRefundDue } from '../../domain/money';
+import {
+  getAmountsDue,
+  getCollectBlocker,
+  getRefundDue,
+} from '../../domain/money';
 import { useFormatters, useTranslation } from '../../i18n';
 import { createThemedStyles, radius, spacing } from '../../theme';
 import AppText from '../AppText';
@@ -23,7 +27,7 @@ function AmountDue({ shipment }) {
       </AppText>
     );
   }
-  if (['cancelled', 'returned'].includes(shipment.status)) {
+  if (getCollectBlocker(shipment)) {
     return null;
   }
   if (total > 0) {

@@ -1,6 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { useServices } from '../../services/ServicesProvider';
+import useBackButton from '../useBackButton';
 import useSelection from './useSelection';
 
 /**
@@ -8,7 +8,7 @@ import useSelection from './useSelection';
  * the mode. Android's back button ends it before it leaves the screen.
  */
 export default function useSelectionMode() {
-  const { backHandler } = useServices();
+  const isFocused = useIsFocused();
   const { clearSelection, ...selection } = useSelection();
   const [isStarted, setIsStarted] = useState(false);
   const isSelecting = isStarted || selection.selectedIds.size > 0;
@@ -18,20 +18,7 @@ export default function useSelectionMode() {
     clearSelection();
   }, [clearSelection]);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (isSelecting) {
-        const listener = backHandler.addEventListener(
-          'hardwareBackPress',
-          () => {
-            endSelection();
-            return true;
-          },
-        );
-        return () => listener.remove();
-      }
-    }, [backHandler, isSelecting, endSelection]),
-  );
+  useBackButton(isSelecting && isFocused, endSelection);
 
   return {
     ...selection,

@@ -23,6 +23,7 @@ import { requestConfirmation } from '../../components/sheets/ConfirmSheet';
 import { pickOption } from '../../components/sheets/OptionSheet';
 import useStatusChange from '../../components/shipments/useStatusChange';
 import useOpenLink from '../../components/useOpenLink';
+import { buildCallUrl } from '../../domain/contactUrls';
 import { useTranslation } from '../../i18n';
 import { useDriverLoads } from '../../store/employees';
 import { syncNow } from '../../store/syncStore';
@@ -40,12 +41,12 @@ export default function DriverLoadScreen({ route, navigation }) {
   const assignedShipments = shipments.filter(
     ({ status }) => status === 'assigned',
   );
-  const number = assignedShipments.length;
+  const assignedCount = assignedShipments.length;
 
   async function pickLoadAction() {
     const action = await pickOption({
       title: t('common.more'),
-      subtitle: t('assignments.loadActionsHint', { count: number }),
+      subtitle: t('assignments.loadActionsHint', { count: assignedCount }),
       options: [
         {
           value: 'changeDriver',
@@ -70,7 +71,7 @@ export default function DriverLoadScreen({ route, navigation }) {
   async function sendLoad() {
     const isConfirmed = await requestConfirmation({
       title: t('assignments.sendQuestion', {
-        count: number,
+        count: assignedCount,
         name: load.driver.name,
       }),
       message: t('assignments.sendDetail'),
@@ -94,7 +95,7 @@ export default function DriverLoadScreen({ route, navigation }) {
                 onPress={() => printRunSheet(driverId)}
               />
             )}
-            {number > 0 ? (
+            {assignedCount > 0 ? (
               <HeaderButton
                 icon={EllipsisVertical}
                 label={t('common.more')}
@@ -122,7 +123,7 @@ export default function DriverLoadScreen({ route, navigation }) {
                       icon={Phone}
                       hasTile
                       label={t('common.call', { name: load.driver.name })}
-                      onPress={() => openLink(`tel:${load.driver.phone}`)}
+                      onPress={() => openLink(buildCallUrl(load.driver.phone))}
                     />
                   }
                 />
@@ -144,10 +145,10 @@ export default function DriverLoadScreen({ route, navigation }) {
           </SyncedPlaceholder>
         }
       />
-      {number > 0 && (
+      {assignedCount > 0 && (
         <Footer
           primaryAction={{
-            label: t('assignments.sendCount', { number }),
+            label: t('assignments.sendCount', { number: assignedCount }),
             icon: Bike,
             onPress: sendLoad,
           }}

@@ -37,7 +37,7 @@ export default function ShipmentDetailScreen({ route }) {
   const query = useShipment(shipmentId);
   const { shipment } = query;
 
-  if (!shipment || !user) {
+  if (!shipment) {
     return (
       <Screen>
         <Header title={t('shipmentDetail.title')} />

@@ -18,7 +18,7 @@ function FormLoader({ query, isEditing, senderShipmentId }) {
   const [loadCount, setLoadCount] = useState(0);
 
   // The branches arrive with the first sync.
-  if (!user || !ownBranch) {
+  if (!ownBranch) {
     return (
       <ScrollContent>
         <SyncedPlaceholder shape="card" count={4} />

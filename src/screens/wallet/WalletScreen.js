@@ -75,21 +75,21 @@ function UnsyncedNote() {
 function RequestFooter({ wallet }) {
   const { t } = useTranslation();
   const isOnline = useSyncStore(state => state.isOnline);
-  const obstacle =
+  const disabledReason =
     (!isOnline && t('payouts.needsConnection')) ||
     (wallet?.available <= 0 && t('wallet.nothingAvailable'));
   return (
     <Footer
       primaryAction={{
         label: t('wallet.requestPayout'),
-        isDisabled: !wallet || Boolean(obstacle),
+        isDisabled: !wallet || Boolean(disabledReason),
         onPress: () =>
           showSheet(PayoutRequestSheet, { available: wallet.available }),
       }}
     >
-      {obstacle && (
+      {disabledReason && (
         <AppText variant="caption" color="textSecondary" isCentered>
-          {obstacle}
+          {disabledReason}
         </AppText>
       )}
     </Footer>
