@@ -70,3 +70,16 @@ export async function openRoute(route) {
   await pressControl(i18n.t('menu.title'));
   await pressControl(i18n.t(`menu.routes.${route}`));
 }
+
+/** Replaces the text of the field labelled `label`, and waits for its validation. */
+export function enterText(label, text) {
+  return act(async () =>
+    fireEvent.changeText(screen.getByLabelText(label), text),
+  );
+}
+
+/** Waits for an open scanner and passes it `codes` in one burst. */
+export async function scanCodes(...codes) {
+  const { onCode } = (await screen.findByTestId('scanner')).props;
+  await act(async () => codes.forEach(code => onCode(code)));
+}

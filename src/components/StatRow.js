@@ -9,33 +9,33 @@ export default function StatRow({ stats, variant = 'title' }) {
   return (
     <View style={styles.row}>
       {stats.map(({ label, value, tone, onPress }, index) => (
-          <OptionalTouchable
-            key={label}
-            onPress={onPress}
-            style={[
-              styles.stat,
-              onPress && styles.pressableStat,
-              index > 0 && styles.divided,
-            ]}
+        <OptionalTouchable
+          key={label}
+          onPress={onPress}
+          style={[
+            styles.stat,
+            onPress && styles.pressableStat,
+            index > 0 && styles.divided,
+          ]}
+        >
+          <AppText
+            variant={value.length > 8 ? 'smallStrong' : variant}
+            tone={tone}
+            numberOfLines={1}
+            adjustsFontSizeToFit
           >
-            <AppText
-              variant={value.length > 8 ? 'smallStrong' : variant}
-              tone={tone}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {value}
-            </AppText>
-            <AppText
-              variant="caption"
-              color="textSecondary"
-              isCentered
-              {...fitWholeWords(label)}
-            >
-              {label}
-            </AppText>
-          </OptionalTouchable>
-        ))}
+            {value}
+          </AppText>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            isCentered
+            {...fitWholeWords(label)}
+          >
+            {label}
+          </AppText>
+        </OptionalTouchable>
+      ))}
     </View>
   );
 }

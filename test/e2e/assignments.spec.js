@@ -1,8 +1,5 @@
 import { expect, test } from '../support/fixtures';
 
-const readShipment = (company, { id }) =>
-  company.send('herat.manager', `GET /shipments/${id}`);
-
 async function openDriverLoad(company, openPhone) {
   const driver = await company.getUser('herat.driver');
   const phone = await openPhone('herat.supervisor');
@@ -24,7 +21,7 @@ test('an unassigned shipment returns to the list to assign', async ({
 
   await expect(phone.getRow(shipment.code, 'checkbox')).toBeVisible();
   await expect
-    .poll(() => readShipment(company, shipment))
+    .poll(() => company.getShipment(shipment))
     .toMatchObject({ status: 'arrived', assigneeId: null });
 });
 
@@ -36,7 +33,7 @@ test('a shipment moves to another driver', async ({ company, openPhone }) => {
   await phone.tap(/Omid Sultani/);
 
   await expect
-    .poll(() => readShipment(company, shipment))
+    .poll(() => company.getShipment(shipment))
     .toMatchObject({ status: 'assigned', assigneeName: 'Omid Sultani' });
 });
 
@@ -56,7 +53,7 @@ test('a whole load moved offline reaches the other driver after reconnection', a
 
   for (const shipment of shipments) {
     await expect
-      .poll(() => readShipment(company, shipment))
+      .poll(() => company.getShipment(shipment))
       .toMatchObject({ assigneeName: 'Omid Sultani' });
   }
 });
@@ -73,7 +70,7 @@ test('a failed attempt records its reason and keeps the status', async ({
   await phone.tap('Record attempt');
 
   await expect
-    .poll(() => readShipment(company, shipment))
+    .poll(() => company.getShipment(shipment))
     .toMatchObject({
       status: 'out_for_delivery',
       events: expect.arrayContaining([

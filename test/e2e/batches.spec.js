@@ -75,7 +75,7 @@ test('a missing parcel is received later', async ({ company, openPhone }) => {
   await phone.tap('Receive 1');
 
   await expect
-    .poll(() => company.send('kabul.manager', `GET /shipments/${missing.id}`))
+    .poll(() => company.getShipment(missing))
     .toMatchObject({ status: 'arrived', isMissing: false });
 });
 

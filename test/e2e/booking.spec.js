@@ -10,12 +10,6 @@ async function bookShipment(phone, texts) {
   await expect(phone.getText('Shipment booked')).toBeVisible();
 }
 
-async function openEditForm(phone, shipment) {
-  await phone.openShipment(shipment.code);
-  await phone.tap('More actions');
-  await phone.tap('Edit shipment');
-}
-
 async function getNewestShipment(company) {
   return (await company.send('kabul.manager', 'GET /shipments')).items[0];
 }
@@ -41,7 +35,7 @@ test('acceptance 4: the weight of a Delivered shipment is locked', async ({
   const shipment = await company.createShipment({ status: 'delivered' });
   const phone = await openPhone('kabul.manager');
 
-  await openEditForm(phone, shipment);
+  await phone.openEditForm(shipment.code);
 
   await expect(phone.getField('Weight')).not.toBeEditable();
   await expect(
@@ -157,7 +151,7 @@ test('a failed save scrolls back to the first error', async ({ openPhone }) => {
 test('an edit reaches the server', async ({ company, openPhone }) => {
   const shipment = await company.createShipment();
   const phone = await openPhone('kabul.manager');
-  await openEditForm(phone, shipment);
+  await phone.openEditForm(shipment.code);
 
   await phone.fill('Weight', '۳٫۵');
   await phone.tap('Save');

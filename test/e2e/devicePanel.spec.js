@@ -13,10 +13,6 @@ async function openDriverPanel(openPhone) {
   return phone;
 }
 
-function getShipment(company, { id }) {
-  return company.send('herat.manager', `GET /shipments/${id}`);
-}
-
 test("the panel's driver collects and delivers while the phone is in airplane mode", async ({
   company,
   openPhone,
@@ -32,7 +28,7 @@ test("the panel's driver collects and delivers while the phone is in airplane mo
   await clickPanel(phone, /^Delivered$/);
 
   await expect
-    .poll(() => getShipment(company, shipment))
+    .poll(() => company.getShipment(shipment))
     .toMatchObject({
       status: 'delivered',
       payments: [{ amount: 500, isDriverCash: true }],
@@ -50,7 +46,7 @@ test("the panel's driver logs a failed attempt and then returns the shipment", a
   await clickPanel(phone, /^Returned$/);
 
   await expect
-    .poll(async () => (await getShipment(company, shipment)).events)
+    .poll(async () => (await company.getShipment(shipment)).events)
     .toEqual(
       expect.arrayContaining([
         expect.objectContaining({ kind: 'failed_attempt' }),

@@ -1,14 +1,8 @@
 import { runSql } from '../../dev/stack/database';
 import { expect, test } from '../support/fixtures';
 
-async function openEmployees(openPhone, username = 'herat.manager') {
-  const phone = await openPhone(username);
-  await phone.openRoute('Employees');
-  return phone;
-}
-
-async function openEmployee(openPhone, name, username) {
-  const phone = await openEmployees(openPhone, username);
+async function openEmployee(openPhone, name, username = 'herat.manager') {
+  const phone = await openPhone(username, 'Employees');
   await phone.tap(phone.getRow(name));
   return phone;
 }
@@ -46,7 +40,7 @@ test('an added driver is listed and can sign in', async ({
   company,
   openPhone,
 }) => {
-  const phone = await openEmployees(openPhone);
+  const phone = await openPhone('herat.manager', 'Employees');
 
   await submitNewEmployee(phone);
 
@@ -63,7 +57,7 @@ for (const [label, text, message] of [
   test(`a ${label} that is in use is refused at its field`, async ({
     openPhone,
   }) => {
-    const phone = await openEmployees(openPhone);
+    const phone = await openPhone('herat.manager', 'Employees');
 
     await submitNewEmployee(phone, { [label]: text });
 
@@ -149,7 +143,7 @@ test('8 delivered, 1 returned and 1 overdue is a completion rate of 80%', async 
        WHEN '${overdue.id}' THEN interval '49 hours' ELSE interval '150 minutes' END`,
   );
 
-  const phone = await openEmployees(openPhone);
+  const phone = await openPhone('herat.manager', 'Employees');
 
   await expect(phone.getRow('Nasir Tokhi')).toContainText(
     [
@@ -166,7 +160,7 @@ test('8 delivered, 1 returned and 1 overdue is a completion rate of 80%', async 
 test('an administrator narrows the employees to one branch', async ({
   openPhone,
 }) => {
-  const phone = await openEmployees(openPhone, 'admin');
+  const phone = await openPhone('admin', 'Employees');
   await expect(phone.getRow('Jawad Karimi')).toBeAttached();
 
   await phone.tap('All branches');

@@ -6,10 +6,6 @@ import {
   selectLongRange,
 } from '../support/money';
 
-function getServerShipment(company, { id }) {
-  return company.send('kabul.manager', `GET /shipments/${id}`);
-}
-
 test('acceptance 6: Delivered is blocked until the receiver has paid in full', async ({
   company,
   openPhone,
@@ -27,16 +23,14 @@ test('acceptance 6: Delivered is blocked until the receiver has paid in full', a
   await expect
     .poll(() => getKabulWallet(company))
     .toMatchObject({ balance: 300 });
-  expect((await getServerShipment(company, shipment)).status).toBe(
-    'out_for_delivery',
-  );
+  expect((await company.getShipment(shipment)).status).toBe('out_for_delivery');
 
   await phone.tap('Collect payment');
   await phone.tap('Collect 200 AFN');
   await phone.tap('Mark as Delivered');
 
   await expect
-    .poll(() => getServerShipment(company, shipment))
+    .poll(() => company.getShipment(shipment))
     .toMatchObject({ status: 'delivered' });
   await phone.goBack();
   await phone.tap('Close');
@@ -58,7 +52,7 @@ test('acceptance 7: an online payment needs a reference', async ({
 
   await expect(phone.sheet.getByRole('alert')).toHaveText('This is required');
   await expect(phone.getField('Reference')).toBeFocused();
-  expect((await getServerShipment(company, shipment)).payments).toEqual([]);
+  expect((await company.getShipment(shipment)).payments).toEqual([]);
 });
 
 test('a payment and delivery made offline reach the server once', async ({
@@ -82,7 +76,7 @@ test('a payment and delivery made offline reach the server once', async ({
 
   await expect(phone.getText('Shipping 100 + items 400')).toBeVisible();
   await expect(phone.getText('waiting to sync')).toHaveCount(0);
-  expect((await getServerShipment(company, shipment)).status).toBe('delivered');
+  expect((await company.getShipment(shipment)).status).toBe('delivered');
   expect((await getKabulWallet(company)).balance).toBe(500);
 });
 
@@ -91,7 +85,7 @@ test('voiding the payment of a cancelled shipment settles its refund', async ({
   openPhone,
 }) => {
   const shipment = await collectShipping(company, 200);
-  const { version } = await getServerShipment(company, shipment);
+  const { version } = await company.getShipment(shipment);
   await company.send('kabul.manager', `POST /shipments/${shipment.id}/status`, {
     to: 'cancelled',
     note: 'Booked by mistake',

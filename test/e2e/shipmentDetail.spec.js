@@ -6,10 +6,6 @@ const ARRIVED_WITH_AMOUNT_DUE = {
   payer: 'receiver',
 };
 
-function getShipment(company, { id }) {
-  return company.send('herat.manager', `GET /shipments/${id}`);
-}
-
 async function getLastOpenedUrl(phone) {
   return new URL((await phone.getDeviceState()).openedUrls.at(-1));
 }
@@ -34,7 +30,7 @@ test('acceptance 5: cancelling needs a note, which the timeline then shows', asy
 
   await phone.tap('Cancel shipment');
   await expect(phone.sheet.getByText('This is required')).toBeVisible();
-  expect(await getShipment(company, shipment)).toMatchObject({
+  expect(await company.getShipment(shipment)).toMatchObject({
     status: 'waiting',
   });
 
@@ -45,7 +41,7 @@ test('acceptance 5: cancelling needs a note, which the timeline then shows', asy
     phone.getRow('The sender took it back', 'listitem'),
   ).toBeVisible();
   await expect
-    .poll(() => getShipment(company, shipment))
+    .poll(() => company.getShipment(shipment))
     .toMatchObject({ status: 'cancelled' });
 });
 
@@ -66,7 +62,7 @@ test('a counter pickup takes at most three taps after the scan, offline too', as
   expect(phone.tapCount).toBeLessThanOrEqual(3);
   await phone.setAirplaneMode(false);
   await expect
-    .poll(() => getShipment(company, shipment))
+    .poll(() => company.getShipment(shipment))
     .toMatchObject({ status: 'delivered', recipientName: 'Zahra Ahmadi' });
   expect(await company.send('herat.manager', 'GET /wallet')).toMatchObject({
     balance: 1200,

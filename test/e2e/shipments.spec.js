@@ -9,19 +9,13 @@ import { selectLongRange } from '../support/money';
 const SHIPMENT_CODE = /[A-Z]{3}-\d{6}/;
 const INCOMING = { origin: 'herat', destination: 'kabul' };
 
-async function openShipments(openPhone, username = 'kabul.manager') {
-  const phone = await openPhone(username);
-  await phone.openRoute('Shipments');
-  return phone;
-}
-
 async function changeStatus(phone, label) {
   await phone.tap('Change status');
   await phone.tap(new RegExp(`^${label}`));
 }
 
-async function getStatus(company, { id }) {
-  return (await company.send('kabul.manager', `GET /shipments/${id}`)).status;
+async function getStatus(company, shipment) {
+  return (await company.getShipment(shipment)).status;
 }
 
 /** Runs in the page. Returns the visible characters of `element` in their order from left to right. */
@@ -54,7 +48,7 @@ test('acceptance 3: assigning 3 Arrived and 1 Pending changes 3 and lists 1 as s
   ];
   const pending = await company.createShipment();
   const driver = await company.getUser('kabul.driver');
-  const phone = await openShipments(openPhone);
+  const phone = await openPhone('kabul.manager', 'Shipments');
   await phone.longPress(phone.getRow(pending.code));
   for (const { code } of arrived) {
     await phone.tap(phone.getRow(code, 'checkbox'));
@@ -80,7 +74,7 @@ test('acceptance 10: Pashto mirrors the layout and the tracking code reads left 
   openPhone,
 }) => {
   const { code } = await company.createShipment();
-  const phone = await openShipments(openPhone);
+  const phone = await openPhone('kabul.manager', 'Shipments');
   const getOffset = async locator => (await locator.boundingBox()).x;
   const getCodeOffsetFromStatus = async () =>
     (await getOffset(phone.getText(code))) -
@@ -105,8 +99,8 @@ test('a change on one phone appears on another without a refresh', async ({
   openPhone,
 }) => {
   const { code } = await company.createShipment();
-  const kabulPhone = await openShipments(openPhone);
-  const heratPhone = await openShipments(openPhone, 'herat.manager');
+  const kabulPhone = await openPhone('kabul.manager', 'Shipments');
+  const heratPhone = await openPhone('herat.manager', 'Shipments');
   await expect(heratPhone.getRow(code)).toContainText('Pending');
 
   await kabulPhone.longPress(kabulPhone.getRow(code));
@@ -120,7 +114,7 @@ test('the back button ends a selection and keeps the list open', async ({
   openPhone,
 }) => {
   const { code } = await company.createShipment();
-  const phone = await openShipments(openPhone);
+  const phone = await openPhone('kabul.manager', 'Shipments');
   await phone.longPress(phone.getRow(code));
   await expect(phone.getControl('1 selected', 'heading')).toBeVisible();
 
@@ -138,7 +132,7 @@ test('Delivered with money due leads through the payment to the confirmation', a
     status: 'out_for_delivery',
     itemValue: 500,
   });
-  const phone = await openShipments(openPhone);
+  const phone = await openPhone('kabul.manager', 'Shipments');
   await phone.tap(phone.getRow(shipment.code));
 
   await changeStatus(phone, 'Delivered');
@@ -162,7 +156,7 @@ test('a shipment closed months ago is listed from the server and opens', async (
     [moment().subtract(90, 'days').toISOString()],
   );
   const recent = await company.createShipment();
-  const phone = await openShipments(openPhone);
+  const phone = await openPhone('kabul.manager', 'Shipments');
   await expect(phone.getText('Finished more than 30 days ago')).toBeVisible();
   await expect(phone.getRow(recent.code)).toBeVisible();
 
@@ -184,7 +178,7 @@ test.describe('search', () => {
         receiverPhone: '+93775551234',
       });
       await company.createShipment();
-      const phone = await openShipments(openPhone);
+      const phone = await openPhone('kabul.manager', 'Shipments');
 
       await phone.fill('Search', text);
 

@@ -9,19 +9,13 @@ function createPayout(company, amount) {
   });
 }
 
-async function openPhoneAt(openPhone, username, route) {
-  const phone = await openPhone(username);
-  await phone.openRoute(route);
-  return phone;
-}
-
 test.beforeEach(({ company }) => collectShipping(company, 1000));
 
 test('acceptance 8: a payout is limited to the wallet', async ({
   company,
   openPhone,
 }) => {
-  const phone = await openPhoneAt(openPhone, 'kabul.manager', 'Wallet');
+  const phone = await openPhone('kabul.manager', 'Wallet');
   await phone.tap('Request payout');
 
   await phone.fill('Amount', '1200');
@@ -44,7 +38,7 @@ test("the server's limit is shown when another request came first", async ({
   company,
   openPhone,
 }) => {
-  const phone = await openPhoneAt(openPhone, 'kabul.manager', 'Wallet');
+  const phone = await openPhone('kabul.manager', 'Wallet');
   await phone.tap('Request payout');
   await phone.fill('Amount', '800');
   await createPayout(company, 700);
@@ -57,8 +51,8 @@ test("the server's limit is shown when another request came first", async ({
 test("an approval and its payment appear live on the manager's phone", async ({
   openPhone,
 }) => {
-  const manager = await openPhoneAt(openPhone, 'kabul.manager', 'Wallet');
-  const administrator = await openPhoneAt(openPhone, 'admin', 'Payouts');
+  const manager = await openPhone('kabul.manager', 'Wallet');
+  const administrator = await openPhone('admin', 'Payouts');
   await manager.tap('Request payout');
   await manager.fill('Amount', '800');
   await manager.tap('Send request');
@@ -84,14 +78,14 @@ test('a rejection shows its reason and releases the amount', async ({
   openPhone,
 }) => {
   await createPayout(company, 800);
-  const administrator = await openPhoneAt(openPhone, 'admin', 'Payouts');
+  const administrator = await openPhone('admin', 'Payouts');
 
   await administrator.tap('Reject');
   await administrator.fill('Reason', 'Send the invoice first');
   await administrator.tap('Reject');
   await expect(administrator.getText('No request is waiting')).toBeVisible();
 
-  const manager = await openPhoneAt(openPhone, 'kabul.manager', 'Wallet');
+  const manager = await openPhone('kabul.manager', 'Wallet');
   await manager.tap('Payouts', 'tab');
   await expect(manager.getRow('Rejected')).toContainText(
     'Send the invoice first',
@@ -104,7 +98,7 @@ test('a rejection shows its reason and releases the amount', async ({
 test('the wallet stays readable after an offline restart', async ({
   openPhone,
 }) => {
-  const phone = await openPhoneAt(openPhone, 'kabul.manager', 'Wallet');
+  const phone = await openPhone('kabul.manager', 'Wallet');
   await expect(phone.getText('+1,000')).toBeVisible();
   await expect(phone.getText('1,000 available')).toBeVisible();
 

@@ -4,12 +4,6 @@ import { expect, test } from '../support/fixtures';
 
 test.use({ hasDemoHistory: false });
 
-async function openEditForm(phone, shipment) {
-  await phone.openShipment(shipment.code);
-  await phone.tap(phone.t('common.more'));
-  await phone.tap(phone.t('shipmentDetail.actions.edit'));
-}
-
 test('new shipment', async ({ company, openPhone }) => {
   await company.createShipment({ senderName: 'Arghandab Mobile Shop' });
   await company.createShipment({
@@ -81,7 +75,7 @@ test('refused by the server', async ({ openPhone }) => {
 test('locked', async ({ company, openPhone }) => {
   const shipment = await company.createShipment({ status: 'delivered' });
   const phone = await openPhone('kabul.manager');
-  await openEditForm(phone, shipment);
+  await phone.openEditForm(shipment.code);
   await captureScreen(phone, 'shipment-form-locked');
 });
 
@@ -92,7 +86,7 @@ test('locked charges', async ({ company, openPhone }) => {
     amount: 200,
   });
   const phone = await openPhone('kabul.manager');
-  await openEditForm(phone, shipment);
+  await phone.openEditForm(shipment.code);
   await phone
     .getField(phone.t('shipmentForm.fields.notes'))
     .scrollIntoViewIfNeeded();

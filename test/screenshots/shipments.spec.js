@@ -3,19 +3,13 @@ import { expect, test } from '../support/fixtures';
 
 const SHIPMENT_CODE = /[A-Z]{3}-\d{6}/;
 
-async function openShipments(openPhone, username = 'kabul.manager') {
-  const phone = await openPhone(username);
-  await phone.openRoute('Shipments');
-  return phone;
-}
-
 async function chooseStatus(phone, status) {
   await phone.tap(phone.t('bulk.changeStatus'));
   await phone.tap(new RegExp(`^${phone.t(`status.${status}`)}`));
 }
 
 test('list and filters', async ({ openPhone }) => {
-  const phone = await openShipments(openPhone);
+  const phone = await openPhone('kabul.manager', 'Shipments');
   const { t } = phone;
   await captureScreen(phone, 'shipments');
 
@@ -43,7 +37,7 @@ test('bulk status', async ({ company, openPhone }) => {
     await company.createShipment({ ...names, itemValue: 12_500_000 }),
     await company.createShipment({ ...incoming, status: 'out_for_delivery' }),
   ];
-  const phone = await openShipments(openPhone);
+  const phone = await openPhone('kabul.manager', 'Shipments');
   await phone.longPress(phone.getRow(shipments[0].code));
   await phone.tap(phone.getRow(shipments[1].code, 'checkbox'));
   await phone.tap(phone.getRow(shipments[2].code, 'checkbox'));
@@ -74,7 +68,7 @@ test('blocked status changes', async ({ company, openPhone }) => {
     itemValue: 500,
   });
   const dispatched = await company.createShipment({ status: 'in_transit' });
-  const phone = await openShipments(openPhone);
+  const phone = await openPhone('kabul.manager', 'Shipments');
   await phone.longPress(phone.getRow(dispatched.code));
   await phone.tap(phone.t('bulk.changeStatus'));
   await captureScreen(phone, 'bulk-no-options');
@@ -94,7 +88,7 @@ test('blocked status changes', async ({ company, openPhone }) => {
 
 test('offline', async ({ company, openPhone }) => {
   const { code } = await company.createShipment();
-  const phone = await openShipments(openPhone);
+  const phone = await openPhone('kabul.manager', 'Shipments');
   await phone.setAirplaneMode(true);
   await phone.longPress(phone.getRow(code));
   await chooseStatus(phone, 'waiting');
@@ -112,7 +106,7 @@ test('attention filter', async ({ openPhone }) => {
 });
 
 test('empty branch', async ({ openPhone }) => {
-  const phone = await openShipments(openPhone, 'jalalabad.manager');
+  const phone = await openPhone('jalalabad.manager', 'Shipments');
   await captureScreen(phone, 'shipments-empty');
 });
 

@@ -133,6 +133,11 @@ export default class Company {
     return shipments;
   }
 
+  /** Resolves with the server's current record of a shipment that Kabul sends or receives. */
+  getShipment({ id }) {
+    return this.send('kabul.manager', `GET /shipments/${id}`);
+  }
+
   /** Changes the status at the version that `shipment` holds. Resolves with the new record. */
   changeStatus(username, { id, version }, to, fields) {
     return this.send(username, `POST /shipments/${id}/status`, {

@@ -126,4 +126,11 @@ export default class Phone {
       this.getControl(this.t('shipmentDetail.qrCode'), 'img'),
     ).toBeVisible();
   }
+
+  /** From the Dashboard, opens the form that edits the shipment with `code`. */
+  async openEditForm(code) {
+    await this.openShipment(code);
+    await this.tap(this.t('common.more'));
+    await this.tap(this.t('shipmentDetail.actions.edit'));
+  }
 }

@@ -43,16 +43,19 @@ export const test = base.extend({
     await provide(new Company(server.url));
   },
 
-  /** `openPhone(username?)` opens the app in its own browser context and signs in. A page error fails the test. */
+  /** `openPhone(username?, route?)` opens the app in its own browser context, signs in and opens a menu route. A page error fails the test. */
   openPhone: async ({ browser, company, language }, provide) => {
     const phones = [];
-    await provide(async username => {
+    await provide(async (username, route) => {
       const context = await browser.newContext();
       const phone = new Phone(await context.newPage(), language);
       phones.push(phone);
       await phone.launch(company.serverUrl);
       if (username) {
         await phone.signIn(username);
+      }
+      if (route) {
+        await phone.openRoute(route);
       }
       return phone;
     });

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildIncomingShipment, buildPayment } from '../../../test/factories';
-import { pressControl, renderApp } from '../../../test/renderApp';
+import { enterText, pressControl, renderApp } from '../../../test/renderApp';
 import { endTestSession } from '../../../test/session';
 import { syncNow } from '../../store/syncStore';
 import { openCollectSheet } from './CollectSheet';
@@ -20,12 +20,6 @@ async function openSheet(overrides, options) {
     openCollectSheet(shipment.id, options);
   });
   return () => api.get('shipments', shipment.id);
-}
-
-function enterText(label, text) {
-  return act(async () =>
-    fireEvent.changeText(screen.getByLabelText(label), text),
-  );
 }
 
 function expectPayments(getServerShipment, payments) {

@@ -1,16 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { MANAGER, PASSWORD } from '../../../test/factories';
-import { pressControl, renderApp } from '../../../test/renderApp';
+import { enterText, pressControl, renderApp } from '../../../test/renderApp';
 import { endTestSession } from '../../../test/session';
 
 afterEach(endTestSession);
 
 async function submitSignIn(password = PASSWORD) {
-  fireEvent.changeText(
-    screen.getByLabelText('Phone or username'),
-    MANAGER.username,
-  );
-  fireEvent.changeText(screen.getByLabelText('Password'), password);
+  await enterText('Phone or username', MANAGER.username);
+  await enterText('Password', password);
   await pressControl('Sign in');
 }
 

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   HERAT,
   KABUL,
@@ -6,18 +6,17 @@ import {
   buildIncomingShipment,
   buildShipment,
 } from '../../../test/factories';
-import { openRoute, pressControl, renderApp } from '../../../test/renderApp';
+import {
+  enterText,
+  openRoute,
+  pressControl,
+  renderApp,
+  scanCodes,
+} from '../../../test/renderApp';
 import { endTestSession } from '../../../test/session';
 import { useRecordStore } from '../../store/recordStore';
 
 afterEach(endTestSession);
-
-async function scanCode(text) {
-  const scanner = await screen.findByTestId('scanner');
-  await act(async () => {
-    fireEvent(scanner, 'code', text);
-  });
-}
 
 async function openBatch({
   batchFields,
@@ -82,7 +81,7 @@ describe('adding by scan', () => {
       await openOutgoingBatch({ others: [shipment] });
       await pressControl('Scan to add');
 
-      await scanCode(shipment.code);
+      await scanCodes(shipment.code);
 
       expect(await screen.findByText(expectedReason)).toBeOnTheScreen();
     },
@@ -92,7 +91,7 @@ describe('adding by scan', () => {
     const { services } = await openOutgoingBatch();
     await pressControl('Scan to add');
 
-    await scanCode('https://example.com/menu');
+    await scanCodes('https://example.com/menu');
 
     expect(services.vibrate.mock.calls).toEqual([['error']]);
   });
@@ -102,7 +101,7 @@ describe('adding by scan', () => {
     await openOutgoingBatch({ members: [member] });
     await pressControl('Scan to add');
 
-    await scanCode(member.code);
+    await scanCodes(member.code);
 
     expect(await screen.findByText(/Already counted/)).toBeOnTheScreen();
   });
@@ -111,7 +110,7 @@ describe('adding by scan', () => {
     const shipment = buildShipment();
     const { getMemberIds } = await openOutgoingBatch({ others: [shipment] });
     await pressControl('Scan to add');
-    await scanCode(shipment.code);
+    await scanCodes(shipment.code);
 
     await pressControl(`Remove ${shipment.code}`);
 
@@ -126,7 +125,7 @@ test('Select all adds only the matches of the search', async () => {
   });
   await pressControl('Add from list');
 
-  fireEvent.changeText(screen.getByLabelText('Search'), 'Popal');
+  await enterText('Search', 'Popal');
   await pressControl('Select all', 'checkbox');
   await pressControl('Add 1 to the batch');
 
@@ -168,7 +167,7 @@ describe('receiving', () => {
   test('closing the scanner asks before it discards the scans', async () => {
     const [scanned] = await openIncomingBatch();
     await pressControl('Receive by scan');
-    await scanCode(scanned.code);
+    await scanCodes(scanned.code);
 
     await pressControl('Close');
 
@@ -178,7 +177,7 @@ describe('receiving', () => {
   test('discarded scans do not come back', async () => {
     const [scanned] = await openIncomingBatch();
     await pressControl('Receive by scan');
-    await scanCode(scanned.code);
+    await scanCodes(scanned.code);
     await pressControl('Close');
     await pressControl('Discard');
 

@@ -1,6 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { DRIVER } from '../../../test/factories';
-import { openRoute, pressControl, renderApp } from '../../../test/renderApp';
+import {
+  enterText,
+  openRoute,
+  pressControl,
+  renderApp,
+} from '../../../test/renderApp';
 import { endTestSession } from '../../../test/session';
 
 afterEach(endTestSession);
@@ -33,7 +38,7 @@ test('a username in Dari letters is refused with the letters that are allowed', 
   await openRoute('Employees');
   await pressControl('Add employee');
 
-  fireEvent.changeText(screen.getByLabelText('Username'), 'احمد');
+  await enterText('Username', 'احمد');
   await pressControl('Save');
 
   expect(

@@ -1,7 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import moment from 'moment';
 import { buildExpense, buildUser, getTimestamp } from '../../../test/factories';
-import { openRoute, pressControl, renderApp } from '../../../test/renderApp';
+import {
+  enterText,
+  openRoute,
+  pressControl,
+  renderApp,
+} from '../../../test/renderApp';
 import { endTestSession } from '../../../test/session';
 import { LIMITS } from '../../domain/rules';
 
@@ -23,12 +28,6 @@ async function openExpense(overrides, options) {
   return session;
 }
 
-function enterAmount(text) {
-  return act(async () =>
-    fireEvent.changeText(screen.getByLabelText('Amount'), text),
-  );
-}
-
 async function fillNewExpense(pickImage) {
   const imagePicker = {
     pickImage,
@@ -39,7 +38,7 @@ async function fillNewExpense(pickImage) {
   await openRoute('Expenses');
   await pressControl('New expense');
   await pressControl('Fuel');
-  await enterAmount('250');
+  await enterText('Amount', '250');
   return session;
 }
 
@@ -72,7 +71,7 @@ test('Dari shows an Afghan month name and sends a Gregorian date', async () => {
   await openRoute('Expenses');
   await pressControl('مصرف جدید');
   await pressControl('تیل');
-  fireEvent.changeText(screen.getByLabelText('مبلغ'), '۲۵۰');
+  await enterText('مبلغ', '۲۵۰');
 
   fireEvent(
     screen.getByTestId('date-picker'),
@@ -90,7 +89,7 @@ test('Dari shows an Afghan month name and sends a Gregorian date', async () => {
 test('an expense is edited on its creation day', async () => {
   const { api } = await openExpense();
 
-  await enterAmount('300');
+  await enterText('Amount', '300');
   await pressControl('Save');
 
   await waitFor(() =>
@@ -127,7 +126,7 @@ test("a supervisor cannot change another person's expense", async () => {
 test('saving a refused expense sends the corrected one', async () => {
   const { api } = await openRefusedExpense();
 
-  await enterAmount('300');
+  await enterText('Amount', '300');
   await pressControl('Save');
 
   await waitFor(() =>

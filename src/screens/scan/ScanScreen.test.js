@@ -1,7 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { buildShipment } from '../../../test/factories';
-import { pressControl, renderApp } from '../../../test/renderApp';
+import {
+  enterText,
+  pressControl,
+  renderApp,
+  scanCodes,
+} from '../../../test/renderApp';
 import { endTestSession } from '../../../test/session';
 
 afterEach(endTestSession);
@@ -18,14 +23,9 @@ async function renderScanner(permission = 'granted') {
   return session;
 }
 
-async function readCodes(...codes) {
-  const { onCode } = (await screen.findByTestId('scanner')).props;
-  await act(async () => codes.forEach(code => onCode(code)));
-}
-
 async function enterCode(text) {
   await pressControl('Enter code');
-  fireEvent.changeText(screen.getByLabelText('Tracking code'), text);
+  await enterText('Tracking code', text);
   await pressControl('Find shipment');
 }
 
@@ -35,7 +35,7 @@ describe('camera', () => {
   test('20 reads of one code and a read of another open one detail screen', async () => {
     await renderScanner();
 
-    await readCodes(...Array(20).fill('KBL-000123'), 'KBL-000124');
+    await scanCodes(...Array(20).fill('KBL-000123'), 'KBL-000124');
     await findDetail('KBL-000123');
     await pressControl('Back');
 
@@ -46,10 +46,10 @@ describe('camera', () => {
 
   test('scanning resumes on return from the detail screen', async () => {
     await renderScanner();
-    await readCodes('KBL-000123');
+    await scanCodes('KBL-000123');
     await pressControl('Back');
 
-    await readCodes('KBL-000124');
+    await scanCodes('KBL-000124');
 
     expect(await findDetail('KBL-000124')).toBeOnTheScreen();
   });
@@ -57,7 +57,7 @@ describe('camera', () => {
   test('the camera is released under the detail screen', async () => {
     await renderScanner();
 
-    await readCodes('KBL-000123');
+    await scanCodes('KBL-000123');
 
     expect(
       screen.queryByTestId('scanner', { includeHiddenElements: true }),
@@ -77,7 +77,7 @@ describe('a miss', () => {
   test('shows "Shipment not found"', async () => {
     await renderScanner();
 
-    await readCodes('KBL-000999');
+    await scanCodes('KBL-000999');
 
     expect(await screen.findByText('Shipment not found')).toBeOnTheScreen();
   });
@@ -85,9 +85,9 @@ describe('a miss', () => {
   test('asks the server once while the code stays in view', async () => {
     const { api } = await renderScanner();
 
-    await readCodes('KBL-000999');
+    await scanCodes('KBL-000999');
     await screen.findByText('Shipment not found');
-    await readCodes('KBL-000999');
+    await scanCodes('KBL-000999');
 
     expect(api.listRequests('GET /shipments/lookup')).toHaveLength(1);
   });
@@ -96,7 +96,7 @@ describe('a miss', () => {
     const { network } = await renderScanner();
     act(() => network.setConnected(false));
 
-    await readCodes('KBL-000999');
+    await scanCodes('KBL-000999');
 
     expect(
       await screen.findByText(/only this phone's records were searched/),
@@ -106,7 +106,7 @@ describe('a miss', () => {
   test('says when the QR code is not a label', async () => {
     await renderScanner();
 
-    await readCodes('WIFI:S:Office;;');
+    await scanCodes('WIFI:S:Office;;');
 
     expect(screen.getByText(/not from a Karwan label/)).toBeOnTheScreen();
   });

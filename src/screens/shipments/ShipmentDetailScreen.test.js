@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   DRIVER,
   MANAGER,
@@ -7,7 +7,7 @@ import {
   buildShipment,
   buildUser,
 } from '../../../test/factories';
-import { pressControl } from '../../../test/renderApp';
+import { enterText, pressControl } from '../../../test/renderApp';
 import renderShipmentDetail from '../../../test/renderShipmentDetail';
 import { endTestSession } from '../../../test/session';
 import { i18n } from '../../i18n';
@@ -57,7 +57,7 @@ test('a note appears on the timeline', async () => {
   await renderShipmentDetail(buildShipment());
 
   await runMenuAction('Add a note');
-  fireEvent.changeText(screen.getByLabelText('Note'), 'Corner dented');
+  await enterText('Note', 'Corner dented');
   await pressControl('Save');
 
   expect(await screen.findByText('Corner dented')).toBeOnTheScreen();

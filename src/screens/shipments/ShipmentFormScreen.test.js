@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildPayment, buildShipment } from '../../../test/factories';
-import { pressControl, renderApp } from '../../../test/renderApp';
+import { enterText, pressControl, renderApp } from '../../../test/renderApp';
 import renderShipmentDetail from '../../../test/renderShipmentDetail';
 import { endTestSession } from '../../../test/session';
 import { i18n } from '../../i18n';
@@ -12,7 +12,7 @@ const getField = label => screen.getByLabelText(label);
 
 async function fillFields(textsByLabel) {
   for (const [label, text] of Object.entries(textsByLabel)) {
-    await act(async () => fireEvent.changeText(getField(label), text));
+    await enterText(label, text);
   }
 }
 

@@ -1,10 +1,15 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import {
   buildIncomingShipment,
   buildShipment,
   getTimestamp,
 } from '../../../test/factories';
-import { openRoute, pressControl, renderApp } from '../../../test/renderApp';
+import {
+  enterText,
+  openRoute,
+  pressControl,
+  renderApp,
+} from '../../../test/renderApp';
 import { endTestSession } from '../../../test/session';
 
 afterEach(endTestSession);
@@ -20,12 +25,6 @@ function listVisibleCodes() {
     .queryAllByText(/^[A-Z]{3}-\d{6}$/)
     .map(element => element.props.children)
     .sort();
-}
-
-async function enterSearch(text) {
-  await act(async () =>
-    fireEvent.changeText(screen.getByRole('searchbox'), text),
-  );
 }
 
 test('an empty branch is invited to create its first shipment', async () => {
@@ -88,7 +87,7 @@ test('Clear filters leads from No results back to every shipment', async () => {
   const shipment = buildShipment();
   const { api } = await renderShipments([shipment]);
   api.stub('GET /shipments', { items: [], nextCursor: null });
-  await enterSearch('nobody');
+  await enterText('Search', 'nobody');
 
   await pressControl('Clear filters');
 
@@ -131,7 +130,7 @@ describe('older history', () => {
     jest.useFakeTimers();
 
     for (const text of ['l', 'la', 'lai']) {
-      await enterSearch(text);
+      await enterText('Search', text);
     }
     await act(() => jest.advanceTimersByTimeAsync(1000));
     jest.useRealTimers();
