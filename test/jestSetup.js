@@ -1,4 +1,4 @@
-import { configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native/pure';
 import { Platform } from 'react-native';
 
 jest.mock(
@@ -10,3 +10,7 @@ jest.mock(
 Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
 
 configure({ asyncUtilTimeout: 5000 });
+
+// The automatic cleanup yields to the event loop before it unmounts, so due timers would update
+// the tree outside act(). This hook is registered first and unmounts synchronously.
+afterEach(cleanup);
