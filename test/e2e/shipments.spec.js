@@ -245,7 +245,7 @@ test('chosen dates list only the shipments of those days', async ({
     `${yesterday}T06:00:00Z`,
   ]);
   await company.createShipment();
-  const phone = await openShipments(openPhone);
+  const phone = await openPhone('kabul.manager', 'Shipments');
   await phone.tap('Any date');
   await phone.tap('Choose dates', 'radio');
   if (getKabulDay(Date.now()).endsWith('-01')) {
