@@ -37,6 +37,19 @@ test('a shipment moves to another driver', async ({ company, openPhone }) => {
     .toMatchObject({ status: 'assigned', assigneeName: 'Omid Sultani' });
 });
 
+test('a supervisor can take a delivery', async ({ company, openPhone }) => {
+  const shipment = await company.createShipment({ status: 'assigned' });
+  const supervisor = await company.getUser('herat.supervisor');
+  const phone = await openDriverLoad(company, openPhone);
+
+  await phone.tap('Change driver');
+  await phone.tap(phone.getRow(supervisor.name));
+
+  await expect
+    .poll(() => company.getShipment(shipment))
+    .toMatchObject({ status: 'assigned', assigneeId: supervisor.id });
+});
+
 test('a whole load moved offline reaches the other driver after reconnection', async ({
   company,
   openPhone,

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useFormatters, useTranslation } from '../../i18n';
-import { useDriverLoads } from '../../store/employees';
+import { useDriverLoads, useEmployees } from '../../store/employees';
 import { showSheet } from '../../store/overlayStore';
 import { usePermission } from '../../store/sessionStore';
 import Avatar from '../Avatar';
@@ -9,6 +9,7 @@ import Badge from '../Badge';
 import ListRow from '../ListRow';
 import EmptyState from '../feedback/EmptyState';
 import DividedRows from '../layout/DividedRows';
+import SectionTitle from '../layout/SectionTitle';
 import Sheet from '../sheets/Sheet';
 
 function DriverOption({ load, onPress }) {
@@ -60,6 +61,33 @@ function NoDrivers({ hasExcludedDriver, onClose }) {
   );
 }
 
+/** The active employees who are not in `listedIds`: a manager or supervisor can deliver too. */
+function StaffOptions({ listedIds, onSelect }) {
+  const { t } = useTranslation();
+  const staff = useEmployees().filter(
+    ({ id, active }) => active && !listedIds.includes(id),
+  );
+  if (staff.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionTitle>{t('employees.officeStaff')}</SectionTitle>
+      <DividedRows>
+        {staff.map(({ id, name, role }) => (
+          <ListRow
+            key={id}
+            leading={<Avatar name={name} />}
+            title={name}
+            subtitle={t(`common.roles.${role}`)}
+            onPress={() => onSelect(id)}
+          />
+        ))}
+      </DividedRows>
+    </>
+  );
+}
+
 function DriverSheet({ subtitle, excludedId, onClose }) {
   const { t } = useTranslation();
   const loads = useDriverLoads().filter(
@@ -79,6 +107,10 @@ function DriverSheet({ subtitle, excludedId, onClose }) {
           />
         ))}
       </DividedRows>
+      <StaffOptions
+        listedIds={[excludedId, ...loads.map(({ driver }) => driver.id)]}
+        onSelect={onClose}
+      />
     </Sheet>
   );
 }
