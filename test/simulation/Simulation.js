@@ -115,6 +115,10 @@ export default class Simulation {
     const { app, records, user, device } = phone;
     const { random } = this;
     const { outboxWriteCount } = device;
+    // Deleting an expense or replacing its photo discards its refused writes.
+    const refusedExpenseItems = this.listNotices(phone).filter(
+      ({ summary }) => summary.expenseId,
+    );
     const startAction = random.pickWeighted(USER_ACTIONS);
     const action = startAction({ app, records, user, random });
     if (!action) {
@@ -125,18 +129,24 @@ export default class Simulation {
     if (hasSucceeded !== isStored && !device.process.isKilled) {
       this.falseResults.push({ action: `${startAction}`, hasSucceeded });
     }
+    await this.recordDiscards(phone, refusedExpenseItems);
   }
 
   announceChanges(phone) {
     phone.app.syncNow();
   }
 
+  /** Records those of `notices` that the user's last action removed. */
+  async recordDiscards(phone, notices) {
+    await this.recoverPhone(phone);
+    notices
+      .filter(notice => !phone.status.items.some(({ id }) => id === notice.id))
+      .forEach(notice => this.discardedItems.set(notice.id, notice));
+  }
+
   async discardItem(phone, item) {
     await this.attemptAction(phone, phone.app.discardItem(item.id));
-    await this.recoverPhone(phone);
-    if (!phone.status.items.some(({ id }) => id === item.id)) {
-      this.discardedItems.set(item.id, item);
-    }
+    await this.recordDiscards(phone, [item]);
   }
 
   listNotices(phone) {

@@ -42,6 +42,10 @@ async function listExpectedPayments(manager) {
   ];
 }
 
+function describeOperations(items) {
+  return items.map(({ id, op }) => `${id}: ${op}`).sort();
+}
+
 function describePayments(payments) {
   return payments.map(({ id, amount }) => `${id}: ${amount}`).sort();
 }
@@ -142,7 +146,7 @@ test('the operations that were not applied are those reported as refused', () =>
     ({ state }) => state !== 'skipped',
   );
 
-  expect(listIds(unapplied)).toEqual(listIds(refused));
+  expect(describeOperations(unapplied)).toEqual(describeOperations(refused));
 });
 
 test('the server holds each applied booking once', () => {

@@ -15,13 +15,21 @@ import {
   getTransitionBlocker,
 } from '../../src/domain/transitions';
 import { buildShipmentValues } from '../factories';
+import {
+  buildExpenseValues,
+  createNote,
+  listCandidates,
+  pickBranchId,
+  pickCharges,
+  pickDriverId,
+  pickPaymentMethod,
+  pickPhoto,
+} from './userInput';
 
 // Each action takes {app, records, user, random} and calls one store function,
 // as a screen does. It returns that call's promise, or a falsy value when the
 // phone shows no suitable record.
 
-// Every phone chooses among the same few records, so that their writes collide.
-const CANDIDATE_COUNT = 4;
 const TARGET_STATUSES = [
   [3, 'waiting'],
   [3, 'in_transit'],
@@ -32,13 +40,6 @@ const TARGET_STATUSES = [
   [1, 'cancelled'],
   [1, 'returned'],
 ];
-
-function listCandidates(collection, isSuitable) {
-  return Array.from(collection.values())
-    .filter(isSuitable)
-    .sort((first, second) => (first.id < second.id ? -1 : 1))
-    .slice(0, CANDIDATE_COUNT);
-}
 
 /** Builds an action on one suitable record of the collection `name`. */
 function createAction(name, isSuitable, act) {
@@ -65,50 +66,6 @@ function createOpenBatchAction(act) {
 
 function getClosedBlocker({ status }) {
   return isFinalStatus(status) ? 'shipment_closed' : null;
-}
-
-/** A unique text, by which a check finds the write on the server. */
-function createNote({ random }) {
-  return `Note ${random.createId()}`;
-}
-
-function pickBranchId({ records, random }) {
-  const code = random.pickWeighted([
-    [10, 'KBL'],
-    [10, 'HEA'],
-    [1, 'MZR'],
-  ]);
-  return listCandidates(records.branches, branch => branch.code === code)[0]
-    ?.id;
-}
-
-function pickDriverId({ records }) {
-  const isDriver = user => user.username.endsWith('.driver');
-  return listCandidates(records.users, isDriver)[0]?.id;
-}
-
-function pickPaymentMethod({ random }) {
-  return random.drawBoolean(0.8)
-    ? { method: 'cash' }
-    : { method: 'online', reference: 'HP-2048' };
-}
-
-function pickCharges({ random }) {
-  return {
-    itemValue: random.pickItem([0, 700, 1500]),
-    shippingCharge: random.pickItem([200, 350]),
-    payer: random.pickItem(['sender', 'receiver']),
-  };
-}
-
-function buildExpenseValues({ app, random }) {
-  const amount = random.getInteger(1, 900);
-  return { category: 'fuel', amount, date: app.getToday() };
-}
-
-function pickPhoto({ random }) {
-  const photo = { uri: 'file:///receipt.png', type: 'image/png', fileSize: 70 };
-  return random.pickItem([photo, null, undefined]);
 }
 
 function listBatchCandidateIds(batch, { records }) {
