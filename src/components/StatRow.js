@@ -19,7 +19,8 @@ export default function StatRow({ stats, variant = 'title' }) {
           ]}
         >
           <AppText
-            variant={value.length > 8 ? 'smallStrong' : variant}
+            variant={variant}
+            style={value.length > 8 && styles.longValue}
             tone={tone}
             numberOfLines={1}
             adjustsFontSizeToFit
@@ -43,6 +44,8 @@ export default function StatRow({ stats, variant = 'title' }) {
 const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row' },
   stat: { flex: 1, alignItems: 'center', paddingHorizontal: 2 },
+  // Only the size changes: the line height keeps the labels level.
+  longValue: { fontSize: 14 },
   pressableStat: { minHeight: 48 },
   divided: { borderStartWidth: 1, borderColor: colors.border },
 }));

@@ -28,6 +28,7 @@ const EXPENSE_SOURCE = {
   listRecords: expensesApi.listExpenses,
   getSubtotals: expensesApi.getExpenseSubtotals,
   getDay: expense => expense.date,
+  isUnknownToServer: expense => expense.isNew,
   sumItems: sumExpenses,
 };
 

@@ -22,6 +22,7 @@ const PAYMENT_SOURCE = {
   listRecords: paymentsApi.listPayments,
   getSubtotals: paymentsApi.getPaymentSubtotals,
   getDay: payment => getKabulDay(payment.at),
+  isUnknownToServer: payment => payment.isQueued,
   sumItems: sumPayments,
 };
 

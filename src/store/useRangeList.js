@@ -22,7 +22,8 @@ function useRangeTotals(source, params, cachedItems) {
       return source.sumItems(cachedItems);
     }
     const uncountedItems = cachedItems.filter(
-      item => item.isQueued || source.getDay(item) > lastUncachedDay,
+      item =>
+        source.isUnknownToServer(item) || source.getDay(item) > lastUncachedDay,
     );
     return data ? source.sumItems([...data.items, ...uncountedItems]) : null;
   }, [source, isCached, cachedItems, lastUncachedDay, data]);
@@ -33,7 +34,7 @@ function useRangeTotals(source, params, cachedItems) {
  * range, or else the server's pages with the queued records. `totals` covers
  * the whole range, and is null until the server's part is known.
  *
- * @param source `{name, listRecords, getSubtotals, getDay, sumItems}` of one record type.
+ * @param source `{name, listRecords, getSubtotals, getDay, isUnknownToServer, sumItems}` of one record type.
  */
 export function useRangeList(source, params, cachedItems) {
   const isCached = isRangeCached(params, useToday());

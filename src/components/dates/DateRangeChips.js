@@ -11,8 +11,18 @@ export default function DateRangeChips({ dateRange }) {
   const { formatDateRange } = useFormatters();
   const { range, period, setPeriod } = dateRange;
   const isCustom = !PRESET_DAY_COUNTS.includes(period);
+  const customChip = (
+    <Chip
+      icon={Calendar}
+      label={isCustom ? formatDateRange(range) : t('calendar.custom')}
+      isSelected={isCustom}
+      onPress={async () => setPeriod((await pickDateRange(range)) ?? period)}
+    />
+  );
+  // A chosen range leads the row, where its long label is not cut off.
   return (
     <ChipRow>
+      {isCustom && customChip}
       {PRESET_DAY_COUNTS.map(count => (
         <Chip
           key={count}
@@ -25,12 +35,7 @@ export default function DateRangeChips({ dateRange }) {
           onPress={() => setPeriod(count)}
         />
       ))}
-      <Chip
-        icon={Calendar}
-        label={isCustom ? formatDateRange(range) : t('calendar.custom')}
-        isSelected={isCustom}
-        onPress={async () => setPeriod((await pickDateRange(range)) ?? period)}
-      />
+      {!isCustom && customChip}
     </ChipRow>
   );
 }

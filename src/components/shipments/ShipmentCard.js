@@ -7,6 +7,7 @@ import {
   getRefundDue,
 } from '../../domain/money';
 import { useFormatters, useTranslation } from '../../i18n';
+import { hasArabicScript } from '../../i18n/bidi';
 import { createThemedStyles, radius, spacing } from '../../theme';
 import AppText from '../AppText';
 import Badge from '../Badge';
@@ -78,8 +79,14 @@ function ShipmentCard({
             <AppText variant="code">{formatCode(shipment.code)}</AppText>
             <StatusBadge status={shipment.status} />
           </Row>
-          <Row>
-            <AppText numberOfLines={1} style={styles.name}>
+          <Row isSpread>
+            <AppText
+              numberOfLines={1}
+              style={[
+                styles.name,
+                !hasArabicScript(shipment.receiverName) && styles.latinName,
+              ]}
+            >
               {shipment.receiverName}
             </AppText>
             <AmountDue shipment={shipment} />
@@ -135,7 +142,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
   },
-  name: { flex: 1 },
+  name: { flexShrink: 1 },
+  // In a right-to-left layout too, a long Latin name loses its end and keeps its start.
+  latinName: { writingDirection: 'ltr' },
   extra: {
     gap: spacing.sm,
     marginHorizontal: 14,

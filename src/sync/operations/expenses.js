@@ -12,6 +12,7 @@ export const EXPENSE_OPERATIONS = {
         createdBy: draft.user.id,
         createdByName: draft.user.name,
         createdAt: at,
+        isNew: true,
         isCorrectable: state === 'failed',
       }),
     provides: listRecordKeys,
