@@ -30,22 +30,23 @@ from karwan.sync.router import router as sync_router
 from karwan.tracking.router import router as tracking_router
 from karwan.wallet.router import router as wallet_router
 
+# A request is matched against each router in turn, so the busiest come first.
 ROUTERS = [
+    shipments_router,
+    sync_router,
+    reports_router,
     health.router,
     batches_router,
     employees_router,
     notifications_router,
     tracking_router,
     auth_router,
-    shipments_router,
-    sync_router,
     live_router,
     payments_router,
     wallet_router,
     payouts_router,
     expenses_router,
     handovers_router,
-    reports_router,
 ]
 
 

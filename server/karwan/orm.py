@@ -1,7 +1,7 @@
 """The declarative base and the column types that the models share."""
 
 import enum
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping, Sequence
 from datetime import datetime
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
@@ -15,6 +15,8 @@ from sqlalchemy import (
     ForeignKey,
     MetaData,
     Result,
+    Row,
+    Select,
     SQLColumnExpression,
     Text,
     Uuid,
@@ -22,8 +24,10 @@ from sqlalchemy import (
     bindparam,
     func,
     literal,
+    literal_column,
 )
 from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 
@@ -75,6 +79,19 @@ def inline_value(value: Any) -> ColumnElement[Any]:
     which index is best, such as a search term or the condition of a partial index.
     """
     return literal(value, literal_execute=True)
+
+
+def inline_constant(text: str) -> ColumnElement[str]:
+    """Like `inline_value` for a constant of the source code, but rendered only once."""
+    return literal_column("'" + text.replace("'", "''") + "'", Text)
+
+
+async def fetch_rows(
+    session: AsyncSession, statement: Select[*tuple[Any, ...]], parameters: Mapping[str, Any]
+) -> Sequence[Row[*tuple[Any, ...]]]:
+    """Select columns without the ORM's result processing. Pending objects are not flushed."""
+    connection = await session.connection()
+    return (await connection.execute(statement, parameters)).all()
 
 
 def read_dicts(result: Result[*tuple[Any, ...]]) -> list[dict[str, Any]]:

@@ -12,6 +12,7 @@ from karwan.auth.tokens import decode_token
 from karwan.branches.models import Branch
 from karwan.database import Session
 from karwan.errors import AuthenticationError, ErrorCode, ForbiddenError, NotFoundError
+from karwan.orm import fetch_rows
 from karwan.rules import Permission
 from karwan.settings import AppSettings
 from karwan.users.models import User
@@ -26,9 +27,10 @@ Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(
 
 
 async def load_actor(session: AsyncSession, session_id: UUID) -> Actor:
-    user = (await session.execute(SESSION_USER, {"session_id": session_id})).first()
-    if user is None:
+    rows = await fetch_rows(session, SESSION_USER, {"session_id": session_id})
+    if not rows:
         raise AuthenticationError(ErrorCode.INVALID_TOKEN, "the token is revoked")
+    user = rows[0]
     if not user.active:
         raise AuthenticationError(ErrorCode.ACCOUNT_INACTIVE, "the account is inactive")
     return Actor(user.id, user.name, user.role, user.branch_id, user.language, session_id)

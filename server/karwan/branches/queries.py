@@ -1,7 +1,8 @@
-from sqlalchemy import Uuid, bindparam, or_
+from sqlalchemy import Uuid, bindparam, func, select
 
 from karwan.branches.models import Branch
 
 # The branch that figures cover; None stands for every branch.
 SCOPE_BRANCH_ID = bindparam("branch_id", type_=Uuid)
-IS_IN_SCOPE = or_(SCOPE_BRANCH_ID.is_(None), Branch.id == SCOPE_BRANCH_ID)
+# The subquery hides the value from PostgreSQL's planner, which then reuses one generic plan.
+IS_IN_SCOPE = Branch.id == func.coalesce(select(SCOPE_BRANCH_ID).scalar_subquery(), Branch.id)

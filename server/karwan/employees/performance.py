@@ -1,9 +1,8 @@
 """Delivery figures of drivers and branches. Each subquery reads one index range."""
 
-from collections.abc import Iterable
-from dataclasses import astuple, dataclass
+from collections.abc import Iterable, Mapping
 from datetime import timedelta
-from typing import Any
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from sqlalchemy import (
@@ -23,6 +22,7 @@ from karwan.branches.models import Branch
 from karwan.branches.queries import IS_IN_SCOPE
 from karwan.dates import DateRange, get_now
 from karwan.employees.schemas import DriverPerformance
+from karwan.orm import inline_constant
 from karwan.rules import ASSIGNED_STATUSES, LIMITS, Role, Status
 from karwan.shipments.models import Shipment, StatusEvent
 from karwan.users.models import User
@@ -31,8 +31,7 @@ from karwan.users.queries import match_staff
 SECONDS_PER_HOUR = 3600
 
 
-@dataclass(frozen=True)
-class DeliveryTotals:
+class DeliveryTotals(NamedTuple):
     delivered: int = 0
     returned: int = 0
     overdue: int = 0
@@ -53,7 +52,7 @@ class DeliveryTotals:
 
 
 def sum_totals(totals: Iterable[DeliveryTotals]) -> DeliveryTotals:
-    return DeliveryTotals(*map(sum, zip(*map(astuple, totals), strict=True)))
+    return DeliveryTotals(*map(sum, zip(*totals, strict=True)))
 
 
 def build_parameters(date_range: DateRange) -> dict[str, Any]:
@@ -64,7 +63,7 @@ def build_parameters(date_range: DateRange) -> dict[str, Any]:
 
 def match_closed(status: Status) -> ColumnElement[bool]:
     return and_(
-        Shipment.status == status,
+        Shipment.status == inline_constant(status),
         Shipment.range_at >= bindparam("start"),
         Shipment.range_at < bindparam("end"),
     )
@@ -77,7 +76,7 @@ def select_delivered(is_owner: ColumnElement[bool]) -> FromClause:
         select(
             func.count().label("delivered"),
             func.count(Shipment.assigned_at).label("timed_delivery_count"),
-            func.coalesce(func.date_part("epoch", func.sum(duration)), 0).label("seconds"),
+            func.coalesce(func.date_part("epoch", func.sum(duration)), 0).label("delivery_seconds"),
         )
         .where(is_owner, match_closed(Status.DELIVERED))
         .lateral()
@@ -100,7 +99,9 @@ def select_load(is_owner: ColumnElement[bool]) -> FromClause:
             .filter(Shipment.assigned_at < bindparam("overdue_cutoff"))
             .label("overdue"),
         )
-        .where(is_owner, Shipment.status.in_(ASSIGNED_STATUSES))
+        .where(
+            is_owner, Shipment.status.in_([inline_constant(status) for status in ASSIGNED_STATUSES])
+        )
         .lateral()
     )
 
@@ -119,10 +120,8 @@ BRANCH_TOTALS = add_totals(
 )
 
 
-def read_totals(row: Any) -> DeliveryTotals:
-    return DeliveryTotals(
-        row.delivered, row.returned, row.overdue, row.timed_delivery_count, row.seconds
-    )
+def read_totals(row: Mapping[Any, Any]) -> DeliveryTotals:
+    return DeliveryTotals(*(row[name] for name in DeliveryTotals._fields))
 
 
 async def load_branch_totals(
@@ -135,7 +134,7 @@ async def load_branch_totals(
     rows = await session.execute(
         BRANCH_TOTALS, {"branch_id": branch_id, **build_parameters(date_range)}
     )
-    return {row.id: read_totals(row) for row in rows}
+    return {row["id"]: read_totals(row) for row in rows.mappings()}
 
 
 async def load_driver_performance(
@@ -158,7 +157,7 @@ async def load_driver_performance(
     for row in await session.execute(
         add_totals(users, Shipment.assignee_id == User.id), build_parameters(date_range)
     ):
-        totals = read_totals(row)
+        totals = read_totals(row._mapping)
         if row.role is Role.DRIVER or row.assigned or row.active_load or totals != DeliveryTotals():
             items.append(
                 DriverPerformance(

@@ -1,6 +1,7 @@
 """Aggregate statements, built once. Every subquery reads one range of a covering index.
 
-Each takes the parameters that `build_parameters` returns.
+Each takes the parameters of `build_parameters`, and status counts those of
+`build_status_parameters` too.
 """
 
 from collections.abc import Sequence
@@ -15,22 +16,24 @@ from sqlalchemy import (
     FromClause,
     ScalarSelect,
     SQLColumnExpression,
-    Text,
     and_,
     bindparam,
+    case,
     cast,
     func,
-    literal,
     select,
 )
+from sqlalchemy.dialects.postgresql import array
 
 from karwan.branches.models import Branch
 from karwan.branches.queries import IS_IN_SCOPE, SCOPE_BRANCH_ID
 from karwan.dates import DateRange
+from karwan.employees.performance import BRANCH_TOTALS
 from karwan.expenses.models import Expense
-from karwan.orm import inline_value
+from karwan.json_rows import select_json_array
+from karwan.orm import inline_constant
 from karwan.payments.models import Payment, PaymentKind, PaymentState
-from karwan.rules import Status
+from karwan.rules import FINAL_STATUSES, Status
 from karwan.shipments.models import Shipment
 
 
@@ -44,13 +47,23 @@ def build_parameters(branch_id: UUID | None, periods: Sequence[DateRange]) -> di
     }
 
 
+def build_status_parameters(*, open_range: DateRange, final_range: DateRange) -> dict[str, Any]:
+    return {
+        "open_start": open_range.start,
+        "open_end": open_range.end,
+        "final_start": final_range.start,
+        "final_end": final_range.end,
+    }
+
+
 def sum_integers(column: SQLColumnExpression[Any]) -> ColumnElement[int]:
     return cast(func.coalesce(func.sum(column), 0), BigInteger)
 
 
+TIMESTAMP = DateTime(timezone=True)
 # The bounds come from Python, so no row's timestamp has to be converted to a Kabul day.
-STARTS = bindparam("starts", type_=ARRAY(DateTime(timezone=True)))
-ENDS = bindparam("ends", type_=ARRAY(DateTime(timezone=True)))
+STARTS = bindparam("starts", type_=ARRAY(TIMESTAMP))
+ENDS = bindparam("ends", type_=ARRAY(TIMESTAMP))
 PERIODS = (
     func.unnest(STARTS, ENDS)
     .table_valued("start_at", "end_at", with_ordinality="position")
@@ -69,8 +82,8 @@ def select_revenue(kind: PaymentKind) -> ScalarSelect[int]:
         select(func.sum(Payment.amount))
         .where(
             Payment.branch_id == Branch.id,
-            Payment.kind == kind,
-            Payment.state == inline_value(PaymentState.RECORDED.value),
+            Payment.kind == inline_constant(kind),
+            Payment.state == inline_constant(PaymentState.RECORDED),
             match_period(Payment.at),
         )
         .correlate_except(Payment)
@@ -82,12 +95,22 @@ def count_shipments(*conditions: ColumnElement[bool]) -> ScalarSelect[int]:
     return select(func.count()).where(*conditions).correlate_except(Shipment).scalar_subquery()
 
 
-# The nth period applies to the nth status.
-STATUS_PERIODS = (
-    func.unnest(literal(list(Status), ARRAY(Text)), STARTS, ENDS)
-    .table_valued("status", "start_at", "end_at")
-    .render_derived("status_periods")
+STATUSES = (
+    func.unnest(array([inline_constant(status) for status in Status]))
+    .table_valued("status")
+    .render_derived("statuses")
 )
+IS_FINAL = STATUSES.c.status.in_([inline_constant(status) for status in FINAL_STATUSES])
+STATUS_PERIODS = select(
+    STATUSES.c.status,
+    *(
+        case(
+            (IS_FINAL, bindparam(f"final_{bound}", type_=TIMESTAMP)),
+            else_=bindparam(f"open_{bound}", type_=TIMESTAMP),
+        ).label(f"{bound}_at")
+        for bound in ("start", "end")
+    ),
+).subquery("status_periods")
 IS_COUNTED = and_(
     Shipment.status == STATUS_PERIODS.c.status, match_period(Shipment.range_at, STATUS_PERIODS)
 )
@@ -99,7 +122,7 @@ INCOMING_COUNT = count_shipments(
     IS_COUNTED,
 )
 STATUS_COUNTS = (
-    select(STATUS_PERIODS.c.status, sum_integers(OUTGOING_COUNT + INCOMING_COUNT))
+    select(STATUS_PERIODS.c.status, sum_integers(OUTGOING_COUNT + INCOMING_COUNT).label("total"))
     .select_from(STATUS_PERIODS)
     .outerjoin(Branch, IS_IN_SCOPE)
     .group_by(STATUS_PERIODS.c.status)
@@ -110,7 +133,7 @@ BOOKED_COUNT = count_shipments(
 )
 DELIVERED_COUNT = count_shipments(
     Shipment.dest_branch_id == Branch.id,
-    Shipment.status == Status.DELIVERED,
+    Shipment.status == inline_constant(Status.DELIVERED),
     match_period(Shipment.range_at),
 )
 BOOKED = sum_integers(BOOKED_COUNT).label("booked")
@@ -128,6 +151,8 @@ ACTIVITY_BY_PERIOD = REVENUE_BY_PERIOD.add_columns(
     sum_integers(DELIVERED_COUNT).label("delivered"),
     sum_integers(Branch.wallet_balance).label("wallet_balance"),
 )
+# One round trip and one snapshot. It also takes the parameters of BRANCH_TOTALS.
+DASHBOARD = select(*map(select_json_array, (ACTIVITY_BY_PERIOD, STATUS_COUNTS, BRANCH_TOTALS)))
 
 IS_EXPENSE_IN_RANGE = Expense.date.between(bindparam("first_day"), bindparam("last_day"))
 EXPENSES_BY_DAY_AND_CATEGORY = (

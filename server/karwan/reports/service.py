@@ -1,15 +1,16 @@
 from collections import Counter
-from collections.abc import Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from datetime import date, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from karwan.branches.models import Branch
 from karwan.dates import MAX_DATE, MIN_DATE, DateRange, get_today
-from karwan.employees.performance import load_branch_totals, sum_totals
+from karwan.employees import performance
+from karwan.orm import fetch_rows
 from karwan.reports import queries
 from karwan.reports.schemas import (
     BranchComparisonResponse,
@@ -21,7 +22,7 @@ from karwan.reports.schemas import (
     ReportResponse,
     Revenue,
 )
-from karwan.rules import FINAL_STATUSES, ExpenseCategory, Status
+from karwan.rules import ExpenseCategory, Status
 
 CHART_DAY_COUNT = 14
 ALL_TIME = DateRange(MIN_DATE, MAX_DATE)
@@ -35,23 +36,12 @@ async def load_branches(session: AsyncSession, branch_id: UUID | None) -> Sequen
     return (await session.scalars(statement)).all()
 
 
-async def count_statuses(
-    session: AsyncSession,
-    branch_id: UUID | None,
-    *,
-    open_range: DateRange,
-    final_range: DateRange,
-) -> dict[Status, int]:
-    periods = [final_range if status in FINAL_STATUSES else open_range for status in Status]
-    parameters = queries.build_parameters(branch_id, periods)
-    rows = await session.execute(queries.STATUS_COUNTS, parameters)
-    counts = dict(rows.all())
+def read_status_counts(rows: Iterable[Mapping[Any, Any]]) -> dict[Status, int]:
+    counts = {row["status"]: row["total"] for row in rows}
     return {status: counts[status] for status in Status}
 
 
-def sum_revenue(rows: Sequence[Row[*tuple[Any, ...]]]) -> Revenue:
-    shipping = sum(row.shipping for row in rows)
-    item = sum(row.item for row in rows)
+def build_revenue(*, shipping: int, item: int) -> Revenue:
     return Revenue(shipping=shipping, item=item, total=shipping + item)
 
 
@@ -61,24 +51,27 @@ async def load_dashboard(
     today = get_today()
     days = DateRange(today - timedelta(days=CHART_DAY_COUNT - 1), today).list_days()
     periods = [date_range, *(DateRange(day, day) for day in days)]
-    parameters = queries.build_parameters(branch_id, periods)
-    range_row, *day_rows = await session.execute(queries.ACTIVITY_BY_PERIOD, parameters)
-    deliveries = sum_totals((await load_branch_totals(session, date_range, branch_id)).values())
+    parameters = (
+        queries.build_parameters(branch_id, periods)
+        | queries.build_status_parameters(open_range=ALL_TIME, final_range=date_range)
+        | performance.build_parameters(date_range)
+    )
+    [figures] = await fetch_rows(session, queries.DASHBOARD, parameters)
+    (range_row, *day_rows), status_rows, delivery_rows = figures
+    deliveries = performance.sum_totals(map(performance.read_totals, delivery_rows))
     return DashboardResponse(
-        status_counts=await count_statuses(
-            session, branch_id, open_range=ALL_TIME, final_range=date_range
-        ),
-        delivered_count=range_row.delivered,
-        revenue=sum_revenue([range_row]),
-        wallet_balance=range_row.wallet_balance,
+        status_counts=read_status_counts(status_rows),
+        delivered_count=range_row["delivered"],
+        revenue=build_revenue(shipping=range_row["shipping"], item=range_row["item"]),
+        wallet_balance=range_row["wallet_balance"],
         completion_rate=deliveries.completion_rate,
         average_delivery_hours=deliveries.average_delivery_hours,
         days=[
             DashboardDay(
                 date=day,
-                revenue=row.shipping + row.item,
-                booked=row.booked,
-                delivered=row.delivered,
+                revenue=row["shipping"] + row["item"],
+                booked=row["booked"],
+                delivered=row["delivered"],
             )
             for day, row in zip(days, day_rows, strict=True)
         ],
@@ -92,7 +85,9 @@ async def load_report(
     periods = [DateRange(day, day) for day in days]
     parameters = queries.build_parameters(branch_id, periods)
     day_rows = (await session.execute(queries.REVENUE_BY_PERIOD, parameters)).all()
-    revenue = sum_revenue(day_rows)
+    revenue = build_revenue(
+        shipping=sum(row.shipping for row in day_rows), item=sum(row.item for row in day_rows)
+    )
     expenses_by_day: Counter[date] = Counter()
     expenses_by_category = dict.fromkeys(ExpenseCategory, 0)
     expense_rows = await session.execute(queries.EXPENSES_BY_DAY_AND_CATEGORY, parameters)
@@ -100,10 +95,10 @@ async def load_report(
         expenses_by_day[day] += amount
         expenses_by_category[category] += amount
     expenses = ExpenseTotals(total=expenses_by_day.total(), by_category=expenses_by_category)
+    parameters |= queries.build_status_parameters(open_range=date_range, final_range=date_range)
+    status_rows = await session.execute(queries.STATUS_COUNTS, parameters)
     return ReportResponse(
-        status_counts=await count_statuses(
-            session, branch_id, open_range=date_range, final_range=date_range
-        ),
+        status_counts=read_status_counts(status_rows.mappings()),
         revenue=revenue,
         expenses=expenses,
         net=revenue.total - expenses.total,
@@ -118,7 +113,7 @@ async def compare_branches(
     session: AsyncSession, date_range: DateRange
 ) -> BranchComparisonResponse:
     parameters = queries.build_parameters(None, [date_range])
-    deliveries = await load_branch_totals(session, date_range, None)
+    deliveries = await performance.load_branch_totals(session, date_range, None)
     return BranchComparisonResponse(
         items=[
             BranchFigures(

@@ -1,33 +1,29 @@
 """Shipments in their response shape, each with its nested records in a single row."""
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import JSON, ColumnElement, Select, Text, bindparam, cast, func, or_, select
+from sqlalchemy import ColumnElement, Text, bindparam, cast, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from karwan.auth.actor import Actor
+from karwan.json_rows import select_json_array, select_json_rows, select_response_fields
 from karwan.payments.models import Payment
 from karwan.payments.queries import PAYMENT_ROWS
+from karwan.payments.schemas import PaymentResponse
 from karwan.rules import Role
 from karwan.shipments.models import ReturnRecord, Shipment, StatusEvent
-from karwan.shipments.schemas import ShipmentDetailResponse
+from karwan.shipments.schemas import ReturnRecordResponse, ShipmentDetailResponse, ShipmentResponse
 from karwan.users.queries import select_user_name
 
-
-def select_json_rows(rows: Select[*tuple[Any, ...]]) -> Select[Any]:
-    """Select each of the enclosing shipment's `rows` as one JSON object."""
-    subquery = rows.correlate(Shipment).subquery()
-    return select(func.to_json(subquery.table_valued(), type_=JSON)).select_from(subquery)
-
-
-def select_json_array(rows: Select[*tuple[Any, ...]]) -> ColumnElement[Any]:
-    return func.to_json(func.array(select_json_rows(rows).scalar_subquery()), type_=JSON)
-
-
-PAYMENTS = PAYMENT_ROWS.where(Payment.shipment_id == Shipment.id).order_by(Payment.at, Payment.id)
-RETURN_RECORD = select(*ReturnRecord.__table__.columns).where(
-    ReturnRecord.shipment_id == Shipment.id
+PAYMENTS = (
+    PAYMENT_ROWS.where(Payment.shipment_id == Shipment.id)
+    .order_by(Payment.at, Payment.id)
+    .correlate(Shipment)
+)
+RETURN_RECORD = (
+    select(*ReturnRecord.__table__.columns)
+    .where(ReturnRecord.shipment_id == Shipment.id)
+    .correlate(Shipment)
 )
 EVENTS = (
     select(
@@ -38,6 +34,7 @@ EVENTS = (
     )
     .where(StatusEvent.shipment_id == Shipment.id)
     .order_by(StatusEvent.__table__.c.id)
+    .correlate(Shipment)
 )
 
 # Rows with the fields of ShipmentResponse.
@@ -50,6 +47,19 @@ SHIPMENT_ROWS = select(
 )
 # Rows with the fields of ShipmentDetailResponse.
 SHIPMENT_DETAIL_ROWS = SHIPMENT_ROWS.add_columns(select_json_array(EVENTS).label("events"))
+# The enclosing shipment as a client receives it, so that a page needs no Python object per field.
+SHIPMENT_DOCUMENT = (
+    select_response_fields(
+        SHIPMENT_ROWS,
+        ShipmentResponse,
+        payments=select_json_array(select_response_fields(PAYMENTS, PaymentResponse)),
+        return_record=select_json_rows(
+            select_response_fields(RETURN_RECORD, ReturnRecordResponse)
+        ).scalar_subquery(),
+    )
+    .correlate(Shipment)
+    .lateral()
+)
 SHIPMENT_DETAIL_BY_ID = SHIPMENT_DETAIL_ROWS.where(Shipment.id == bindparam("shipment_id"))
 
 

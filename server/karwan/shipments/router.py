@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends, Query
+from fastapi import Depends, Query, Response
 
 from karwan.auth.actor import Actor
 from karwan.auth.dependencies import Operator, require_permission
@@ -54,12 +54,13 @@ async def get_shipment_filter(
 FilterQuery = Annotated[search.ShipmentFilter, Depends(get_shipment_filter)]
 
 
-@router.get("/shipments")
+@router.get("/shipments", response_model=Page[ShipmentResponse])
 async def list_shipments(
     session: Session, actor: Operator, page: PageQuery, shipment_filter: FilterQuery
-) -> Page[ShipmentResponse]:
+) -> Response:
     """Newest first. Dates apply to the closing time of a final shipment, else to its booking."""
-    return await search.list_shipments(session, actor, shipment_filter, page)
+    content = await search.list_shipments(session, actor, shipment_filter, page)
+    return Response(content, media_type="application/json")
 
 
 @router.get("/shipments/count")

@@ -9,8 +9,10 @@ from uuid import UUID
 from sqlalchemy import (
     ColumnElement,
     Select,
+    Text,
     and_,
     bindparam,
+    cast,
     false,
     func,
     or_,
@@ -24,11 +26,16 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from karwan.auth.actor import Actor
 from karwan.dates import MAX_ACTION_AGE, MAX_DATE, DateRange, get_day_start
 from karwan.errors import NotFoundError
-from karwan.orm import inline_value, read_dicts
-from karwan.pagination import Page, PageRequest, encode_cursor, fetch_page
+from karwan.orm import fetch_rows, inline_value
+from karwan.pagination import Page, PageRequest, fetch_page, format_page
 from karwan.rules import ASSIGNED_STATUSES, Status
 from karwan.shipments.models import Shipment
-from karwan.shipments.queries import SHIPMENT_ROWS, load_shipment_detail, match_visible
+from karwan.shipments.queries import (
+    SHIPMENT_DOCUMENT,
+    SHIPMENT_ROWS,
+    load_shipment_detail,
+    match_visible,
+)
 from karwan.shipments.schemas import (
     Direction,
     ShipmentCount,
@@ -143,8 +150,12 @@ def select_page(
         for status in split_by_status(shipment_filter)
     ]
     page_keys = take_newest(select(union_all(*scans).subquery())).subquery()
-    return SHIPMENT_ROWS.join(page_keys, page_keys.c.id == Shipment.id).order_by(
-        page_keys.c.created_at.desc(), page_keys.c.id.desc()
+    document = cast(func.to_json(SHIPMENT_DOCUMENT.table_valued()), Text)
+    return (
+        select(page_keys.c.created_at, page_keys.c.id, document)
+        .join_from(page_keys, Shipment, page_keys.c.id == Shipment.id)
+        .join(SHIPMENT_DOCUMENT, true())
+        .order_by(page_keys.c.created_at.desc(), page_keys.c.id.desc())
     )
 
 
@@ -156,19 +167,15 @@ def get_first_page_key(date_range: DateRange | None) -> tuple[datetime, UUID]:
 
 async def list_shipments(
     session: AsyncSession, actor: Actor, shipment_filter: ShipmentFilter, page: PageRequest
-) -> Page[ShipmentResponse]:
+) -> str:
+    """Return a `Page[ShipmentResponse]` as JSON."""
     after_time, after_id = page.after or get_first_page_key(shipment_filter.date_range)
-    result = await session.execute(
+    rows = await fetch_rows(
+        session,
         select_page(actor.get_branch_id(), shipment_filter, page.limit + 1),
         {"after_time": after_time, "after_id": after_id},
     )
-    rows = read_dicts(result)
-    items = [ShipmentResponse.model_validate(row) for row in rows[: page.limit]]
-    has_more = len(rows) > page.limit
-    return Page(
-        items=items,
-        next_cursor=encode_cursor(items[-1].created_at, items[-1].id) if has_more else None,
-    )
+    return format_page(rows, page)
 
 
 async def count_shipments(
