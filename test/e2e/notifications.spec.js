@@ -132,7 +132,7 @@ test.describe('a notification tapped while a sheet is open', () => {
     });
     const phone = await openPhone('herat.manager');
     await phone.openShipment(first.code);
-    await phone.tap(phone.t('pickup.handOver'));
+    await phone.tap(phone.t('pickup.start'));
     const tapNotification = () =>
       phone.callDevice('emitPushMessage', {
         data: { target: { type: 'shipment', id: second.id } },

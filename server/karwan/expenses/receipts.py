@@ -1,6 +1,7 @@
 """Receipt photos on disk. A file is never overwritten or removed: audit rows name it."""
 
 import asyncio
+import os
 from io import BytesIO
 from pathlib import Path
 from uuid import uuid4
@@ -38,6 +39,9 @@ async def save_receipt(upload_directory: Path, upload: UploadFile) -> str:
     await aiofiles.os.makedirs(upload_directory, exist_ok=True)
     async with aiofiles.open(upload_directory / file_name, "wb") as file:
         await file.write(content)
+        # The phone deletes its copy once the upload is acknowledged.
+        await file.flush()
+        await asyncio.to_thread(os.fsync, file.fileno())
     return file_name
 
 
