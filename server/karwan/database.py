@@ -96,9 +96,11 @@ async def get_engine(connection: HTTPConnection) -> AsyncEngine:
 
 async def get_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
     state = connection.app.state
-    engine = state.read_engine if connection.scope.get("method") == "GET" else state.engine
+    # A GET request writes nothing, so its session has nothing to commit.
+    is_read = connection.scope.get("method") == "GET"
+    open_session = AsyncSession(state.read_engine) if is_read else open_transaction(state.engine)
     try:
-        async with admit_request(state.admission), open_transaction(engine) as session:
+        async with admit_request(state.admission), open_session as session:
             yield session
     except Exception as error:
         # A refusal can have an OSError as its cause, as for an unreadable image.

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
+from functools import lru_cache
 from typing import Annotated
 from zoneinfo import ZoneInfo
 
@@ -30,6 +31,7 @@ def get_today() -> date:
     return get_kabul_date(get_now())
 
 
+@lru_cache(maxsize=1024)
 def get_day_start(day: date) -> datetime:
     return datetime.combine(day, time.min, KABUL).astimezone(UTC)
 

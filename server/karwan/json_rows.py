@@ -2,7 +2,17 @@
 
 from typing import Any
 
-from sqlalchemy import JSON, ColumnElement, DateTime, Select, func, select
+from sqlalchemy import (
+    JSON,
+    ColumnElement,
+    DateTime,
+    LargeBinary,
+    Select,
+    Text,
+    cast,
+    func,
+    select,
+)
 
 from karwan.orm import inline_constant
 from karwan.schemas import ResponseSchema
@@ -18,6 +28,12 @@ def select_json_rows(rows: Select[*tuple[Any, ...]]) -> Select[Any]:
 
 def select_json_array(rows: Select[*tuple[Any, ...]]) -> ColumnElement[Any]:
     return func.to_json(func.array(select_json_rows(rows).scalar_subquery()), type_=JSON)
+
+
+def encode_json(row: ColumnElement[Any]) -> ColumnElement[bytes]:
+    """UTF-8 bytes go into a response as they are, whereas text is decoded and encoded again."""
+    document = cast(func.to_json(row), Text)
+    return func.convert_to(document, inline_constant("UTF8"), type_=LargeBinary)
 
 
 def format_value(column: ColumnElement[Any]) -> ColumnElement[Any]:

@@ -1,6 +1,5 @@
 """Keyset pagination over (timestamp, id), newest first."""
 
-import json
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
@@ -8,6 +7,7 @@ from typing import Annotated, Any, Generic, TypeVar
 from uuid import UUID
 
 from fastapi import Depends, Query
+from pydantic_core import to_json
 from sqlalchemy import Row, Select, SQLColumnExpression, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -65,14 +65,14 @@ def limit_to_page(
     return statement.order_by(time_column.desc(), id_column.desc()).limit(page.limit + 1)
 
 
-def format_page(rows: Sequence[Row[datetime, UUID, str]], page: PageRequest) -> str:
+def format_page(rows: Sequence[Row[datetime, UUID, bytes]], page: PageRequest) -> bytes:
     """Write a `Page` as JSON from rows of a timestamp, an id and an item that is already JSON."""
     next_cursor = None
     if len(rows) > page.limit:
         timestamp, record_id, _ = rows[page.limit - 1]
         next_cursor = encode_cursor(timestamp, record_id)
-    items = ",".join(item for _, _, item in rows[: page.limit])
-    return f'{{"items":[{items}],"nextCursor":{json.dumps(next_cursor)}}}'
+    items = b",".join(item for _, _, item in rows[: page.limit])
+    return b'{"items":[%b],"nextCursor":%b}' % (items, to_json(next_cursor))
 
 
 async def fetch_page(

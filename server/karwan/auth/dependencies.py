@@ -5,6 +5,7 @@ from fastapi import Depends, Query
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from starlette.requests import HTTPConnection
 
 from karwan.auth.actor import Actor
 from karwan.auth.models import AuthSession
@@ -14,7 +15,7 @@ from karwan.database import Session
 from karwan.errors import AuthenticationError, ErrorCode, ForbiddenError, NotFoundError
 from karwan.orm import fetch_rows
 from karwan.rules import Permission
-from karwan.settings import AppSettings
+from karwan.settings import get_settings
 from karwan.users.models import User
 
 SESSION_USER = (
@@ -37,11 +38,12 @@ async def load_actor(session: AsyncSession, session_id: UUID) -> Actor:
 
 
 async def get_current_user(
-    session: Session, settings: AppSettings, credentials: Credentials
+    connection: HTTPConnection, session: Session, credentials: Credentials
 ) -> Actor:
     if credentials is None:
         raise AuthenticationError(ErrorCode.INVALID_TOKEN, "the bearer token is missing")
-    claims = decode_token(settings, credentials.credentials, "access")
+    # A direct call: FastAPI would resolve AppSettings again for each dependant of this function.
+    claims = decode_token(await get_settings(connection), credentials.credentials, "access")
     return await load_actor(session, claims.session_id)
 
 

@@ -1,9 +1,12 @@
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import lru_cache
 from typing import Literal
 from uuid import UUID
 
-from jose import JWTError, jwt
+from jose import JWTError, jwk, jwt
+from jose.backends.base import Key
+from pydantic import SecretStr
 
 from karwan.auth.models import AuthSession
 from karwan.dates import get_now
@@ -22,6 +25,11 @@ class TokenClaims:
     expiry_timestamp: int
 
 
+@lru_cache
+def build_key(secret_key: SecretStr) -> Key:
+    return jwk.construct(secret_key.get_secret_value(), ALGORITHM)
+
+
 def encode_token(settings: Settings, auth_session: AuthSession, token_type: TokenType) -> str:
     access_expiry = get_now() + timedelta(seconds=settings.access_token_seconds)
     claims = {
@@ -31,13 +39,13 @@ def encode_token(settings: Settings, auth_session: AuthSession, token_type: Toke
         "generation": auth_session.generation,
         "exp": access_expiry if token_type == "access" else auth_session.expires_at,
     }
-    return jwt.encode(claims, settings.secret_key.get_secret_value(), ALGORITHM)
+    return jwt.encode(claims, build_key(settings.secret_key), ALGORITHM)
 
 
 def decode_token(settings: Settings, token: str, token_type: TokenType) -> TokenClaims:
     message = f"the {token_type} token is invalid or expired"
     try:
-        claims = jwt.decode(token, settings.secret_key.get_secret_value(), [ALGORITHM])
+        claims = jwt.decode(token, build_key(settings.secret_key), [ALGORITHM])
     except JWTError as error:
         raise AuthenticationError(ErrorCode.INVALID_TOKEN, message) from error
     if claims["type"] != token_type:

@@ -9,10 +9,8 @@ from uuid import UUID
 from sqlalchemy import (
     ColumnElement,
     Select,
-    Text,
     and_,
     bindparam,
-    cast,
     false,
     func,
     or_,
@@ -26,6 +24,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from karwan.auth.actor import Actor
 from karwan.dates import MAX_ACTION_AGE, MAX_DATE, DateRange, get_day_start
 from karwan.errors import NotFoundError
+from karwan.json_rows import encode_json
 from karwan.orm import fetch_rows, inline_value
 from karwan.pagination import Page, PageRequest, fetch_page, format_page
 from karwan.rules import ASSIGNED_STATUSES, Status
@@ -150,9 +149,10 @@ def select_page(
         for status in split_by_status(shipment_filter)
     ]
     page_keys = take_newest(select(union_all(*scans).subquery())).subquery()
-    document = cast(func.to_json(SHIPMENT_DOCUMENT.table_valued()), Text)
     return (
-        select(page_keys.c.created_at, page_keys.c.id, document)
+        select(
+            page_keys.c.created_at, page_keys.c.id, encode_json(SHIPMENT_DOCUMENT.table_valued())
+        )
         .join_from(page_keys, Shipment, page_keys.c.id == Shipment.id)
         .join(SHIPMENT_DOCUMENT, true())
         .order_by(page_keys.c.created_at.desc(), page_keys.c.id.desc())
@@ -167,7 +167,7 @@ def get_first_page_key(date_range: DateRange | None) -> tuple[datetime, UUID]:
 
 async def list_shipments(
     session: AsyncSession, actor: Actor, shipment_filter: ShipmentFilter, page: PageRequest
-) -> str:
+) -> bytes:
     """Return a `Page[ShipmentResponse]` as JSON."""
     after_time, after_id = page.after or get_first_page_key(shipment_filter.date_range)
     rows = await fetch_rows(
