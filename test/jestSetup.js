@@ -1,4 +1,4 @@
-import { cleanup, configure } from '@testing-library/react-native/pure';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import { Platform } from 'react-native';
 
 jest.mock(
@@ -12,5 +12,5 @@ Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
 configure({ asyncUtilTimeout: 5000 });
 
 // The automatic cleanup yields to the event loop before it unmounts, so due timers would update
-// the tree outside act(). This hook is registered first and unmounts synchronously.
-afterEach(cleanup);
+// the tree outside act(). This hook is registered first and starts unmounting at once.
+afterEach(cleanupAsync);
