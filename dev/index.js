@@ -1,11 +1,11 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { createRoot } from 'react-dom/client';
 import App from '../src/App';
-import { captureView } from '../src/services/captureView';
 import { setPermission, useDevice } from './device';
 import DatePicker from './fakes/DatePicker';
 import ScannerView, { scanCode } from './fakes/ScannerView';
 import { backHandler, pressBack } from './fakes/backHandler';
+import { captureView } from './fakes/captureView';
 import { imagePicker } from './fakes/imagePicker';
 import { layoutDirection } from './fakes/layoutDirection';
 import { network } from './fakes/network';

@@ -14,6 +14,8 @@ const QUERY_OPTIONS = {
   networkMode: 'always',
   refetchOnReconnect: true,
   retry: false,
+  // By default only the properties read so far cause a render, and a screen passes its query to parts that mount later.
+  notifyOnChangeProps: 'all',
 };
 
 /** The `meta` of a query whose result is not worth storing. */

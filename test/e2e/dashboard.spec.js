@@ -1,3 +1,4 @@
+import { getPassword } from '../support/Company';
 import { expect, test } from '../support/fixtures';
 import { collectShipping } from '../support/money';
 
@@ -74,4 +75,19 @@ test('an administrator switches from all branches to one', async ({
   await phone.tap(/Herat/, 'radio');
 
   await expect(phone.getText('Pending').locator('..')).toHaveText('1Pending');
+});
+
+test('figures that arrive before the first sync ends are shown after it', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone();
+  const figuresResponse = phone.page.waitForResponse('**/dashboard*');
+  await phone.page.route('**/sync*', async request => {
+    await (await figuresResponse).finished();
+    await request.continue();
+  });
+
+  await phone.submitSignIn('kabul.manager', getPassword('kabul.manager'));
+
+  await expect(phone.getControl('0 Revenue, AFN')).toBeVisible();
 });
