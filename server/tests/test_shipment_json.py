@@ -4,13 +4,21 @@ from datetime import UTC, datetime
 
 import pytest
 
+from karwan.payments.schemas import PaymentAmount
 from karwan.rules import Status
+from karwan.shipments.schemas import ShipmentListItem
+
+
+def pick_fields(document, schema):
+    names = [field.serialization_alias for field in schema.model_fields.values()]
+    return {name: document[name] for name in names}
 
 
 async def assert_list_item_equals_detail(client, shipment):
     page = (await client.get("/shipments")).json()
-    expected = (await client.get(f"/shipments/{shipment.id}")).json()
-    del expected["events"]
+    detail = (await client.get(f"/shipments/{shipment.id}")).json()
+    expected = pick_fields(detail, ShipmentListItem)
+    expected["payments"] = [pick_fields(payment, PaymentAmount) for payment in detail["payments"]]
 
     assert page == {"items": [expected], "nextCursor": None}
 
@@ -38,6 +46,6 @@ async def test_list_item_has_the_same_timestamp_format(kabul_manager, create_shi
 
 
 async def test_list_item_escapes_text(kabul_manager, create_shipment):
-    shipment = await create_shipment(notes='"ګل" \\ %b\n\t\x01 📦')
+    shipment = await create_shipment(description='"ګل" \\ %b\n\t\x01 📦')
 
     await assert_list_item_equals_detail(kabul_manager, shipment)

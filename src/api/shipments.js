@@ -1,6 +1,6 @@
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-/** @returns {Promise<Schemas['Page_ShipmentResponse_']>} */
+/** @returns {Promise<Schemas['Page_ShipmentListItem_']>} */
 export function listShipments(request, params) {
   return request({ url: '/shipments', params });
 }

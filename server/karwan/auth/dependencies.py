@@ -62,12 +62,11 @@ def require_permission(*permissions: Permission) -> Any:
 
 
 Operator = Annotated[Actor, require_permission(Permission.OPERATE_SHIPMENTS)]
+BranchQuery = Annotated[UUID | None, Query(alias="branchId")]
 
 
 async def get_branch_scope(
-    session: Session,
-    actor: CurrentUser,
-    branch_id: Annotated[UUID | None, Query(alias="branchId")] = None,
+    session: Session, actor: CurrentUser, branch_id: BranchQuery = None
 ) -> UUID | None:
     """The branch to read: the user's own, or an administrator's choice (None: all branches)."""
     if not actor.has_permission(Permission.VIEW_ALL_BRANCHES):

@@ -1,7 +1,9 @@
+import time
+from collections.abc import Mapping
 from dataclasses import dataclass
 from datetime import timedelta
 from functools import lru_cache
-from typing import Literal
+from typing import Any, Literal
 from uuid import UUID
 
 from jose import JWTError, jwk, jwt
@@ -14,6 +16,7 @@ from karwan.errors import AuthenticationError, ErrorCode
 from karwan.settings import Settings
 
 ALGORITHM = "HS256"
+VERIFIED_TOKEN_COUNT = 4096
 
 TokenType = Literal["access", "refresh"]
 
@@ -42,12 +45,18 @@ def encode_token(settings: Settings, auth_session: AuthSession, token_type: Toke
     return jwt.encode(claims, build_key(settings.secret_key), ALGORITHM)
 
 
+# A phone sends the same access token for minutes, and its signature needs checking only once.
+@lru_cache(maxsize=VERIFIED_TOKEN_COUNT)
+def verify_signature(token: str, secret_key: str) -> Mapping[str, Any]:
+    return jwt.decode(token, secret_key, [ALGORITHM], options={"verify_exp": False})
+
+
 def decode_token(settings: Settings, token: str, token_type: TokenType) -> TokenClaims:
     message = f"the {token_type} token is invalid or expired"
     try:
-        claims = jwt.decode(token, build_key(settings.secret_key), [ALGORITHM])
+        claims = verify_signature(token, settings.secret_key.get_secret_value())
     except JWTError as error:
         raise AuthenticationError(ErrorCode.INVALID_TOKEN, message) from error
-    if claims["type"] != token_type:
+    if claims["type"] != token_type or claims["exp"] < int(time.time()):
         raise AuthenticationError(ErrorCode.INVALID_TOKEN, message)
     return TokenClaims(UUID(claims["sid"]), claims["generation"], claims["exp"])

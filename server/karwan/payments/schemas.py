@@ -37,12 +37,18 @@ class PaymentVoid(RequestSchema):
     reason: RequiredNote
 
 
-class PaymentResponse(ResponseSchema):
+class PaymentAmount(ResponseSchema):
+    """The fields from which amounts due and refunds follow."""
+
+    kind: PaymentKind
+    amount: int
+    state: PaymentState
+
+
+class PaymentResponse(PaymentAmount):
     id: UUID
     shipment_id: UUID
     branch_id: UUID
-    kind: PaymentKind
-    amount: int
     method: PaymentMethod
     reference: str | None
     collected_by: UUID
@@ -50,7 +56,6 @@ class PaymentResponse(ResponseSchema):
     is_driver_cash: bool
     handover_id: UUID | None
     at: datetime
-    state: PaymentState
     void_reason: str | None
 
 

@@ -4,7 +4,7 @@ from fastapi import Response
 from fastapi.responses import StreamingResponse
 
 from karwan.auth.actor import Actor
-from karwan.auth.dependencies import BranchScope, require_permission
+from karwan.auth.dependencies import BranchQuery, BranchScope, get_branch_scope, require_permission
 from karwan.database import Engine, Session
 from karwan.dates import DateRange, ReportRange
 from karwan.reports import exports, service
@@ -18,6 +18,7 @@ CSV_MEDIA_TYPE = "text/csv"
 CSV_CONTENT = {"content": {CSV_MEDIA_TYPE: {"schema": {"type": "string"}}}}
 VIEW_REPORTS = require_permission(Permission.VIEW_REPORTS)
 ReportViewer = Annotated[Actor, VIEW_REPORTS]
+DashboardViewer = Annotated[Actor, require_permission(Permission.VIEW_DASHBOARD)]
 
 
 def build_download_headers(name: str, date_range: DateRange) -> dict[str, str]:
@@ -25,12 +26,14 @@ def build_download_headers(name: str, date_range: DateRange) -> dict[str, str]:
     return {"Content-Disposition": f'attachment; filename="{file_name}"'}
 
 
-@router.get("/dashboard", dependencies=[require_permission(Permission.VIEW_DASHBOARD)])
+@router.get("/dashboard")
 async def get_dashboard(
-    session: Session, branch_id: BranchScope, date_range: ReportRange
+    session: Session, actor: DashboardViewer, date_range: ReportRange, branch_id: BranchQuery = None
 ) -> DashboardResponse:
     """Open statuses are current counts, and `days` ends today; the rest follows the range."""
-    return await service.load_dashboard(session, branch_id, date_range)
+    # A direct call: as a dependency, it would make FastAPI walk the token's dependencies again.
+    scope = await get_branch_scope(session, actor, branch_id)
+    return await service.load_dashboard(session, scope, date_range)
 
 
 @router.get("/reports", dependencies=[VIEW_REPORTS])

@@ -9,10 +9,10 @@ from karwan.auth.actor import Actor
 from karwan.json_rows import select_json_array, select_json_rows, select_response_fields
 from karwan.payments.models import Payment
 from karwan.payments.queries import PAYMENT_ROWS
-from karwan.payments.schemas import PaymentResponse
+from karwan.payments.schemas import PaymentAmount
 from karwan.rules import Role
 from karwan.shipments.models import ReturnRecord, Shipment, StatusEvent
-from karwan.shipments.schemas import ReturnRecordResponse, ShipmentDetailResponse, ShipmentResponse
+from karwan.shipments.schemas import ShipmentDetailResponse, ShipmentListItem
 from karwan.users.queries import select_user_name
 
 PAYMENTS = (
@@ -47,15 +47,12 @@ SHIPMENT_ROWS = select(
 )
 # Rows with the fields of ShipmentDetailResponse.
 SHIPMENT_DETAIL_ROWS = SHIPMENT_ROWS.add_columns(select_json_array(EVENTS).label("events"))
-# The enclosing shipment as a client receives it, so that a page needs no Python object per field.
+# The enclosing shipment as a list item, so that a page needs no Python object per field.
 SHIPMENT_DOCUMENT = (
     select_response_fields(
         SHIPMENT_ROWS,
-        ShipmentResponse,
-        payments=select_json_array(select_response_fields(PAYMENTS, PaymentResponse)),
-        return_record=select_json_rows(
-            select_response_fields(RETURN_RECORD, ReturnRecordResponse)
-        ).scalar_subquery(),
+        ShipmentListItem,
+        payments=select_json_array(select_response_fields(PAYMENTS, PaymentAmount)),
     )
     .correlate(Shipment)
     .lateral()

@@ -25,6 +25,7 @@ from karwan.shipments.schemas import (
     ShipmentCount,
     ShipmentCreate,
     ShipmentDetailResponse,
+    ShipmentListItem,
     ShipmentResponse,
     ShipmentUpdate,
     StatusRequest,
@@ -54,7 +55,7 @@ async def get_shipment_filter(
 FilterQuery = Annotated[search.ShipmentFilter, Depends(get_shipment_filter)]
 
 
-@router.get("/shipments", response_model=Page[ShipmentResponse])
+@router.get("/shipments", response_model=Page[ShipmentListItem])
 async def list_shipments(
     session: Session, actor: Operator, page: PageQuery, shipment_filter: FilterQuery
 ) -> Response:

@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import Field
 
 from karwan.errors import ErrorCode
-from karwan.payments.schemas import PaymentResponse
+from karwan.payments.schemas import PaymentAmount, PaymentResponse
 from karwan.rules import LIMITS, ReturnState, Status
 from karwan.schemas import (
     TRIMMED,
@@ -118,11 +118,9 @@ class ReturnRecordResponse(ResponseSchema):
     at: datetime
 
 
-class ShipmentResponse(ResponseSchema):
+class ShipmentColumns(ResponseSchema):
     id: UUID
     code: str
-    temp_code: str | None
-    tracking_token: UUID
     origin_branch_id: UUID
     dest_branch_id: UUID
     sender_name: str
@@ -137,21 +135,32 @@ class ShipmentResponse(ResponseSchema):
     item_value: int
     shipping_charge: int
     payer: Payer
-    notes: str
     status: Status
     status_at: datetime
     batch_id: UUID | None
     is_missing: bool
     assignee_id: UUID | None
-    assignee_name: str | None
-    assigned_at: datetime | None
-    recipient_name: str | None
     cancel_note: str | None
     created_by: UUID
-    created_by_name: str
     created_at: datetime
     updated_at: datetime
     version: int
+
+
+class ShipmentListItem(ShipmentColumns):
+    """What a list row shows. `GET /shipments/{id}` returns the whole record."""
+
+    payments: list[PaymentAmount]
+
+
+class ShipmentResponse(ShipmentColumns):
+    temp_code: str | None
+    tracking_token: UUID
+    notes: str
+    assignee_name: str | None
+    assigned_at: datetime | None
+    recipient_name: str | None
+    created_by_name: str
     payments: list[PaymentResponse]
     return_record: ReturnRecordResponse | None
 

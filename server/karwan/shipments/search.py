@@ -168,7 +168,7 @@ def get_first_page_key(date_range: DateRange | None) -> tuple[datetime, UUID]:
 async def list_shipments(
     session: AsyncSession, actor: Actor, shipment_filter: ShipmentFilter, page: PageRequest
 ) -> bytes:
-    """Return a `Page[ShipmentResponse]` as JSON."""
+    """Return a `Page[ShipmentListItem]` as JSON."""
     after_time, after_id = page.after or get_first_page_key(shipment_filter.date_range)
     rows = await fetch_rows(
         session,
