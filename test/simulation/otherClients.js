@@ -41,7 +41,12 @@ export async function voidPayment({ server: { company }, random }, city) {
   const manager = `${city}.manager`;
   const user = await company.getUser(manager);
   const { items } = await company.send(manager, 'GET /shipments');
-  const voidablePayments = items.flatMap(shipment =>
+  const paidShipments = await Promise.all(
+    items
+      .filter(({ payments }) => payments.length > 0)
+      .map(({ id }) => company.send(manager, `GET /shipments/${id}`)),
+  );
+  const voidablePayments = paidShipments.flatMap(shipment =>
     shipment.payments.filter(
       payment => !getVoidBlocker(payment, shipment, user),
     ),

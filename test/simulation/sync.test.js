@@ -50,9 +50,20 @@ function describePayments(payments) {
   return payments.map(({ id, amount }) => `${id}: ${amount}`).sort();
 }
 
+/** A list row of a shipment is a summary, so its whole record takes its place. */
+async function listWholeRecords(username, name) {
+  const records = await server.listRecords(username, `/${name}`);
+  return name === 'shipments'
+    ? records.map(({ id }) => ({
+        ...shipmentDetails.get(id),
+        events: undefined,
+      }))
+    : records;
+}
+
 async function expectRecordsOfServer({ username, records }) {
   for (const name of LISTED_COLLECTIONS) {
-    const expected = await server.listRecords(username, `/${name}`);
+    const expected = await listWholeRecords(username, name);
     const shown = Array.from(records[name].values(), record => ({
       ...record,
       searchKey: undefined,
@@ -115,6 +126,10 @@ afterAll(async () => {
   jest.useRealTimers();
   jest.restoreAllMocks();
   await server.stop();
+});
+
+test('the run includes a voided payment', () => {
+  expect(simulation.voidedPaymentIds.size).toBeGreaterThan(0);
 });
 
 test('the run includes every kind of operation', () => {
