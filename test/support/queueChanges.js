@@ -39,5 +39,7 @@ export async function changeStatuses(phone, [first, ...others], status) {
 
 async function returnToDashboard(phone) {
   await phone.page.reload();
-  await expect(phone.getControl(phone.t('dashboard.account'))).toBeVisible();
+  await expect(
+    phone.getControl(phone.t('dashboard.status'), 'tab'),
+  ).toBeVisible();
 }
