@@ -40,6 +40,6 @@ export async function changeStatuses(phone, [first, ...others], status) {
 async function returnToDashboard(phone) {
   await phone.page.reload();
   await expect(
-    phone.getControl(phone.t('dashboard.status'), 'tab'),
+    phone.getControl(phone.t('shipments.newShipment')),
   ).toBeVisible();
 }
