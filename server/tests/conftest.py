@@ -3,6 +3,7 @@
 import asyncio
 import secrets
 import shlex
+from datetime import datetime
 
 import pytest
 from typer.testing import CliRunner
@@ -12,8 +13,9 @@ from karwan.mail.delivery import send_queued_mail
 from karwan.mail.settings import MailSettings
 from karwan.main import create_app
 from karwan.migrations import upgrade_database
-from karwan.rules import Role
+from karwan.rules import Role, Status
 from karwan.settings import Settings
+from karwan.shipments.models import Payer
 from tests.database import create_database, delete_all_rows
 from tests.factories import ApiClient, Factory
 from tests.smtp import HOST, SmtpServer
@@ -113,6 +115,26 @@ async def admin(factory):
 def create_shipment(factory, kabul_manager, herat):
     """Create a shipment from Kabul to Herat, with any column overridden."""
     return lambda **overrides: factory.create_shipment(kabul_manager.user, herat, **overrides)
+
+
+@pytest.fixture
+async def unpaid_shipment(create_shipment, herat_driver):
+    """Out for delivery in Herat; the receiver owes 500 for the item and 200 for shipping."""
+    return await create_shipment(
+        status=Status.OUT_FOR_DELIVERY,
+        assignee_id=herat_driver.user.id,
+        item_value=500,
+        shipping_charge=200,
+        payer=Payer.RECEIVER,
+    )
+
+
+@pytest.fixture
+def set_time(monkeypatch):
+    """Set the time from which the server derives today and clamps `at`."""
+    return lambda timestamp: monkeypatch.setattr(
+        "karwan.dates.get_now", lambda: datetime.fromisoformat(timestamp)
+    )
 
 
 @pytest.fixture

@@ -3,10 +3,10 @@ from uuid import uuid4
 import pytest
 
 from karwan.rules import Role
-from tests.helpers import get_error
-from tests.money.helpers import (
+from tests.helpers import (
     collect_payment,
     get_entries,
+    get_error,
     get_items,
     get_json,
     post_handover,
@@ -15,10 +15,10 @@ from tests.money.helpers import (
 
 
 @pytest.fixture
-async def payments(herat_driver, shipment):
+async def payments(herat_driver, unpaid_shipment):
     return [
-        await collect_payment(herat_driver, shipment, 500),
-        await collect_payment(herat_driver, shipment, 200, kind="shipping"),
+        await collect_payment(herat_driver, unpaid_shipment, 500),
+        await collect_payment(herat_driver, unpaid_shipment, 200, kind="shipping"),
     ]
 
 
@@ -61,8 +61,8 @@ async def test_payment_voided_in_the_meantime_is_not_expected(herat_manager, pay
     assert (handover["expected"], handover["paymentCount"]) == (500, 1)
 
 
-async def test_counter_cash_cannot_be_handed_over(herat_manager, shipment):
-    payment = await collect_payment(herat_manager, shipment, 500)
+async def test_counter_cash_cannot_be_handed_over(herat_manager, unpaid_shipment):
+    payment = await collect_payment(herat_manager, unpaid_shipment, 500)
 
     response = await post_handover(herat_manager, [payment], 500)
 

@@ -3,8 +3,7 @@ from sqlalchemy import select
 
 from karwan.expenses.models import ExpenseAudit
 from karwan.rules import Role
-from tests.helpers import get_error
-from tests.money.helpers import get_entries, get_items, get_json, post_expense
+from tests.helpers import get_entries, get_error, get_items, get_json, post_expense
 
 CREATED_AT = "2027-01-10T08:00:00Z"
 LAST_SECOND_OF_CREATION_DAY = "2027-01-10T19:29:59Z"

@@ -15,7 +15,7 @@ from hypothesis.stateful import (
 from karwan.dates import get_today
 from karwan.rules import Role
 from tests.database import delete_all_rows
-from tests.money.helpers import (
+from tests.helpers import (
     get_entries,
     get_json,
     get_payment_rows,

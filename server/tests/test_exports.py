@@ -5,7 +5,7 @@ from karwan.reports import exports
 from karwan.reports.spreadsheet import escape_cell, format_phone
 from karwan.rules import Role
 from karwan.shipments.models import Payer
-from tests.money.helpers import (
+from tests.helpers import (
     collect_payment,
     get_payment_rows,
     get_summary,
@@ -55,11 +55,13 @@ async def test_payer_of_the_senders_shipping_is_the_sender(kabul_manager, create
     assert row["Payer"] == shipment.sender_name
 
 
-async def test_rows_of_one_instant_span_chunks_without_loss(monkeypatch, herat_manager, shipment):
+async def test_rows_of_one_instant_span_chunks_without_loss(
+    monkeypatch, herat_manager, unpaid_shipment
+):
     monkeypatch.setattr(exports, "CHUNK_ROW_COUNT", 2)
     at = get_now().isoformat()
     for amount in range(1, 6):
-        await collect_payment(herat_manager, shipment, amount, at=at)
+        await collect_payment(herat_manager, unpaid_shipment, amount, at=at)
 
     rows = await get_payment_rows(herat_manager)
 
@@ -67,10 +69,10 @@ async def test_rows_of_one_instant_span_chunks_without_loss(monkeypatch, herat_m
 
 
 async def test_only_an_administrator_exports_every_branch(
-    admin, kabul_manager, herat_manager, shipment
+    admin, kabul_manager, herat_manager, unpaid_shipment
 ):
-    await collect_payment(kabul_manager, shipment, 200)
-    await collect_payment(herat_manager, shipment, 300)
+    await collect_payment(kabul_manager, unpaid_shipment, 200)
+    await collect_payment(herat_manager, unpaid_shipment, 300)
 
     assert [row["Branch"] for row in await get_payment_rows(admin)] == ["Herat", "Kabul"]
     assert [row["Branch"] for row in await get_payment_rows(kabul_manager)] == ["Kabul"]

@@ -4,9 +4,9 @@ import pytest
 
 from karwan.dates import get_now, get_today
 from karwan.rules import LIMITS, ExpenseCategory, Status
-from tests.helpers import get_error
-from tests.money.helpers import (
+from tests.helpers import (
     collect_payment,
+    get_error,
     get_items,
     get_json,
     get_payment_rows,
@@ -88,10 +88,10 @@ async def test_dashboard_shows_delivery_performance(herat_manager, herat_driver,
 
 
 @pytest.mark.parametrize("path", ["/dashboard", "/reports"])
-async def test_revenue_has_two_parts_and_excludes_voids(herat_manager, shipment, path):
-    await collect_payment(herat_manager, shipment, 300)
-    await collect_payment(herat_manager, shipment, 200, kind="shipping")
-    await post_void(herat_manager, await collect_payment(herat_manager, shipment, 100))
+async def test_revenue_has_two_parts_and_excludes_voids(herat_manager, unpaid_shipment, path):
+    await collect_payment(herat_manager, unpaid_shipment, 300)
+    await collect_payment(herat_manager, unpaid_shipment, 200, kind="shipping")
+    await post_void(herat_manager, await collect_payment(herat_manager, unpaid_shipment, 100))
 
     assert (await get_json(herat_manager, path))["revenue"] == {
         "shipping": 200,
@@ -100,8 +100,8 @@ async def test_revenue_has_two_parts_and_excludes_voids(herat_manager, shipment,
     }
 
 
-async def test_net_is_revenue_less_expenses(herat_manager, shipment):
-    await collect_payment(herat_manager, shipment, 500)
+async def test_net_is_revenue_less_expenses(herat_manager, unpaid_shipment):
+    await collect_payment(herat_manager, unpaid_shipment, 500)
     await post_expense(herat_manager, amount=250)
     await post_expense(herat_manager, amount=400, category="rent")
     await post_expense(herat_manager, amount=999, date="2026-01-01")
@@ -117,10 +117,12 @@ async def test_net_is_revenue_less_expenses(herat_manager, shipment):
 
 
 @pytest.mark.parametrize(("day", "expected"), [("2027-01-10", 100), ("2027-01-11", 200)])
-async def test_day_ends_at_midnight_in_kabul(herat_manager, shipment, set_time, day, expected):
+async def test_day_ends_at_midnight_in_kabul(
+    herat_manager, unpaid_shipment, set_time, day, expected
+):
     set_time("2027-01-10T20:00:00Z")
-    await collect_payment(herat_manager, shipment, 100, at="2027-01-10T19:29:59Z")
-    await collect_payment(herat_manager, shipment, 200, at="2027-01-10T19:30:00Z")
+    await collect_payment(herat_manager, unpaid_shipment, 100, at="2027-01-10T19:29:59Z")
+    await collect_payment(herat_manager, unpaid_shipment, 200, at="2027-01-10T19:30:00Z")
     params = {"from": day, "to": day}
 
     dashboard = await get_json(herat_manager, "/dashboard", params)
@@ -134,10 +136,10 @@ async def test_day_ends_at_midnight_in_kabul(herat_manager, shipment, set_time, 
 
 
 async def test_administrator_chooses_one_branch_or_all(
-    admin, kabul, kabul_manager, herat_manager, shipment
+    admin, kabul, kabul_manager, herat_manager, unpaid_shipment
 ):
-    await collect_payment(kabul_manager, shipment, 200)
-    await collect_payment(herat_manager, shipment, 300)
+    await collect_payment(kabul_manager, unpaid_shipment, 200)
+    await collect_payment(herat_manager, unpaid_shipment, 300)
 
     one_branch = await get_json(admin, "/dashboard", {"branchId": str(kabul.id)})
     company = await get_json(admin, "/dashboard")

@@ -3,10 +3,10 @@ from sqlalchemy import select, update
 
 from karwan.mail.models import MailMessage
 from karwan.users.models import User
-from tests.helpers import get_error
-from tests.money.helpers import (
+from tests.helpers import (
     collect_payment,
     get_entries,
+    get_error,
     get_items,
     get_json,
     post_payout,
