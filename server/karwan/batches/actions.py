@@ -3,7 +3,8 @@
 Only a status change increments a shipment's version; membership and the missing flag do not.
 """
 
-from collections.abc import Callable, Iterable, Mapping, Sequence
+from collections.abc import Iterable, Sequence
+from functools import partial
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -24,15 +25,15 @@ from karwan.notifications.schemas import NotificationParams, NotificationTarget
 from karwan.notifications.service import notify
 from karwan.rules import EDITABLE_STATUSES, Side, Status
 from karwan.schemas import QueuedRequest
-from karwan.shipments.locking import LockedShipment, append_events, lock_shipments, update_shipments
+from karwan.shipments.locking import LockedShipment, lock_shipments
 from karwan.shipments.models import EventKind
+from karwan.shipments.refusals import partition_shipments
 from karwan.shipments.schemas import ChangedShipment, SkippedShipment
 from karwan.shipments.transitions import Transition, apply_transition
+from karwan.shipments.writes import append_events, update_shipments
 
-ShipmentCheck = Callable[[Batch, LockedShipment], ErrorCode | None]
 
-
-def check_addition(batch: Batch, shipment: LockedShipment) -> ErrorCode | None:
+def find_addition_refusal(batch: Batch, shipment: LockedShipment) -> ErrorCode | None:
     if shipment.origin_branch_id != batch.origin_branch_id:
         return ErrorCode.ORIGIN_ONLY
     if shipment.dest_branch_id != batch.dest_branch_id:
@@ -44,26 +45,8 @@ def check_addition(batch: Batch, shipment: LockedShipment) -> ErrorCode | None:
     return None
 
 
-def check_membership(batch: Batch, shipment: LockedShipment) -> ErrorCode | None:
+def find_membership_refusal(batch: Batch, shipment: LockedShipment) -> ErrorCode | None:
     return None if shipment.batch_id == batch.id else ErrorCode.NOT_IN_BATCH
-
-
-def partition_shipments(
-    batch: Batch,
-    shipment_ids: Iterable[UUID],
-    locked: Mapping[UUID, LockedShipment],
-    check_shipment: ShipmentCheck,
-) -> tuple[list[LockedShipment], list[SkippedShipment]]:
-    accepted, skipped = [], []
-    for shipment_id in dict.fromkeys(shipment_ids):
-        shipment = locked.get(shipment_id)
-        if shipment is None:
-            skipped.append(SkippedShipment(id=shipment_id, code=None, reason=ErrorCode.NOT_FOUND))
-        elif reason := check_shipment(batch, shipment):
-            skipped.append(SkippedShipment(id=shipment_id, code=shipment.code, reason=reason))
-        else:
-            accepted.append(shipment)
-    return accepted, skipped
 
 
 def filter_by_status(shipments: Iterable[LockedShipment], status: Status) -> list[LockedShipment]:
@@ -85,7 +68,9 @@ async def add_shipments(
 ) -> BatchResult:
     batch = await lock_open_batch(session, actor, batch_id)
     locked = await lock_shipments(session, actor, request.shipment_ids)
-    accepted, skipped = partition_shipments(batch, request.shipment_ids, locked, check_addition)
+    accepted, skipped = partition_shipments(
+        request.shipment_ids, locked, partial(find_addition_refusal, batch)
+    )
     added = [shipment for shipment in accepted if shipment.batch_id is None]
     changed = await apply_transition(
         session,
@@ -103,7 +88,9 @@ async def remove_shipments(
 ) -> BatchResult:
     batch = await lock_open_batch(session, actor, batch_id)
     locked = await lock_shipments(session, actor, request.shipment_ids)
-    members, skipped = partition_shipments(batch, request.shipment_ids, locked, check_membership)
+    members, skipped = partition_shipments(
+        request.shipment_ids, locked, partial(find_membership_refusal, batch)
+    )
     changed = await set_membership(session, members, None)
     return await build_result(session, actor, batch, changed, skipped)
 
@@ -135,7 +122,9 @@ async def receive_batch(
     member_ids = await load_member_ids(session, batch)
     present_ids = member_ids if request.shipment_ids is None else request.shipment_ids
     locked = await lock_shipments(session, actor, [*member_ids, *present_ids])
-    present, skipped = partition_shipments(batch, present_ids, locked, check_membership)
+    present, skipped = partition_shipments(
+        present_ids, locked, partial(find_membership_refusal, batch)
+    )
     changed = await apply_transition(
         session,
         actor,

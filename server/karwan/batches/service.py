@@ -13,9 +13,10 @@ from karwan.branches.service import require_destination
 from karwan.errors import ErrorCode, NotFoundError, RuleError
 from karwan.pagination import Page, PageRequest, fetch_page, limit_to_page
 from karwan.rules import Side
-from karwan.shipments.locking import LockedShipment, lock_shipments, update_shipments
+from karwan.shipments.locking import LockedShipment, lock_shipments
 from karwan.shipments.models import Shipment
 from karwan.shipments.schemas import Direction
+from karwan.shipments.writes import update_shipments
 from karwan.sync.changes import record_change
 from karwan.sync.models import Entity
 

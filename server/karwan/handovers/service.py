@@ -13,7 +13,8 @@ from karwan.inserts import insert_record
 from karwan.orm import match_ids
 from karwan.pagination import Page, PageRequest, fetch_page
 from karwan.payments.models import Payment, PaymentState
-from karwan.shipments.locking import LockedShipment, lock_shipments, update_shipments
+from karwan.shipments.locking import LockedShipment, lock_shipments
+from karwan.shipments.writes import update_shipments
 from karwan.sync.changes import record_change
 from karwan.sync.models import Entity
 

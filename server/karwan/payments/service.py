@@ -19,8 +19,9 @@ from karwan.payments.schemas import (
 )
 from karwan.rules import LIMITS, Role, Status
 from karwan.shipments.amounts import AmountsDue, load_amounts_due
-from karwan.shipments.locking import LockedShipment, lock_shipment, update_shipments
+from karwan.shipments.locking import LockedShipment, lock_shipment
 from karwan.shipments.models import Payer, Shipment
+from karwan.shipments.writes import update_shipments
 from karwan.wallet.models import EntryReason
 from karwan.wallet.service import append_entry
 

@@ -13,22 +13,20 @@ from karwan.branches.service import require_destination
 from karwan.errors import ErrorCode, RuleError
 from karwan.payments.models import Payment, PaymentState
 from karwan.rules import EDITABLE_STATUSES, Side, Status
-from karwan.shipments.locking import LockedShipment, append_events, lock_shipment, update_shipments
+from karwan.shipments.locking import LockedShipment, lock_shipment
 from karwan.shipments.models import EventKind, Shipment, StatusEvent
+from karwan.shipments.refusals import build_refusal_error, require_side
 from karwan.shipments.schemas import ShipmentCreate, ShipmentForm, ShipmentUpdate
 from karwan.shipments.search_key import build_shipment_search_key
-from karwan.shipments.transitions import (
-    build_refusal,
-    leave_batches,
-    require_side,
-)
+from karwan.shipments.transitions import record_batch_removals
+from karwan.shipments.writes import append_events, update_shipments
 from karwan.sync.changes import record_change
 from karwan.sync.models import Entity
 from karwan.text import format_code
 
 FORM_FIELDS = set(ShipmentForm.model_fields) - {"at"}
 
-TAKE_SHIPMENT_NUMBER = (
+ALLOCATE_SHIPMENT_NUMBER = (
     update(Branch)
     .where(Branch.id == bindparam("branch_id"))
     .values(last_shipment_number=Branch.last_shipment_number + 1)
@@ -38,7 +36,7 @@ INSERT_SHIPMENT = insert(Shipment).on_conflict_do_nothing().returning(Shipment.i
 INSERT_EVENT = insert(StatusEvent)
 
 
-def get_form_values(form: ShipmentForm, code: str, temp_code: str | None) -> dict[str, Any]:
+def build_form_values(form: ShipmentForm, code: str, temp_code: str | None) -> dict[str, Any]:
     search_key = build_shipment_search_key(
         codes=[code, temp_code],
         names=[form.sender_name, form.receiver_name],
@@ -51,10 +49,10 @@ async def create_shipment(session: AsyncSession, actor: Actor, request: Shipment
     branch_id = actor.get_branch_id()
     await require_destination(session, request.dest_branch_id)
     connection = await session.connection()
-    counter = await connection.execute(TAKE_SHIPMENT_NUMBER, {"branch_id": branch_id})
+    counter = await connection.execute(ALLOCATE_SHIPMENT_NUMBER, {"branch_id": branch_id})
     code = format_code(*counter.one())
     shipment = {
-        **get_form_values(request, code, request.temp_code),
+        **build_form_values(request, code, request.temp_code),
         "id": request.id,
         "code": code,
         "temp_code": request.temp_code,
@@ -108,15 +106,16 @@ async def edit_shipment(
 ) -> None:
     shipment = await lock_shipment(session, actor, shipment_id, version=request.version)
     if shipment.status not in EDITABLE_STATUSES:
-        raise build_refusal(shipment, ErrorCode.NOT_EDITABLE)
+        raise build_refusal_error(shipment, ErrorCode.NOT_EDITABLE)
     require_side(actor, shipment, Side.ORIGIN)
     await check_charges(session, shipment, request)
 
-    values = get_form_values(request, shipment.code, shipment.temp_code)
+    values = build_form_values(request, shipment.code, shipment.temp_code)
     if request.dest_branch_id != shipment.dest_branch_id:
         await require_destination(session, request.dest_branch_id)
         await check_redirect(session, shipment)
-        values |= leave_batches(session, [shipment])
+        values["batch_id"] = None
+        record_batch_removals(session, [shipment])
         record_change(session, Entity.SHIPMENT, shipment.id, [request.dest_branch_id])
     await append_events(session, actor, [shipment], kind=EventKind.EDIT, at=request.at)
     await update_shipments(session, [shipment], version=Shipment.version + 1, **values)

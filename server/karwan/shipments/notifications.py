@@ -12,21 +12,21 @@ from karwan.rules import Role, Status
 from karwan.shipments.locking import LockedShipment
 
 
-def list_recipients(
+def get_kinds_by_branch(
     actor: Actor, shipment: LockedShipment, status: Status
 ) -> dict[UUID, NotificationKind]:
     """Return the kind of notification for each branch that gets one."""
-    recipients = {}
+    kinds = {}
     if actor.role is Role.DRIVER:
-        recipients[actor.get_branch_id()] = NotificationKind.DRIVER_UPDATE
+        kinds[actor.get_branch_id()] = NotificationKind.DRIVER_UPDATE
     match status:
         case Status.IN_TRANSIT:
-            recipients[shipment.dest_branch_id] = NotificationKind.SHIPMENTS_DISPATCHED
+            kinds[shipment.dest_branch_id] = NotificationKind.SHIPMENTS_DISPATCHED
         case Status.DELIVERED:
-            recipients[shipment.origin_branch_id] = NotificationKind.SHIPMENTS_DELIVERED
+            kinds[shipment.origin_branch_id] = NotificationKind.SHIPMENTS_DELIVERED
         case Status.RETURNED:
-            recipients[shipment.origin_branch_id] = NotificationKind.SHIPMENTS_RETURNED
-    return recipients
+            kinds[shipment.origin_branch_id] = NotificationKind.SHIPMENTS_RETURNED
+    return kinds
 
 
 async def notify_status_change(
@@ -35,8 +35,8 @@ async def notify_status_change(
     """Send each concerned branch one notification for the whole action."""
     groups: defaultdict[tuple[UUID, NotificationKind], list[LockedShipment]] = defaultdict(list)
     for shipment in shipments:
-        for recipient in list_recipients(actor, shipment, status).items():
-            groups[recipient].append(shipment)
+        for branch_id, kind in get_kinds_by_branch(actor, shipment, status).items():
+            groups[branch_id, kind].append(shipment)
     for (branch_id, kind), group in groups.items():
         params = NotificationParams(count=len(group), status=status, branch_id=actor.branch_id)
         target = NotificationTarget(type="shipments")

@@ -10,26 +10,26 @@ from karwan.auth.actor import Actor
 from karwan.errors import ErrorCode, FieldCode, FieldError, ForbiddenError, RuleError
 from karwan.rules import Role, Side, Status
 from karwan.shipments.amounts import load_amounts_due
-from karwan.shipments.locking import LockedShipment, lock_shipment, lock_shipments, update_shipments
+from karwan.shipments.locking import LockedShipment, lock_shipment, lock_shipments
 from karwan.shipments.models import EventKind
 from karwan.shipments.notifications import notify_status_change
+from karwan.shipments.refusals import (
+    build_refusal_error,
+    find_transition_refusal,
+    partition_shipments,
+    require_side,
+    require_transition,
+)
 from karwan.shipments.schemas import (
     BulkResult,
     BulkStatusRequest,
     PickupRequest,
     ReassignRequest,
-    SkippedShipment,
     StatusRequest,
     TransitionRequest,
 )
-from karwan.shipments.transitions import (
-    Transition,
-    apply_transition,
-    build_refusal,
-    check_transition,
-    require_side,
-    require_transition,
-)
+from karwan.shipments.transitions import Transition, apply_transition
+from karwan.shipments.writes import update_shipments
 from karwan.users.models import User
 
 DRIVER_STATUSES = (Status.OUT_FOR_DELIVERY, Status.DELIVERED, Status.RETURNED)
@@ -61,7 +61,7 @@ async def build_transition(
     assignee_id = None
     if request.to is Status.ASSIGNED:
         assignee_id = await require_assignee(session, actor, request.assignee_id)
-    return Transition(request.to, request.at, request.note or None, assignee_id)
+    return Transition(request.to, request.at, note=request.note or None, assignee_id=assignee_id)
 
 
 async def find_unpaid_ids(session: AsyncSession, shipments: Sequence[LockedShipment]) -> set[UUID]:
@@ -71,7 +71,7 @@ async def find_unpaid_ids(session: AsyncSession, shipments: Sequence[LockedShipm
 
 async def require_paid(session: AsyncSession, shipment: LockedShipment) -> None:
     if await find_unpaid_ids(session, [shipment]):
-        raise build_refusal(shipment, ErrorCode.PAYMENT_DUE)
+        raise build_refusal_error(shipment, ErrorCode.PAYMENT_DUE)
 
 
 async def change_status(
@@ -101,19 +101,11 @@ async def change_statuses(
     def find_refusal(shipment: LockedShipment) -> ErrorCode | None:
         if shipment.version != versions[shipment.id]:
             return ErrorCode.VERSION_CONFLICT
-        payment_refusal = ErrorCode.PAYMENT_DUE if shipment.id in unpaid_ids else None
-        return check_transition(actor, shipment, request.to) or payment_refusal
+        if reason := find_transition_refusal(actor, shipment, request.to):
+            return reason
+        return ErrorCode.PAYMENT_DUE if shipment.id in unpaid_ids else None
 
-    accepted: list[LockedShipment] = []
-    skipped: list[SkippedShipment] = []
-    for shipment_id in versions:
-        shipment = shipments.get(shipment_id)
-        if shipment is None:
-            skipped.append(SkippedShipment(id=shipment_id, code=None, reason=ErrorCode.NOT_FOUND))
-        elif reason := find_refusal(shipment):
-            skipped.append(SkippedShipment(id=shipment_id, code=shipment.code, reason=reason))
-        else:
-            accepted.append(shipment)
+    accepted, skipped = partition_shipments(versions, shipments, find_refusal)
     changed = await apply_transition(session, actor, accepted, transition)
     await notify_status_change(session, actor, accepted, request.to)
     return BulkResult(changed=changed, skipped=skipped)
@@ -124,7 +116,7 @@ async def reassign_shipment(
 ) -> None:
     shipment = await lock_shipment(session, actor, shipment_id, version=request.version)
     if shipment.status is not Status.ASSIGNED:
-        raise build_refusal(shipment, ErrorCode.INVALID_TRANSITION)
+        raise build_refusal_error(shipment, ErrorCode.INVALID_TRANSITION)
     require_side(actor, shipment, Side.DESTINATION)
     assignee_id = await require_assignee(session, actor, request.assignee_id)
     for transition in (
@@ -141,7 +133,9 @@ async def record_pickup(
     require_transition(actor, shipment, Status.ASSIGNED)
     await require_paid(session, shipment)
     for to in (Status.ASSIGNED, Status.OUT_FOR_DELIVERY, Status.DELIVERED):
-        transition = Transition(to, request.at, request.recipient_name, actor.id, EventKind.PICKUP)
+        transition = Transition(
+            to, request.at, note=request.recipient_name, assignee_id=actor.id, kind=EventKind.PICKUP
+        )
         await apply_transition(session, actor, [shipment], transition)
     await update_shipments(
         session,

@@ -8,10 +8,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from karwan.auth.actor import Actor
 from karwan.errors import ErrorCode
 from karwan.rules import ASSIGNED_STATUSES, RETURN_TRANSITIONS, Side
-from karwan.shipments.locking import append_events, lock_shipment, update_shipments
+from karwan.shipments.locking import lock_shipment
 from karwan.shipments.models import EventKind, ReturnRecord
+from karwan.shipments.refusals import build_refusal_error, require_side
 from karwan.shipments.schemas import NoteRequest, ReturnStateRequest
-from karwan.shipments.transitions import build_refusal, require_side
+from karwan.shipments.writes import append_events, update_shipments
 
 
 async def add_note(
@@ -29,7 +30,7 @@ async def add_failed_attempt(
 ) -> None:
     shipment = await lock_shipment(session, actor, shipment_id)
     if shipment.status not in ASSIGNED_STATUSES:
-        raise build_refusal(shipment, ErrorCode.INVALID_TRANSITION)
+        raise build_refusal_error(shipment, ErrorCode.INVALID_TRANSITION)
     require_side(actor, shipment, Side.DESTINATION)
     await append_events(
         session, actor, [shipment], kind=EventKind.FAILED_ATTEMPT, at=request.at, note=request.note
@@ -45,7 +46,7 @@ async def change_return_state(
         select(ReturnRecord).where(ReturnRecord.shipment_id == shipment_id)
     )
     if record is None or request.to not in RETURN_TRANSITIONS[record.state]:
-        raise build_refusal(shipment, ErrorCode.INVALID_RETURN_STATE)
+        raise build_refusal_error(shipment, ErrorCode.INVALID_RETURN_STATE)
     side = RETURN_TRANSITIONS[record.state][request.to]
     require_side(actor, shipment, side)
     record.state = request.to

@@ -10,22 +10,13 @@ from sqlalchemy import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from karwan.auth.actor import Actor
-from karwan.errors import ErrorCode, RuleError
-from karwan.rules import EDITABLE_STATUSES, TRANSITIONS, ReturnState, Side, Status
-from karwan.shipments.locking import LockedShipment, append_events, update_shipments
+from karwan.rules import EDITABLE_STATUSES, ReturnState, Status
+from karwan.shipments.locking import LockedShipment
 from karwan.shipments.models import EventKind, ReturnRecord, Shipment
 from karwan.shipments.schemas import ChangedShipment
+from karwan.shipments.writes import append_events, update_shipments
 from karwan.sync.changes import record_change
 from karwan.sync.models import Entity
-
-REFUSAL_MESSAGES = {
-    ErrorCode.INVALID_TRANSITION: "this status does not allow the action",
-    ErrorCode.ORIGIN_ONLY: "only the origin branch may do this",
-    ErrorCode.DESTINATION_ONLY: "only the destination branch may do this",
-    ErrorCode.PAYMENT_DUE: "the receiver's amount is not fully paid",
-    ErrorCode.NOT_EDITABLE: "only a pending or waiting shipment can be edited",
-    ErrorCode.INVALID_RETURN_STATE: "`to` is not the next state of a return",
-}
 
 
 @dataclass(frozen=True)
@@ -37,37 +28,7 @@ class Transition:
     kind: EventKind = EventKind.STATUS
 
 
-def build_refusal(shipment: LockedShipment, reason: ErrorCode) -> RuleError:
-    return RuleError(reason, f"{shipment.code} is {shipment.status}: {REFUSAL_MESSAGES[reason]}")
-
-
-def check_side(actor: Actor, shipment: LockedShipment, side: Side) -> ErrorCode | None:
-    if side is Side.ORIGIN and actor.branch_id != shipment.origin_branch_id:
-        return ErrorCode.ORIGIN_ONLY
-    if side is Side.DESTINATION and actor.branch_id != shipment.dest_branch_id:
-        return ErrorCode.DESTINATION_ONLY
-    return None
-
-
-def require_side(actor: Actor, shipment: LockedShipment, side: Side) -> None:
-    if reason := check_side(actor, shipment, side):
-        raise build_refusal(shipment, reason)
-
-
-def check_transition(actor: Actor, shipment: LockedShipment, to: Status) -> ErrorCode | None:
-    """Return why the actor's branch cannot set `to`, or None when it can."""
-    side = TRANSITIONS[shipment.status].get(to)
-    if side is None:
-        return ErrorCode.INVALID_TRANSITION
-    return check_side(actor, shipment, side)
-
-
-def require_transition(actor: Actor, shipment: LockedShipment, to: Status) -> None:
-    if reason := check_transition(actor, shipment, to):
-        raise build_refusal(shipment, reason)
-
-
-def get_status_values(transition: Transition) -> dict[str, Any]:
+def build_status_values(transition: Transition) -> dict[str, Any]:
     match transition.to:
         case Status.ARRIVED:
             return {"is_missing": False, "assignee_id": None, "assigned_at": None}
@@ -79,12 +40,11 @@ def get_status_values(transition: Transition) -> dict[str, Any]:
             return {}
 
 
-def leave_batches(session: AsyncSession, shipments: Sequence[LockedShipment]) -> dict[str, Any]:
-    """Sync the open batches that lose `shipments`, and return the values that detach them."""
+def record_batch_removals(session: AsyncSession, shipments: Sequence[LockedShipment]) -> None:
+    """Sync the open batches of `shipments`, whose batch_id the caller is about to clear."""
     for shipment in shipments:
         if shipment.batch_id and shipment.status in EDITABLE_STATUSES:
             record_change(session, Entity.BATCH, shipment.batch_id, shipment.branch_ids)
-    return {"batch_id": None}
 
 
 async def apply_transition(
@@ -102,11 +62,12 @@ async def apply_transition(
     """
     if not shipments:
         return []
-    values = get_status_values(transition)
+    values = build_status_values(transition)
     if batch_id:
         values["batch_id"] = batch_id
     elif transition.to in (Status.CANCELLED, Status.IN_TRANSIT):
-        values |= leave_batches(session, shipments)
+        values["batch_id"] = None
+        record_batch_removals(session, shipments)
     await append_events(
         session,
         actor,
