@@ -11,7 +11,7 @@ from sqlalchemy import select
 
 from karwan.auth.passwords import hash_password
 from karwan.branches.models import Branch
-from karwan.database import create_engine, open_transaction
+from karwan.database import open_engine, open_transaction
 from karwan.dates import get_now
 from karwan.settings import DatabaseSettings
 
@@ -32,16 +32,12 @@ def build_dataset(password_hash: str) -> Dataset:
 
 async def seed_database() -> None:
     settings = DatabaseSettings()
-    engine = create_engine(settings)
-    try:
-        async with open_transaction(engine) as session:
-            if await session.scalar(select(Branch.id).limit(1)):
-                return
-            dataset = build_dataset(await hash_password(PASSWORD, settings))
-            await dataset.save(session)
-        print("Demo data created.")
-    finally:
-        await engine.dispose()
+    async with open_engine(settings) as engine, open_transaction(engine) as session:
+        if await session.scalar(select(Branch.id).limit(1)):
+            return
+        dataset = build_dataset(await hash_password(PASSWORD, settings))
+        await dataset.save(session)
+    print("Demo data created.")
 
 
 if __name__ == "__main__":

@@ -15,6 +15,7 @@ from karwan.notifications.models import NotificationKind
 from karwan.payments.models import PaymentKind
 from karwan.rules import Status
 from karwan.shipments.models import EventKind, Payer
+from karwan.text import format_batch_code
 
 DAY_COUNT = 30
 LAST_BOOKING_HOUR = 15.5
@@ -118,7 +119,7 @@ def open_batch(dataset: Dataset, bookings: list[Booking], days_ago: int) -> Batc
     return dataset.add(
         Batch(
             id=batch_id,
-            code=f"{origin.branch.code}-B{origin.branch.last_batch_number:04d}",
+            code=format_batch_code(origin.branch.code, origin.branch.last_batch_number),
             origin_branch_id=origin.branch.id,
             dest_branch_id=destination.branch.id,
             state=BatchState.OPEN,

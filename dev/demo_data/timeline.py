@@ -11,7 +11,7 @@ from karwan.payments.models import Payment, PaymentKind, PaymentMethod, PaymentS
 from karwan.rules import Role, Status
 from karwan.shipments.models import EventKind, Payer, Shipment, StatusEvent
 from karwan.shipments.search_key import build_shipment_search_key
-from karwan.text import format_code
+from karwan.text import format_shipment_code
 from karwan.users.models import User
 from karwan.wallet.models import EntryReason, WalletEntry
 
@@ -32,7 +32,7 @@ class Timeline:
         random = self.dataset.random
         branch = self.origin.branch
         branch.last_shipment_number += 1
-        code = format_code(branch.code, branch.last_shipment_number)
+        code = format_shipment_code(branch.code, branch.last_shipment_number)
         sender = random.choice(self.origin.customers)
         receiver = random.choice([other for other in self.destination.customers if other != sender])
         description, piece_weight, value = random.choice(GOODS)

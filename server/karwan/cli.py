@@ -13,7 +13,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from karwan.branches import service as branches
 from karwan.branches.models import Branch
 from karwan.branches.schemas import BranchCreate
-from karwan.database import create_engine, is_transient_error, open_transaction
+from karwan.database import is_transient_error, open_engine, open_transaction
 from karwan.errors import ApiError, NotFoundError
 from karwan.main import create_api
 from karwan.migrations import upgrade_database
@@ -60,12 +60,8 @@ def report_errors() -> Iterator[None]:
 def run_transaction(action: Callable[[AsyncSession, DatabaseSettings], Awaitable[None]]) -> None:
     async def run_action() -> None:
         settings = DatabaseSettings()
-        engine = create_engine(settings)
-        try:
-            async with open_transaction(engine) as session:
-                await action(session, settings)
-        finally:
-            await engine.dispose()
+        async with open_engine(settings) as engine, open_transaction(engine) as session:
+            await action(session, settings)
 
     with report_errors():
         asyncio.run(run_action())

@@ -44,6 +44,16 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
     )
 
 
+@asynccontextmanager
+async def open_engine(settings: DatabaseSettings) -> AsyncIterator[AsyncEngine]:
+    """Yield an engine for one command or job, and close its connections afterwards."""
+    engine = create_engine(settings)
+    try:
+        yield engine
+    finally:
+        await engine.dispose()
+
+
 def create_read_engine(engine: AsyncEngine) -> AsyncEngine:
     """Share the pool of `engine`, but skip the round trips of BEGIN and COMMIT.
 

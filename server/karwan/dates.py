@@ -23,8 +23,8 @@ def get_now() -> datetime:
     return datetime.now(UTC)
 
 
-def get_kabul_date(moment: datetime) -> date:
-    return moment.astimezone(KABUL).date()
+def get_kabul_date(timestamp: datetime) -> date:
+    return timestamp.astimezone(KABUL).date()
 
 
 def get_today() -> date:
@@ -36,9 +36,9 @@ def get_day_start(day: date) -> datetime:
     return datetime.combine(day, time.min, KABUL).astimezone(UTC)
 
 
-def clamp_action_time(moment: datetime) -> datetime:
+def clamp_action_time(timestamp: datetime) -> datetime:
     now = get_now()
-    return min(max(moment, now - MAX_ACTION_AGE), now).astimezone(UTC)
+    return min(max(timestamp, now - MAX_ACTION_AGE), now).astimezone(UTC)
 
 
 @dataclass(frozen=True)

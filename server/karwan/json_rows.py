@@ -14,8 +14,8 @@ from sqlalchemy import (
     select,
 )
 
-from karwan.orm import inline_constant
 from karwan.schemas import ResponseSchema
+from karwan.statements import inline_constant
 
 TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"'
 

@@ -54,7 +54,7 @@ ROUTERS = [
 async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     # A full collection would otherwise pause a request to scan everything that imports created.
     gc.freeze()
-    async with app.state.live_hub.run():
+    async with app.state.live_hub.run_listener():
         yield
     await app.state.engine.dispose()
 

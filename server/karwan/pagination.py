@@ -11,8 +11,8 @@ from pydantic_core import to_json
 from sqlalchemy import Row, Select, SQLColumnExpression, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from karwan.orm import read_dicts
 from karwan.schemas import ResponseSchema
+from karwan.statements import read_dicts
 
 DEFAULT_PAGE_SIZE = 50
 MAX_PAGE_SIZE = 200

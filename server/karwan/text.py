@@ -6,6 +6,7 @@ import unicodedata
 import phonenumbers
 
 DEFAULT_PHONE_REGION = "AF"
+AFGHAN_CALLING_CODE = "+93"
 TEMP_CODE_PATTERN = r"^TMP-[23456789ABCDEFGHJKMNPQRSTVWXYZ]{10}$"
 
 DIGIT_TABLE = str.maketrans("۰۱۲۳۴۵۶۷۸۹٠١٢٣٤٥٦٧٨٩", "0123456789" * 2)
@@ -74,8 +75,12 @@ def normalize_branch_code(text: str) -> str:
     return normalize_characters(text).strip().upper()
 
 
-def format_code(branch_code: str, number: int) -> str:
+def format_shipment_code(branch_code: str, number: int) -> str:
     return f"{branch_code}-{number:06d}"
+
+
+def format_batch_code(branch_code: str, number: int) -> str:
+    return f"{branch_code}-B{number:04d}"
 
 
 def normalize_code(text: str) -> str | None:
@@ -84,5 +89,5 @@ def normalize_code(text: str) -> str | None:
     if match := re.fullmatch(r"TMP([A-Z0-9]{10})", compact):
         return f"TMP-{match[1]}"
     if match := re.fullmatch(r"([A-Z]{2,5})([0-9]{1,9})", compact):
-        return format_code(match[1], int(match[2]))
+        return format_shipment_code(match[1], int(match[2]))
     return None

@@ -13,9 +13,9 @@ from karwan.auth.tokens import decode_token
 from karwan.branches.models import Branch
 from karwan.database import Session
 from karwan.errors import AuthenticationError, ErrorCode, ForbiddenError, NotFoundError
-from karwan.orm import fetch_rows
 from karwan.rules import Permission
 from karwan.settings import get_settings
+from karwan.statements import fetch_rows
 from karwan.users.models import User
 
 SESSION_USER = (

@@ -20,7 +20,7 @@ class AuthSession(Base):
 
 
 class SignInCounter(Base):
-    """Password attempts of one account or client address in the current window."""
+    """Password attempts or tracking views of one account or address in the current window."""
 
     __tablename__ = "sign_in_counters"
 

@@ -13,13 +13,13 @@ from karwan.text import convert_digits
 
 
 @cache
-def get_context(rounds: int) -> CryptContext:
+def get_crypt_context(rounds: int) -> CryptContext:
     # Plain bcrypt stops at 72 bytes, which is 36 Dari letters.
     return CryptContext(schemes=["bcrypt_sha256"], bcrypt_sha256__rounds=rounds)
 
 
 async def hash_password(password: str, settings: DatabaseSettings) -> str:
-    context = get_context(settings.bcrypt_rounds)
+    context = get_crypt_context(settings.bcrypt_rounds)
     return await run_in_threadpool(context.hash, convert_digits(password))
 
 
@@ -27,5 +27,5 @@ async def verify_password(
     password: str, password_hash: str | None, settings: DatabaseSettings
 ) -> bool:
     """Without a hash it fails in the same time, so timing does not reveal which accounts exist."""
-    context = get_context(settings.bcrypt_rounds)
+    context = get_crypt_context(settings.bcrypt_rounds)
     return await run_in_threadpool(context.verify, convert_digits(password), password_hash)

@@ -1,10 +1,11 @@
-"""Fixed-window counters of password attempts. They are rows, so all workers share them."""
+"""Fixed-window counters of password attempts and tracking views, as rows that workers share."""
 
 import hashlib
 import math
 from dataclasses import dataclass
 from datetime import timedelta
 
+from fastapi import Request
 from sqlalchemy import case, delete, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -22,6 +23,10 @@ class AttemptLimit:
     window: timedelta
 
 
+def get_client_address(request: Request) -> str:
+    return request.client.host if request.client else "unknown"
+
+
 def build_limit(settings: Settings, subject: str, max_attempts: int) -> AttemptLimit:
     # The subject is hashed because people also type their password into the username field.
     key = hashlib.sha256(subject.encode()).hexdigest()
@@ -34,6 +39,10 @@ def build_account_limit(settings: Settings, account: str) -> AttemptLimit:
 
 def build_address_limit(settings: Settings, address: str) -> AttemptLimit:
     return build_limit(settings, f"address:{address}", settings.sign_in_failures_per_address)
+
+
+def build_tracking_limit(settings: Settings, address: str) -> AttemptLimit:
+    return build_limit(settings, f"tracking:{address}", settings.tracking_views_per_address)
 
 
 async def count_attempt(session: AsyncSession, limit: AttemptLimit) -> None:
@@ -59,7 +68,7 @@ async def count_attempt(session: AsyncSession, limit: AttemptLimit) -> None:
         raise RateLimitedError(math.ceil((expires_at - now).total_seconds()))
 
 
-async def uncount_attempt(session: AsyncSession, limit: AttemptLimit) -> None:
+async def decrement_attempts(session: AsyncSession, limit: AttemptLimit) -> None:
     await session.execute(
         update(SignInCounter)
         .where(SignInCounter.key == limit.key)

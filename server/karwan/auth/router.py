@@ -2,6 +2,7 @@ from fastapi import Request
 
 from karwan.auth import service
 from karwan.auth.dependencies import CurrentUser
+from karwan.auth.rate_limit import get_client_address
 from karwan.auth.schemas import (
     LoginRequest,
     LogoutRequest,
@@ -25,8 +26,7 @@ router = create_router("auth")
 async def sign_in(
     session: Session, settings: AppSettings, body: LoginRequest, request: Request
 ) -> TokenResponse:
-    client_address = request.client.host if request.client else "unknown"
-    return await service.sign_in(session, settings, body, client_address)
+    return await service.sign_in(session, settings, body, get_client_address(request))
 
 
 @router.post("/auth/refresh")

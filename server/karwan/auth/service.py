@@ -1,4 +1,4 @@
-"""Sign-in and tokens. A refusal that must leave a trace commits before it raises."""
+"""Sign-in and tokens. A refusal whose writes must persist commits before it raises."""
 
 from contextlib import suppress
 from datetime import datetime, timedelta
@@ -64,7 +64,7 @@ async def sign_in(
         raise AuthenticationError(ErrorCode.INVALID_CREDENTIALS, "wrong identifier or password")
     require_active(user)
     await rate_limit.clear_attempts(session, account_limit)
-    await rate_limit.uncount_attempt(session, address_limit)
+    await rate_limit.decrement_attempts(session, address_limit)
     return await start_session(session, settings, user)
 
 

@@ -16,7 +16,7 @@ from karwan.errors import AuthenticationError, ErrorCode
 from karwan.settings import Settings
 
 ALGORITHM = "HS256"
-VERIFIED_TOKEN_COUNT = 4096
+SIGNATURE_CACHE_SIZE = 4096
 
 TokenType = Literal["access", "refresh"]
 
@@ -46,7 +46,7 @@ def encode_token(settings: Settings, auth_session: AuthSession, token_type: Toke
 
 
 # A phone sends the same access token for minutes, and its signature needs checking only once.
-@lru_cache(maxsize=VERIFIED_TOKEN_COUNT)
+@lru_cache(maxsize=SIGNATURE_CACHE_SIZE)
 def verify_signature(token: str, secret_key: str) -> Mapping[str, Any]:
     return jwt.decode(token, secret_key, [ALGORITHM], options={"verify_exp": False})
 

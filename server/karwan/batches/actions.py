@@ -22,7 +22,7 @@ from karwan.batches.service import (
 from karwan.errors import ErrorCode, RuleError
 from karwan.notifications.models import NotificationKind
 from karwan.notifications.schemas import NotificationParams, NotificationTarget
-from karwan.notifications.service import notify
+from karwan.notifications.service import notify_users
 from karwan.rules import EDITABLE_STATUSES, Side, Status
 from karwan.schemas import QueuedRequest
 from karwan.shipments.locking import LockedShipment, lock_shipments
@@ -155,7 +155,7 @@ async def notify_branch(
     kind: NotificationKind,
     shipment_count: int,
 ) -> None:
-    await notify(
+    await notify_users(
         session,
         actor,
         branch_id=branch_id,

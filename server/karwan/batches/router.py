@@ -28,8 +28,8 @@ async def list_batches(
 
 
 @router.post("/batches", status_code=201, dependencies=[IDEMPOTENT])
-async def create_batch(session: Session, actor: Operator, request: BatchCreate) -> BatchResponse:
-    return await service.create_batch(session, actor, request)
+async def create_batch(session: Session, actor: Operator, body: BatchCreate) -> BatchResponse:
+    return await service.create_batch(session, actor, body)
 
 
 @router.get("/batches/{batch_id}")
@@ -39,9 +39,9 @@ async def get_batch(session: Session, actor: Operator, batch_id: UUID) -> BatchR
 
 @router.put("/batches/{batch_id}", dependencies=[IDEMPOTENT])
 async def update_batch(
-    session: Session, actor: Operator, batch_id: UUID, request: BatchUpdate
+    session: Session, actor: Operator, batch_id: UUID, body: BatchUpdate
 ) -> BatchResponse:
-    return await service.update_batch(session, actor, batch_id, request)
+    return await service.update_batch(session, actor, batch_id, body)
 
 
 @router.delete("/batches/{batch_id}", status_code=204, dependencies=[IDEMPOTENT])
@@ -52,29 +52,29 @@ async def delete_batch(session: Session, actor: Operator, batch_id: UUID) -> Non
 
 @router.post("/batches/{batch_id}/add", dependencies=[IDEMPOTENT])
 async def add_batch_shipments(
-    session: Session, actor: Operator, batch_id: UUID, request: BatchShipmentsRequest
+    session: Session, actor: Operator, batch_id: UUID, body: BatchShipmentsRequest
 ) -> BatchResult:
     """Add shipments to an open batch. A Pending shipment becomes Waiting."""
-    return await actions.add_shipments(session, actor, batch_id, request)
+    return await actions.add_shipments(session, actor, batch_id, body)
 
 
 @router.post("/batches/{batch_id}/remove", dependencies=[IDEMPOTENT])
 async def remove_batch_shipments(
-    session: Session, actor: Operator, batch_id: UUID, request: BatchShipmentsRequest
+    session: Session, actor: Operator, batch_id: UUID, body: BatchShipmentsRequest
 ) -> BatchResult:
-    return await actions.remove_shipments(session, actor, batch_id, request)
+    return await actions.remove_shipments(session, actor, batch_id, body)
 
 
 @router.post("/batches/{batch_id}/dispatch", dependencies=[IDEMPOTENT])
 async def dispatch_batch(
-    session: Session, actor: Operator, batch_id: UUID, request: QueuedRequest
+    session: Session, actor: Operator, batch_id: UUID, body: QueuedRequest
 ) -> BatchResult:
-    return await actions.dispatch_batch(session, actor, batch_id, request)
+    return await actions.dispatch_batch(session, actor, batch_id, body)
 
 
 @router.post("/batches/{batch_id}/receive", dependencies=[IDEMPOTENT])
 async def receive_batch(
-    session: Session, actor: Operator, batch_id: UUID, request: BatchReceiveRequest
+    session: Session, actor: Operator, batch_id: UUID, body: BatchReceiveRequest
 ) -> BatchResult:
     """Unlisted shipments stay In Transit, flagged as missing, until a later call lists them."""
-    return await actions.receive_batch(session, actor, batch_id, request)
+    return await actions.receive_batch(session, actor, batch_id, body)

@@ -19,6 +19,7 @@ from karwan.shipments.schemas import Direction
 from karwan.shipments.writes import update_shipments
 from karwan.sync.changes import record_change
 from karwan.sync.models import Entity
+from karwan.text import format_batch_code
 
 
 def match_batches(actor: Actor, direction: Direction | None = None) -> ColumnElement[bool]:
@@ -105,8 +106,7 @@ async def allocate_batch_code(session: AsyncSession, branch_id: UUID) -> str:
         .values(last_batch_number=Branch.last_batch_number + 1)
         .returning(Branch.code, Branch.last_batch_number)
     )
-    branch_code, number = result.one()
-    return f"{branch_code}-B{number:04d}"
+    return format_batch_code(*result.one())
 
 
 async def create_batch(session: AsyncSession, actor: Actor, request: BatchCreate) -> BatchResponse:

@@ -22,9 +22,9 @@ from karwan.branches.models import Branch
 from karwan.branches.queries import IS_IN_SCOPE
 from karwan.dates import DateRange, get_now
 from karwan.employees.schemas import DriverPerformance
-from karwan.orm import inline_constant
 from karwan.rules import ASSIGNED_STATUSES, LIMITS, Role, Status
 from karwan.shipments.models import Shipment, StatusEvent
+from karwan.statements import inline_constant
 from karwan.users.models import User
 from karwan.users.queries import match_staff
 

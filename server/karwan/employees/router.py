@@ -40,9 +40,9 @@ async def get_employee_performance(
 
 @router.post("/employees", status_code=201, dependencies=[IDEMPOTENT])
 async def create_employee(
-    session: Session, settings: AppSettings, actor: EmployeeManager, request: EmployeeCreate
+    session: Session, settings: AppSettings, actor: EmployeeManager, body: EmployeeCreate
 ) -> UserResponse:
-    return await service.create_employee(session, settings, actor, request)
+    return await service.create_employee(session, settings, actor, body)
 
 
 @router.put("/employees/{employee_id}", dependencies=[IDEMPOTENT])
@@ -51,7 +51,7 @@ async def update_employee(
     settings: AppSettings,
     actor: EmployeeManager,
     employee_id: UUID,
-    request: EmployeeUpdate,
+    body: EmployeeUpdate,
 ) -> UserResponse:
     """Deactivation or a new password signs the employee out everywhere."""
-    return await service.update_employee(session, settings, actor, employee_id, request)
+    return await service.update_employee(session, settings, actor, employee_id, body)

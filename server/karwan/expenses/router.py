@@ -32,12 +32,12 @@ async def get_deletion_time(body: QueuedRequest | None = None) -> datetime:
 
 
 DeletionTime = Annotated[datetime, Depends(get_deletion_time)]
-Recorder = Annotated[Actor, require_permission(Permission.RECORD_EXPENSES)]
+ExpenseRecorder = Annotated[Actor, require_permission(Permission.RECORD_EXPENSES)]
 
 
 @router.get("/expenses")
 async def list_expenses(
-    session: Session, actor: Recorder, date_range: FilterRange, page: PageQuery
+    session: Session, actor: ExpenseRecorder, date_range: FilterRange, page: PageQuery
 ) -> Page[ExpenseResponse]:
     """Filtered by `date`, and ordered by `createdAt`, newest first."""
     return await service.list_expenses(session, actor.get_branch_id(), date_range, page)
@@ -45,20 +45,22 @@ async def list_expenses(
 
 @router.get("/expenses/subtotals")
 async def sum_expenses(
-    session: Session, actor: Recorder, date_range: FilterRange
+    session: Session, actor: ExpenseRecorder, date_range: FilterRange
 ) -> ExpenseSubtotals:
     """The sum of every page of `GET /expenses`, by `category`."""
     return await service.sum_expenses(session, actor.get_branch_id(), date_range)
 
 
 @router.post("/expenses", status_code=201, dependencies=[IDEMPOTENT])
-async def create_expense(session: Session, actor: Recorder, body: ExpenseCreate) -> ExpenseResponse:
+async def create_expense(
+    session: Session, actor: ExpenseRecorder, body: ExpenseCreate
+) -> ExpenseResponse:
     return await service.create_expense(session, actor, body)
 
 
 @router.put("/expenses/{expense_id}", dependencies=[IDEMPOTENT])
 async def update_expense(
-    session: Session, actor: Recorder, expense_id: UUID, body: ExpenseUpdate
+    session: Session, actor: ExpenseRecorder, expense_id: UUID, body: ExpenseUpdate
 ) -> ExpenseResponse:
     """Allowed while `at` is on the expense's creation day in Kabul."""
     return await service.update_expense(session, actor, expense_id, body)
@@ -66,7 +68,7 @@ async def update_expense(
 
 @router.delete("/expenses/{expense_id}", status_code=204, dependencies=[IDEMPOTENT])
 async def delete_expense(
-    session: Session, actor: Recorder, expense_id: UUID, at: DeletionTime
+    session: Session, actor: ExpenseRecorder, expense_id: UUID, at: DeletionTime
 ) -> None:
     """Allowed while `at` is on the expense's creation day in Kabul."""
     await service.delete_expense(session, actor, expense_id, at)
@@ -75,7 +77,7 @@ async def delete_expense(
 @router.put("/expenses/{expense_id}/receipt", dependencies=[IDEMPOTENT])
 async def upload_receipt(
     session: Session,
-    actor: Recorder,
+    actor: ExpenseRecorder,
     settings: AppSettings,
     expense_id: UUID,
     upload: Annotated[ReceiptUpload, Form(media_type="multipart/form-data")],
@@ -88,7 +90,7 @@ async def upload_receipt(
 
 @router.delete("/expenses/{expense_id}/receipt", dependencies=[IDEMPOTENT])
 async def delete_receipt(
-    session: Session, actor: Recorder, expense_id: UUID, at: DeletionTime
+    session: Session, actor: ExpenseRecorder, expense_id: UUID, at: DeletionTime
 ) -> ExpenseResponse:
     return await service.detach_receipt(session, actor, expense_id, at)
 
@@ -99,7 +101,7 @@ async def delete_receipt(
     responses={200: {"content": {media_type: {} for media_type in MEDIA_TYPES.values()}}},
 )
 async def get_receipt(
-    session: Session, actor: Recorder, settings: AppSettings, expense_id: UUID
+    session: Session, actor: ExpenseRecorder, settings: AppSettings, expense_id: UUID
 ) -> Response:
     content, media_type = await service.load_receipt(
         session, actor.get_branch_id(), expense_id, settings.upload_directory

@@ -20,9 +20,9 @@ from karwan.expenses.schemas import (
     ExpenseUpdate,
     ReceiptUpload,
 )
-from karwan.inserts import insert_record
 from karwan.pagination import Page, PageRequest, fetch_page
 from karwan.rules import Role
+from karwan.statements import insert_record
 from karwan.sync.changes import record_change
 from karwan.sync.models import Entity
 
@@ -50,10 +50,10 @@ async def lock_expense(session: AsyncSession, actor: Actor, expense_id: UUID) ->
     return expense
 
 
-def authorize_revision(
+def record_revision(
     session: AsyncSession, actor: Actor, expense: Expense, action: AuditAction, at: datetime
 ) -> None:
-    """Require `at` not to be past the creation day, and keep the current values in an audit row."""
+    """Keep the current values in an audit row. Refuse an `at` after the creation day."""
     creation_day = get_kabul_date(expense.created_at)
     if get_kabul_date(at) > creation_day:
         raise RuleError(ErrorCode.EXPENSE_LOCKED, f"the expense is locked after {creation_day}")
@@ -97,7 +97,7 @@ async def update_expense(
 ) -> ExpenseResponse:
     expense = await lock_expense(session, actor, expense_id)
     check_date(request.date)
-    authorize_revision(session, actor, expense, AuditAction.EDITED, request.at)
+    record_revision(session, actor, expense, AuditAction.EDITED, request.at)
     expense.category = request.category
     expense.amount = request.amount
     expense.date = request.date
@@ -109,7 +109,7 @@ async def delete_expense(
     session: AsyncSession, actor: Actor, expense_id: UUID, at: datetime
 ) -> None:
     expense = await lock_expense(session, actor, expense_id)
-    authorize_revision(session, actor, expense, AuditAction.DELETED, at)
+    record_revision(session, actor, expense, AuditAction.DELETED, at)
     await session.delete(expense)
     record_change(session, Entity.EXPENSE, expense_id, [actor.branch_id])
 
@@ -124,7 +124,7 @@ async def attach_receipt(
     expense = await lock_expense(session, actor, expense_id)
     # A first photo alters no record, so it is accepted on any day.
     if expense.receipt_file_name:
-        authorize_revision(session, actor, expense, AuditAction.EDITED, upload.at)
+        record_revision(session, actor, expense, AuditAction.EDITED, upload.at)
     expense.receipt_file_name = await save_receipt(upload_directory, upload.file)
     return await publish_expense(session, actor, expense_id)
 
@@ -134,7 +134,7 @@ async def detach_receipt(
 ) -> ExpenseResponse:
     expense = await lock_expense(session, actor, expense_id)
     if expense.receipt_file_name:
-        authorize_revision(session, actor, expense, AuditAction.EDITED, at)
+        record_revision(session, actor, expense, AuditAction.EDITED, at)
         expense.receipt_file_name = None
     return await publish_expense(session, actor, expense_id)
 

@@ -9,12 +9,11 @@ from karwan.errors import ErrorCode, InvalidFieldError, RuleError
 from karwan.handovers.models import Handover
 from karwan.handovers.queries import HANDOVER_ROWS
 from karwan.handovers.schemas import HandoverCreate, HandoverResponse
-from karwan.inserts import insert_record
-from karwan.orm import match_ids
 from karwan.pagination import Page, PageRequest, fetch_page
 from karwan.payments.models import Payment, PaymentState
 from karwan.shipments.locking import LockedShipment, lock_shipments
 from karwan.shipments.writes import update_shipments
+from karwan.statements import insert_record, match_ids
 from karwan.sync.changes import record_change
 from karwan.sync.models import Entity
 

@@ -11,7 +11,7 @@ from celery.schedules import crontab
 from pydantic import Field
 from sqlalchemy.ext.asyncio import AsyncEngine
 
-from karwan.database import create_engine
+from karwan.database import open_engine
 from karwan.dates import KABUL
 from karwan.jobs.daily_summary import queue_daily_summaries
 from karwan.jobs.pruning import prune_expired_rows
@@ -50,11 +50,8 @@ def configure_worker_logging(**arguments: object) -> None:
 def run_job(job: Callable[[AsyncEngine], Awaitable[None]]) -> None:
     async def run_with_engine() -> None:
         # asyncpg connections belong to one event loop, so each run has its own engine.
-        engine = create_engine(settings)
-        try:
+        async with open_engine(settings) as engine:
             await job(engine)
-        finally:
-            await engine.dispose()
 
     asyncio.run(run_with_engine())
 

@@ -37,7 +37,7 @@ class LiveHub:
         self.subscriptions: defaultdict[UUID, set[Subscription]] = defaultdict(set)
 
     @contextmanager
-    def subscribe(self, user_id: UUID, feed_id: UUID) -> Iterator[Subscription]:
+    def open_subscription(self, user_id: UUID, feed_id: UUID) -> Iterator[Subscription]:
         subscription = Subscription(user_id, feed_id)
         for topic in (user_id, feed_id):
             self.subscriptions[topic].add(subscription)
@@ -47,13 +47,13 @@ class LiveHub:
             for topic in (user_id, feed_id):
                 self.subscriptions[topic].discard(subscription)
 
-    def publish(self, topic: UUID) -> None:
+    def publish_change(self, topic: UUID) -> None:
         for subscription in self.subscriptions.get(topic, ()):
             subscription.needs_authentication |= topic == subscription.user_id
             subscription.changed.set()
 
     def handle_notification(self, connection: object, pid: int, channel: str, payload: str) -> None:
-        self.publish(UUID(payload))
+        self.publish_change(UUID(payload))
 
     async def listen_until_disconnected(self) -> None:
         connection = await asyncpg.connect(self.dsn, timeout=CONNECT_TIMEOUT_SECONDS)
@@ -61,9 +61,9 @@ class LiveHub:
             disconnected = asyncio.Event()
             connection.add_termination_listener(lambda _: disconnected.set())
             await connection.add_listener(CHANGE_CHANNEL, self.handle_notification)
-            # Anything may have changed while nobody was listening.
+            # Anything may have changed while the listener was disconnected.
             for topic in self.subscriptions:
-                self.publish(topic)
+                self.publish_change(topic)
             while True:
                 with suppress(TimeoutError):
                     await asyncio.wait_for(disconnected.wait(), HEARTBEAT_SECONDS)
@@ -81,7 +81,7 @@ class LiveHub:
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     @asynccontextmanager
-    async def run(self) -> AsyncIterator[None]:
+    async def run_listener(self) -> AsyncIterator[None]:
         listener = asyncio.create_task(self.listen_forever())
         try:
             yield

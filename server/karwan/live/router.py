@@ -75,10 +75,11 @@ async def wait_for_disconnect(websocket: WebSocket) -> None:
 
 
 async def serve_until_expiry(websocket: WebSocket, engine: AsyncEngine, settings: Settings) -> None:
+    """Ends only by an exception; the token's expiry is a TimeoutError."""
     claims = await receive_claims(websocket, settings)
     actor = await authenticate_socket(engine, claims)
     hub: LiveHub = websocket.app.state.live_hub
-    with hub.subscribe(actor.id, get_feed_id(actor.branch_id)) as subscription:
+    with hub.open_subscription(actor.id, get_feed_id(actor.branch_id)) as subscription:
         tasks = [
             asyncio.create_task(send_changes(websocket, engine, claims, subscription)),
             asyncio.create_task(wait_for_disconnect(websocket)),
@@ -90,20 +91,23 @@ async def serve_until_expiry(websocket: WebSocket, engine: AsyncEngine, settings
                 task.cancel()
 
 
+async def close_socket(websocket: WebSocket, close_code: int) -> None:
+    with suppress(WebSocketDisconnect):
+        await websocket.close(close_code)
+
+
 @router.websocket("/live")
 async def stream_changes(websocket: WebSocket, engine: Engine, settings: AppSettings) -> None:
     await websocket.accept()
-    close_code = CLOSE_UNAUTHORIZED
     try:
-        with suppress(AuthenticationError, ValidationError, TimeoutError):
-            await serve_until_expiry(websocket, engine, settings)
+        await serve_until_expiry(websocket, engine, settings)
     except WebSocketDisconnect:
         return
+    except (AuthenticationError, ValidationError, TimeoutError):
+        await close_socket(websocket, CLOSE_UNAUTHORIZED)
     except ForbiddenError:
-        close_code = CLOSE_FORBIDDEN
+        await close_socket(websocket, CLOSE_FORBIDDEN)
     except Exception as error:
         if not is_transient_error(error):
             raise
-        close_code = status.WS_1013_TRY_AGAIN_LATER
-    with suppress(WebSocketDisconnect):
-        await websocket.close(close_code)
+        await close_socket(websocket, status.WS_1013_TRY_AGAIN_LATER)

@@ -35,9 +35,10 @@ def format_date(day: date, language: Language) -> str:
     return localize_digits(f"{parts.day} {month_name} {parts.year}", language)
 
 
-def format_date_time(moment: datetime, language: Language) -> str:
-    local = moment.astimezone(KABUL)
+def format_date_time(timestamp: datetime, language: Language) -> str:
+    kabul_time = timestamp.astimezone(KABUL)
     pattern: str = load_catalog(language)["date_time"]
     return pattern.format(
-        date=format_date(local.date(), language), time=localize_digits(f"{local:%H:%M}", language)
+        date=format_date(kabul_time.date(), language),
+        time=localize_digits(f"{kabul_time:%H:%M}", language),
     )

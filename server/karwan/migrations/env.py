@@ -3,7 +3,7 @@ import asyncio
 from alembic import context
 from sqlalchemy import Connection
 
-from karwan.database import create_engine
+from karwan.database import open_engine
 from karwan.models import metadata
 from karwan.settings import DatabaseSettings
 
@@ -14,12 +14,9 @@ def run_migrations(connection: Connection) -> None:
 
 
 async def connect_and_migrate() -> None:
-    engine = create_engine(context.config.attributes.get("settings") or DatabaseSettings())
-    try:
-        async with engine.begin() as connection:
-            await connection.run_sync(run_migrations)
-    finally:
-        await engine.dispose()
+    settings = context.config.attributes.get("settings") or DatabaseSettings()
+    async with open_engine(settings) as engine, engine.begin() as connection:
+        await connection.run_sync(run_migrations)
 
 
 asyncio.run(connect_and_migrate())

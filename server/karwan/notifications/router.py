@@ -9,13 +9,11 @@ router = create_router("notifications")
 
 
 @router.post("/notifications/read", status_code=204, dependencies=[IDEMPOTENT])
-async def mark_notifications_read(
-    session: Session, actor: CurrentUser, request: ReadRequest
-) -> None:
-    await service.mark_read(session, actor, request)
+async def mark_notifications_read(session: Session, actor: CurrentUser, body: ReadRequest) -> None:
+    await service.mark_read(session, actor, body)
 
 
 @router.post("/devices", status_code=204, dependencies=[IDEMPOTENT])
-async def register_device(session: Session, actor: CurrentUser, request: DeviceRequest) -> None:
+async def register_device(session: Session, actor: CurrentUser, body: DeviceRequest) -> None:
     """Store a push token for the signed-in user."""
-    await service.register_device(session, actor, request)
+    await service.register_device(session, actor, body)

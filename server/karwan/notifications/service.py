@@ -13,8 +13,8 @@ from karwan.notifications.schemas import (
     NotificationTarget,
     ReadRequest,
 )
-from karwan.orm import match_ids
 from karwan.rules import Role
+from karwan.statements import match_ids
 from karwan.sync.changes import record_change
 from karwan.sync.models import Entity
 from karwan.users.models import User
@@ -22,7 +22,7 @@ from karwan.users.models import User
 NOTIFIED_ROLES = (Role.MANAGER, Role.SUPERVISOR, Role.ADMIN)
 
 
-async def notify(
+async def notify_users(
     session: AsyncSession,
     actor: Actor,
     *,

@@ -68,9 +68,9 @@ async def load_repeated_payment(
     session: AsyncSession, actor: Actor, request: PaymentCreate
 ) -> PaymentResponse:
     payment = await load_payment(session, request.id)
-    stored = (payment.collected_by, payment.shipment_id, payment.kind, payment.amount)
-    requested = (actor.id, request.shipment_id, request.kind, request.amount)
-    if stored != requested or payment.method is not request.method:
+    stored = (payment.shipment_id, payment.kind, payment.amount, payment.method)
+    requested = (request.shipment_id, request.kind, request.amount, request.method)
+    if payment.collected_by != actor.id or stored != requested:
         raise RuleError(ErrorCode.DUPLICATE_ID, f"id {request.id} belongs to another payment")
     return payment
 

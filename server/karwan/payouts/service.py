@@ -6,15 +6,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from karwan.auth.actor import Actor
 from karwan.dates import get_now
 from karwan.errors import ErrorCode, FieldCode, FieldError, NotFoundError, RuleError
-from karwan.inserts import insert_record
 from karwan.mail.service import MailTemplate, queue_mail
 from karwan.notifications.models import NotificationKind
 from karwan.notifications.schemas import NotificationParams, NotificationTarget
-from karwan.notifications.service import notify
+from karwan.notifications.service import notify_users
 from karwan.pagination import Page, PageRequest, fetch_page
 from karwan.payouts.models import Payout, PayoutState
 from karwan.payouts.schemas import PayoutCreate, PayoutResponse, PayoutStateChange
 from karwan.rules import Role
+from karwan.statements import insert_record
 from karwan.sync.changes import record_change
 from karwan.sync.models import Entity
 from karwan.users.queries import select_user_name
@@ -36,7 +36,7 @@ async def load_payout(session: AsyncSession, payout_id: UUID) -> PayoutResponse:
     return PayoutResponse.model_validate(result.one())
 
 
-def check_funds(amount: int, limit: int) -> None:
+def check_balance(amount: int, limit: int) -> None:
     if amount > limit:
         raise RuleError(
             ErrorCode.INSUFFICIENT_BALANCE,
@@ -45,13 +45,13 @@ def check_funds(amount: int, limit: int) -> None:
         )
 
 
-async def announce_state(
+async def publish_payout(
     session: AsyncSession, actor: Actor, payout: PayoutResponse, note: str | None
 ) -> None:
     """A request goes to the administrators, and every later state to the branch's managers."""
     is_request = payout.state is PayoutState.REQUESTED
     roles = [Role.ADMIN if is_request else Role.MANAGER]
-    await notify(
+    await notify_users(
         session,
         actor,
         branch_id=None if is_request else payout.branch_id,
@@ -85,16 +85,16 @@ async def request_payout(
     await insert_record(
         session, Payout, **request.model_dump(), branch_id=branch_id, requested_by=actor.id
     )
-    check_funds(request.amount, wallet.available)
+    check_balance(request.amount, wallet.available)
     payout = await load_payout(session, request.id)
-    await announce_state(session, actor, payout, payout.note)
+    await publish_payout(session, actor, payout, payout.note)
     return payout
 
 
 async def debit_wallet(session: AsyncSession, payout: Payout) -> None:
     # A voided payment can have lowered the balance since the request.
     wallet = await lock_wallet(session, payout.branch_id)
-    check_funds(payout.amount, wallet.balance)
+    check_balance(payout.amount, wallet.balance)
     await append_entry(
         session,
         branch_id=payout.branch_id,
@@ -125,7 +125,7 @@ async def change_payout_state(
     payout.decision_note = request.note or payout.decision_note
     await session.flush()
     response = await load_payout(session, payout_id)
-    await announce_state(session, actor, response, request.note or None)
+    await publish_payout(session, actor, response, request.note or None)
     return response
 
 

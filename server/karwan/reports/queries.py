@@ -31,10 +31,10 @@ from karwan.dates import DateRange
 from karwan.employees.performance import BRANCH_TOTALS
 from karwan.expenses.models import Expense
 from karwan.json_rows import select_json_array
-from karwan.orm import inline_constant
 from karwan.payments.models import Payment, PaymentKind, PaymentState
 from karwan.rules import FINAL_STATUSES, Status
 from karwan.shipments.models import Shipment
+from karwan.statements import inline_constant
 
 
 def build_parameters(branch_id: UUID | None, periods: Sequence[DateRange]) -> dict[str, Any]:

@@ -10,7 +10,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from karwan.branches.models import Branch
 from karwan.dates import MAX_DATE, MIN_DATE, DateRange, get_today
 from karwan.employees import performance
-from karwan.orm import fetch_rows
 from karwan.reports import queries
 from karwan.reports.schemas import (
     BranchComparisonResponse,
@@ -23,6 +22,7 @@ from karwan.reports.schemas import (
     Revenue,
 )
 from karwan.rules import ExpenseCategory, Status
+from karwan.statements import fetch_rows
 
 CHART_DAY_COUNT = 14
 ALL_TIME = DateRange(MIN_DATE, MAX_DATE)

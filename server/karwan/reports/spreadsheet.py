@@ -5,10 +5,11 @@ import re
 from collections.abc import Iterable
 from io import StringIO
 
+from karwan.text import AFGHAN_CALLING_CODE
+
 Cell = str | int | None
 
 BYTE_ORDER_MARK = "\ufeff"
-AFGHAN_CALLING_CODE = "+93"
 BIDI_CONTROLS = re.compile("[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]")
 FORMULA = r"[\t\r]|\s*[=+\-@＝＋－＠]"
 # Excel drops a number's leading zeros and shows one of 12 digits in scientific notation.

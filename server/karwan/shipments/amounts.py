@@ -6,10 +6,10 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from karwan.orm import match_ids
 from karwan.payments.models import Payment, PaymentKind, PaymentState
 from karwan.shipments.locking import LockedShipment
 from karwan.shipments.models import Payer
+from karwan.statements import match_ids
 
 
 @dataclass(frozen=True)

@@ -22,7 +22,7 @@ from karwan.shipments.transitions import record_batch_removals
 from karwan.shipments.writes import append_events, update_shipments
 from karwan.sync.changes import record_change
 from karwan.sync.models import Entity
-from karwan.text import format_code
+from karwan.text import format_shipment_code
 
 FORM_FIELDS = set(ShipmentForm.model_fields) - {"at"}
 
@@ -50,7 +50,7 @@ async def create_shipment(session: AsyncSession, actor: Actor, request: Shipment
     await require_destination(session, request.dest_branch_id)
     connection = await session.connection()
     counter = await connection.execute(ALLOCATE_SHIPMENT_NUMBER, {"branch_id": branch_id})
-    code = format_code(*counter.one())
+    code = format_shipment_code(*counter.one())
     shipment = {
         **build_form_values(request, code, request.temp_code),
         "id": request.id,

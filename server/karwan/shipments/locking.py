@@ -9,10 +9,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from karwan.auth.actor import Actor
 from karwan.errors import NotFoundError, VersionConflictError
-from karwan.orm import match_ids
 from karwan.rules import Status
 from karwan.shipments.models import Payer, Shipment
 from karwan.shipments.queries import load_shipment_detail, match_visible
+from karwan.statements import match_ids
 
 
 @dataclass(frozen=True, slots=True)

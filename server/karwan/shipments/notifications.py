@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from karwan.auth.actor import Actor
 from karwan.notifications.models import NotificationKind
 from karwan.notifications.schemas import NotificationParams, NotificationTarget
-from karwan.notifications.service import notify
+from karwan.notifications.service import notify_users
 from karwan.rules import Role, Status
 from karwan.shipments.locking import LockedShipment
 
@@ -43,4 +43,6 @@ async def notify_status_change(
         if len(group) == 1:
             params.code = group[0].code
             target = NotificationTarget(type="shipment", id=group[0].id)
-        await notify(session, actor, branch_id=branch_id, kind=kind, params=params, target=target)
+        await notify_users(
+            session, actor, branch_id=branch_id, kind=kind, params=params, target=target
+        )

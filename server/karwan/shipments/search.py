@@ -25,7 +25,6 @@ from karwan.auth.actor import Actor
 from karwan.dates import MAX_ACTION_AGE, MAX_DATE, DateRange, get_day_start
 from karwan.errors import NotFoundError
 from karwan.json_rows import encode_json
-from karwan.orm import fetch_rows, inline_value
 from karwan.pagination import Page, PageRequest, fetch_page, format_page
 from karwan.rules import ASSIGNED_STATUSES, Status
 from karwan.shipments.models import Shipment
@@ -42,6 +41,7 @@ from karwan.shipments.schemas import (
     ShipmentResponse,
 )
 from karwan.shipments.search_key import SHORT_QUERY_LENGTH
+from karwan.statements import fetch_rows, inline_value
 from karwan.text import build_search_key, normalize_characters, normalize_code
 
 IS_AFTER_CURSOR = tuple_(Shipment.created_at, Shipment.id) < tuple_(

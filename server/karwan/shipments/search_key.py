@@ -1,8 +1,7 @@
 from collections.abc import Iterable
 
-from karwan.text import build_search_key
+from karwan.text import AFGHAN_CALLING_CODE, build_search_key
 
-AFGHAN_PREFIX = "+93"
 # The trigram index finds a query of this length or less only at the start of a term.
 SHORT_QUERY_LENGTH = 2
 
@@ -21,6 +20,6 @@ def build_shipment_search_key(
         terms += [build_search_key(word)[:SHORT_QUERY_LENGTH] for word in name.split()[1:]]
     for phone in phones:
         terms.append(phone.replace("+", "00"))
-        if phone.startswith(AFGHAN_PREFIX):
-            terms.append("0" + phone.removeprefix(AFGHAN_PREFIX))
+        if phone.startswith(AFGHAN_CALLING_CODE):
+            terms.append("0" + phone.removeprefix(AFGHAN_CALLING_CODE))
     return " ".join(map(build_search_key, terms))

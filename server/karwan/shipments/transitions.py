@@ -55,7 +55,7 @@ async def apply_transition(
     *,
     batch_id: UUID | None = None,
 ) -> list[ChangedShipment]:
-    """Write a checked transition, its events and its return records. It notifies nobody.
+    """Write a checked transition, its events and its return records. It sends no notification.
 
     A batch passes its `batch_id` to put or keep the shipments in it. Without one, a shipment
     that is cancelled or set In Transit leaves its batch.

@@ -9,10 +9,10 @@ from sqlalchemy import func, insert, literal, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from karwan.auth.actor import Actor
-from karwan.orm import match_ids
 from karwan.rules import ReturnState, Status
 from karwan.shipments.locking import LockedShipment
 from karwan.shipments.models import EventKind, Shipment, StatusEvent
+from karwan.statements import match_ids
 from karwan.sync.changes import record_change
 from karwan.sync.models import Entity
 

@@ -14,8 +14,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from karwan.auth.actor import Actor
 from karwan.dates import get_now
-from karwan.orm import match_ids, read_dicts
 from karwan.rules import LIMITS
+from karwan.statements import match_ids, read_dicts
 from karwan.sync.changes import get_feed_id
 from karwan.sync.collections import (
     ShipmentKey,

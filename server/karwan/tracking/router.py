@@ -49,10 +49,7 @@ async def get_tracking_page(
 ) -> HTMLResponse:
     """The public page of a shipment. `lang` is en, fa-AF or ps, and defaults to the browser's."""
     language = choose_language(lang, accept_language)
-    address = request.client.host if request.client else "unknown"
-    limit = rate_limit.build_limit(
-        settings, f"tracking:{address}", settings.tracking_views_per_address
-    )
+    limit = rate_limit.build_tracking_limit(settings, rate_limit.get_client_address(request))
     try:
         async with open_transaction(engine) as session:
             await rate_limit.count_attempt(session, limit)

@@ -19,7 +19,7 @@ def record_user_change(session: AsyncSession, user: User) -> None:
     record_change(session, Entity.USER, user.id, [user.branch_id])
 
 
-async def explain_duplicate_user(session: AsyncSession, request: UserCreate) -> RuleError:
+async def build_duplicate_error(session: AsyncSession, request: UserCreate) -> RuleError:
     if await session.get(User, request.id):
         return RuleError(ErrorCode.DUPLICATE_ID, f"user id {request.id} already exists")
     if await session.scalar(select(User.id).where(User.username == request.username)):
@@ -39,7 +39,7 @@ async def create_user(
         .returning(User)
     )
     if user is None:
-        raise await explain_duplicate_user(session, request)
+        raise await build_duplicate_error(session, request)
     record_user_change(session, user)
     return user
 
