@@ -1,10 +1,9 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import { DELIVERY_STATUSES } from '../../domain/primaryAction';
 import { useFormatters, useTranslation } from '../../i18n';
-import { createThemedStyles, radius, spacing, useTheme } from '../../theme';
+import { createThemedStyles, radius } from '../../theme';
 import AppText from '../AppText';
 import Card from '../Card';
 import StatusBadge from '../StatusBadge';
@@ -13,32 +12,7 @@ import Banner from '../feedback/Banner';
 import Column from '../layout/Column';
 import Row from '../layout/Row';
 import RouteLabel from '../shipments/RouteLabel';
-
-const QR_SIZE = 105;
-// Four modules of the 21 that a shipment code needs.
-const QUIET_ZONE = 20;
-
-function ShipmentQr({ code }) {
-  const styles = useStyles();
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('shipmentDetail.qrCode')}
-      style={styles.qr}
-    >
-      <QRCode
-        value={code}
-        size={QR_SIZE}
-        quietZone={QUIET_ZONE}
-        color={colors.ink}
-        backgroundColor={colors.paper}
-      />
-    </View>
-  );
-}
+import ShipmentQrCode from './ShipmentQrCode';
 
 function ProgressSteps({ status }) {
   const styles = useStyles();
@@ -92,7 +66,7 @@ export default function SummaryCard({ shipment }) {
           </Column>
           <SyncBadge record={shipment} />
         </Column>
-        <ShipmentQr code={shipment.code} />
+        <ShipmentQrCode code={shipment.code} />
       </Row>
       <ProgressSteps status={shipment.status} />
       {shipment.isMissing && (
@@ -108,13 +82,6 @@ export default function SummaryCard({ shipment }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   summary: { alignItems: 'flex-start' },
-  qr: {
-    marginTop: -spacing.xs,
-    marginEnd: -spacing.xs,
-    overflow: 'hidden',
-    borderRadius: radius.sm,
-    backgroundColor: colors.paper,
-  },
   step: {
     flex: 1,
     height: 5,
