@@ -1,7 +1,6 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useServices } from '../services/ServicesProvider';
-import { createUserStorage } from '../sync/userStorage';
-import { useUser } from './currentUser';
+import useUserStorage from './useUserStorage';
 
 const STORAGE_KEY = 'receivingScans';
 
@@ -10,12 +9,8 @@ const STORAGE_KEY = 'receivingScans';
  * because a phone with little memory kills the app during a call.
  */
 export function useReceivingScans(batchId) {
-  const { storage, crashReporter } = useServices();
-  const userId = useUser()?.id;
-  const userStorage = useMemo(
-    () => createUserStorage(storage, userId),
-    [storage, userId],
-  );
+  const { crashReporter } = useServices();
+  const userStorage = useUserStorage();
   const [scannedIds, setScannedIds] = useState(() => new Set());
 
   useEffect(() => {

@@ -104,6 +104,28 @@ test.describe('day close', () => {
     }
   });
 
+  test('keeps the drawer count after a restart', async ({ openPhone }) => {
+    const phone = await openPhone('herat.manager', 'DayClose');
+    await phone.fill('Counted in the drawer', '2650');
+    await phone.goBack();
+
+    await phone.page.reload();
+    await phone.openRoute('DayClose');
+
+    await expect(phone.getField('Counted in the drawer')).toHaveValue('2650');
+  });
+
+  test('keeps a separate drawer count for each day', async ({ openPhone }) => {
+    const phone = await openPhone('herat.manager', 'DayClose');
+    await phone.fill('Counted in the drawer', '2650');
+    await phone.tap('Yesterday');
+    await phone.fill('Counted in the drawer', '900');
+
+    await phone.tap('Today');
+
+    await expect(phone.getField('Counted in the drawer')).toHaveValue('2650');
+  });
+
   test('leaves today out of yesterday', async ({ openPhone }) => {
     const phone = await openPhone('herat.manager');
     await phone.openRoute('DayClose');

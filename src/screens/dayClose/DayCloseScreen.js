@@ -20,6 +20,7 @@ import ScrollContent from '../../components/layout/ScrollContent';
 import { printDayClose } from '../../components/printing/print';
 import { HANDOVER_FIELDS } from '../../domain/validation';
 import { useFormatters, useTranslation } from '../../i18n';
+import { useDrawerCountText } from '../../store/drawerCounts';
 import { getToday, syncNow, useSyncStore } from '../../store/syncStore';
 
 function DrawerCard({ figures, rows, children }) {
@@ -51,10 +52,9 @@ export default function DayCloseScreen({ navigation }) {
   const { formatFieldError, formatWeekdayAndDay } = useFormatters();
   const hasSnapshot = useSyncStore(state => state.hasSnapshot);
   const [day, setDay] = useState(getToday);
-  const [countedTextByDay, setCountedTextByDay] = useState({});
+  const [countedText, setCountedText] = useDrawerCountText(day);
   const { figures, drawerRows, outsideRows, shipmentRows } =
     useDayCloseSections(day);
-  const countedText = countedTextByDay[day] ?? '';
   const { value: counted = null, error } = HANDOVER_FIELDS.counted(countedText);
 
   return (
@@ -74,9 +74,7 @@ export default function DayCloseScreen({ navigation }) {
               hint={t('dayClose.countedHint')}
               value={countedText}
               error={countedText && error ? formatFieldError(error) : undefined}
-              onChangeText={text =>
-                setCountedTextByDay({ ...countedTextByDay, [day]: text })
-              }
+              onChangeText={setCountedText}
             />
             <DifferenceRow expected={figures.cashOnHand} counted={counted} />
           </DrawerCard>
