@@ -77,21 +77,12 @@ export function useDeliveredCount({ from, to }) {
     : cachedCount + (figures?.deliveredCount ?? 0);
 }
 
-/**
- * Stands in for the money figures of a `range` that the server was never asked for: the cached
- * payments, and the wallet balance of today's last answer, whose query is `todayQuery`.
- */
-export function useFallbackFigures({ from, to }, { enabled }) {
+/** Stands in for the revenue of a `range` that the server was never asked for. */
+export function useCachedRevenue({ from, to }, { enabled }) {
   const today = useToday();
   const shipments = useAllShipments();
   const branchId = useBranchId();
-  const todayQuery = useFigures(
-    'dashboard',
-    reportsApi.getDashboard,
-    { from: today, to: today },
-    { enabled },
-  );
-  const revenue = useMemo(() => {
+  return useMemo(() => {
     if (!enabled || !branchId || !isRangeCached({ from }, today)) {
       return undefined;
     }
@@ -100,7 +91,6 @@ export function useFallbackFigures({ from, to }, { enabled }) {
       listBranchPayments(shipments, branchId).filter(({ at }) => isInRange(at)),
     );
   }, [enabled, shipments, branchId, from, to, today]);
-  return { revenue, walletBalance: todayQuery.data?.walletBalance, todayQuery };
 }
 
 export function useUnsyncedRevenue({ from, to }) {

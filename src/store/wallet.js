@@ -1,17 +1,39 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { withIdempotencyKey } from '../api/client';
 import * as walletApi from '../api/wallet';
 import { createId } from '../domain/identifiers';
+import { CACHE_PREFIX } from '../sync/userStorage';
 import { useSelectedBranchId } from './branches';
 import { request } from './connection';
 import { queryClient, usePagedQuery } from './queryClient';
+import useStoredValue from './useStoredValue';
 
 export function useWallet() {
   return useQuery({
     queryKey: ['wallet'],
     queryFn: () => walletApi.getWallet(request),
   });
+}
+
+/**
+ * Returns `{amount, updatedAt}` of the newest balance that a Dashboard `query` of any date range
+ * has held on this phone, or nothing before the first.
+ */
+export function useLastWalletBalance({ data, dataUpdatedAt }) {
+  const branchId = useSelectedBranchId();
+  const [lastBalance, setLastBalance] = useStoredValue(
+    `${CACHE_PREFIX}walletBalance:${branchId ?? 'default'}`,
+  );
+  const isNewer =
+    lastBalance === null || dataUpdatedAt > lastBalance?.updatedAt;
+  useEffect(() => {
+    if (data && isNewer) {
+      setLastBalance({ amount: data.walletBalance, updatedAt: dataUpdatedAt });
+    }
+  }, [data, dataUpdatedAt, isNewer, setLastBalance]);
+  return lastBalance;
 }
 
 export function useWalletEntries() {

@@ -1,3 +1,4 @@
+import moment from 'moment';
 import { getPassword } from '../support/Company';
 import { expect, test } from '../support/fixtures';
 import { collectShipping } from '../support/money';
@@ -49,6 +50,22 @@ test('a range first chosen offline shows the cached revenue and the last balance
 
   await expect(phone.getControl('200 Revenue, AFN')).toBeVisible();
   await expect(phone.getText('Wallet, AFN').locator('..')).toContainText('200');
+});
+
+test('a day that starts offline shows the last balance, with its time', async ({
+  company,
+  openPhone,
+}) => {
+  await collectShipping(company, 200);
+  const phone = await openPhone('kabul.manager');
+  await expect(phone.getControl('200 Wallet, AFN')).toBeVisible();
+  await phone.setAirplaneMode(true);
+  await phone.page.clock.setSystemTime(moment().add(24, 'hours').toDate());
+
+  await phone.page.reload();
+
+  await expect(phone.getControl('200 Wallet, AFN')).toBeVisible();
+  await expect(phone.getText(/Wallet as of Yesterday \d\d:\d\d/)).toBeVisible();
 });
 
 test("an administrator's range that needs a connection says so once", async ({

@@ -4,11 +4,12 @@ import { getTileFilter } from '../../domain/shipmentFilter';
 import { useFormatters, useTranslation } from '../../i18n';
 import { canOpenRoute } from '../../navigation/routeAccess';
 import {
+  useCachedRevenue,
   useDeliveredCount,
-  useFallbackFigures,
   useUnsyncedRevenue,
 } from '../../store/dashboard';
 import { useUser } from '../../store/sessionStore';
+import { useLastWalletBalance } from '../../store/wallet';
 import { spacing } from '../../theme';
 import AppText from '../AppText';
 import Card from '../Card';
@@ -18,14 +19,18 @@ import StaleDataNote from '../feedback/StaleDataNote';
 /** Deliveries, revenue with its two parts, and the wallet. `query` holds the server's figures. */
 export default function SummaryCard({ range, query }) {
   const { t } = useTranslation();
-  const { formatMoney, formatNumber } = useFormatters();
+  const { formatDateTime, formatMoney, formatNumber } = useFormatters();
   const navigation = useNavigation();
   const user = useUser();
   const deliveredCount = useDeliveredCount(range);
   const unsyncedRevenue = useUnsyncedRevenue(range);
   const isUnavailable = !query.data && query.errorUpdatedAt > 0;
-  const fallback = useFallbackFigures(range, { enabled: isUnavailable });
-  const { revenue, walletBalance } = query.data ?? fallback;
+  const cachedRevenue = useCachedRevenue(range, { enabled: isUnavailable });
+  const lastBalance = useLastWalletBalance(query);
+  const revenue = query.data?.revenue ?? cachedRevenue;
+  const walletBalance = isUnavailable
+    ? lastBalance?.amount
+    : query.data?.walletBalance;
 
   const createStat = (labelKey, value, route, params) => ({
     label: t(labelKey),
@@ -61,7 +66,14 @@ export default function SummaryCard({ range, query }) {
           {t('common.unsyncedAmount', { amount: formatMoney(unsyncedRevenue) })}
         </AppText>
       )}
-      <StaleDataNote query={query.data ? query : fallback.todayQuery} />
+      {isUnavailable && lastBalance && (
+        <AppText variant="caption" color="textSecondary" isCentered>
+          {t('dashboard.walletAsOf', {
+            time: formatDateTime(lastBalance.updatedAt),
+          })}
+        </AppText>
+      )}
+      <StaleDataNote query={query} />
     </Card>
   );
 }
