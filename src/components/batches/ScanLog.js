@@ -9,6 +9,7 @@ import { useFormatters, useTranslation } from '../../i18n';
 import { useBranch, useOwnBranch } from '../../store/branches';
 import { TOUCH_TARGET, spacing } from '../../theme';
 import AppText from '../AppText';
+import EllipsizedText from '../EllipsizedText';
 import Icon from '../Icon';
 import IconButton from '../IconButton';
 import Column from '../layout/Column';
@@ -17,20 +18,13 @@ import Row from '../layout/Row';
 const LOG_HEIGHT_RATIO = 0.2;
 const NO_SCROLL_ANCHORING = { disabled: true };
 
-function useScanMessage({ code, shipment, refusal, isDuplicate }) {
+function useRefusalMessage({ code, shipment, refusal }) {
   const { t } = useTranslation();
-  const { formatBranchCity, formatError, joinParts } = useFormatters();
+  const { formatBranchCity, formatError } = useFormatters();
   const ownBranch = useOwnBranch();
   const origin = formatBranchCity(useBranch(shipment?.originBranchId));
   const destination = formatBranchCity(useBranch(shipment?.destBranchId));
 
-  if (!refusal) {
-    return joinParts(
-      isDuplicate && t('batches.scan.duplicate'),
-      shipment.receiverName,
-      t('common.pieces', { count: shipment.pieces }),
-    );
-  }
   if (!shipment) {
     return t(
       code ? `batches.scan.unknown.${refusal}` : 'batches.scan.notLabel',
@@ -53,10 +47,34 @@ function useScanMessage({ code, shipment, refusal, isDuplicate }) {
   }
 }
 
+function RefusalCaption({ entry }) {
+  const message = useRefusalMessage(entry);
+  return (
+    <AppText variant="caption" tone="waiting" numberOfLines={2}>
+      {message}
+    </AppText>
+  );
+}
+
+function ShipmentCaption({ entry: { shipment, isDuplicate } }) {
+  const { t } = useTranslation();
+  return (
+    <Row>
+      <EllipsizedText variant="caption" color="textSecondary">
+        {shipment.receiverName}
+      </EllipsizedText>
+      <AppText variant="label" color="textSecondary">
+        {isDuplicate
+          ? t('batches.scan.duplicate')
+          : t('common.pieces', { count: shipment.pieces })}
+      </AppText>
+    </Row>
+  );
+}
+
 function ScanRow({ entry, onUndo }) {
   const { t } = useTranslation();
   const { formatCode } = useFormatters();
-  const message = useScanMessage(entry);
   const isRefused = Boolean(entry.refusal);
   return (
     <Row gap="md" style={styles.row}>
@@ -69,14 +87,11 @@ function ScanRow({ entry, onUndo }) {
         <AppText variant="smallStrong">
           {entry.code ? formatCode(entry.code) : t('batches.scan.unknownCode')}
         </AppText>
-        <AppText
-          variant="caption"
-          color="textSecondary"
-          tone={isRefused ? 'waiting' : undefined}
-          numberOfLines={isRefused ? 2 : 1}
-        >
-          {message}
-        </AppText>
+        {isRefused ? (
+          <RefusalCaption entry={entry} />
+        ) : (
+          <ShipmentCaption entry={entry} />
+        )}
       </Column>
       {onUndo && !isRefused && (
         <IconButton

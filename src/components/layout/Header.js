@@ -6,8 +6,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n';
 import { createThemedStyles, radius, spacing } from '../../theme';
 import AppText from '../AppText';
+import EllipsizedText from '../EllipsizedText';
 import HeaderButton from './HeaderButton';
 import MenuButton from './MenuButton';
+import Row from './Row';
 
 /**
  * The navy header. `actions` replaces the menu button (pass null for none), `hasCloseIcon` draws ×
@@ -36,14 +38,15 @@ export default function Header({
           onPress={onBack ?? navigation.goBack}
         />
         <View style={styles.titles}>
-          <AppText
-            variant={titleVariant}
-            color="onHeader"
-            role="heading"
-            numberOfLines={1}
-          >
-            {title}
-          </AppText>
+          <Row>
+            <EllipsizedText
+              variant={titleVariant}
+              color="onHeader"
+              role="heading"
+            >
+              {title}
+            </EllipsizedText>
+          </Row>
           {subtitle ? (
             <AppText
               variant="caption"

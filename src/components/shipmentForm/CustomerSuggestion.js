@@ -3,9 +3,11 @@ import History from 'lucide-react-native/icons/history';
 import { useFormatters, useTranslation } from '../../i18n';
 import { TOUCH_TARGET, createThemedStyles, radius, spacing } from '../../theme';
 import AppText from '../AppText';
+import EllipsizedText from '../EllipsizedText';
 import Icon from '../Icon';
 import Touchable from '../Touchable';
 import Column from '../layout/Column';
+import Row from '../layout/Row';
 
 export default function CustomerSuggestion({ customer, onPress }) {
   const styles = useStyles();
@@ -15,9 +17,9 @@ export default function CustomerSuggestion({ customer, onPress }) {
     <Touchable onPress={onPress} style={styles.row}>
       <Icon icon={History} size={18} color="primary" />
       <Column isFlexible>
-        <AppText variant="smallStrong" numberOfLines={1}>
-          {customer.name}
-        </AppText>
+        <Row>
+          <EllipsizedText variant="smallStrong">{customer.name}</EllipsizedText>
+        </Row>
         <AppText variant="caption" color="textSecondary" numberOfLines={1}>
           {joinParts(formatPhone(customer.phone), customer.city)}
         </AppText>

@@ -1,11 +1,11 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { useFormatters, useTranslation } from '../../i18n';
 import { useOwnBranch } from '../../store/branches';
 import AppText from '../AppText';
 import Card from '../Card';
+import EllipsizedText from '../EllipsizedText';
 import Icon from '../Icon';
 import Column from '../layout/Column';
 import Row from '../layout/Row';
@@ -25,9 +25,7 @@ function SenderSummary({ form, onPress }) {
             {joinParts(t('shipmentForm.sender'), senderCity)}
           </AppText>
           <Row>
-            <AppText variant="small" numberOfLines={1} style={styles.name}>
-              {senderName}
-            </AppText>
+            <EllipsizedText variant="small">{senderName}</EllipsizedText>
             <AppText variant="small" color="textSecondary">
               {formatPhone(senderPhone)}
             </AppText>
@@ -72,7 +70,3 @@ export default function SenderCard({ form, isKnown, autoFocus }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  name: { flexShrink: 1 },
-});

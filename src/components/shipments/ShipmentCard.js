@@ -7,10 +7,10 @@ import {
   getRefundDue,
 } from '../../domain/money';
 import { useFormatters, useTranslation } from '../../i18n';
-import { hasArabicScript } from '../../i18n/bidi';
 import { createThemedStyles, radius, spacing } from '../../theme';
 import AppText from '../AppText';
 import Badge from '../Badge';
+import EllipsizedText from '../EllipsizedText';
 import StatusBadge from '../StatusBadge';
 import SyncBadge from '../SyncBadge';
 import Touchable from '../Touchable';
@@ -80,15 +80,7 @@ function ShipmentCard({
             <StatusBadge status={shipment.status} />
           </Row>
           <Row isSpread>
-            <AppText
-              numberOfLines={1}
-              style={[
-                styles.name,
-                !hasArabicScript(shipment.receiverName) && styles.latinName,
-              ]}
-            >
-              {shipment.receiverName}
-            </AppText>
+            <EllipsizedText>{shipment.receiverName}</EllipsizedText>
             <AmountDue shipment={shipment} />
           </Row>
           <Row isSpread>
@@ -142,9 +134,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
   },
-  name: { flexShrink: 1 },
-  // In a right-to-left layout too, a long Latin name loses its end and keeps its start.
-  latinName: { writingDirection: 'ltr' },
   extra: {
     gap: spacing.sm,
     marginHorizontal: 14,
