@@ -45,7 +45,7 @@ export async function recordHandover({
   const id = createId();
   const { handovers } = await enqueue((records, user) => {
     const payments = listBranchPayments(
-      records.shipments,
+      records.shipments.values(),
       user.branchId,
     ).filter(
       payment =>

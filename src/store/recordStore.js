@@ -1,12 +1,12 @@
 import { use, useMemo, useSyncExternalStore } from 'react';
 import { create } from 'zustand';
 
-import { insertNewestFirst, sortNewestFirst } from '../domain/ordering';
+import { sortNewestFirst, updateNewestFirst } from '../domain/ordering';
 import { createEmptyRecords } from '../sync/cache';
 import { ScreenFocusContext } from './screenFocus';
 
 /**
- * The confirmed records with the queued writes applied, as one Map by id per
+ * The confirmed records with the queued writes applied, as one RecordMap per
  * collection, and `shipmentList`, which holds the shipments newest first.
  */
 export const useRecordStore = create(() => ({
@@ -14,21 +14,12 @@ export const useRecordStore = create(() => ({
   shipmentList: [],
 }));
 
-/** Starts from the previous order, so that only new shipments are sorted. */
 function updateShipmentList(previous, shipments) {
   if (shipments === previous.shipments) {
     return previous.shipmentList;
   }
-  const kept = previous.shipmentList
-    .map(shipment => shipments.get(shipment.id))
-    .filter(Boolean);
-  if (kept.length === shipments.size) {
-    return kept;
-  }
-  const added = Array.from(shipments.values()).filter(
-    shipment => !previous.shipments.has(shipment.id),
-  );
-  return insertNewestFirst(kept, added, 'createdAt');
+  const changes = shipments.listChangesSince(previous.shipments);
+  return updateNewestFirst(previous.shipmentList, changes, 'createdAt');
 }
 
 export function setRecords(records) {

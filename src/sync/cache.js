@@ -2,12 +2,12 @@ import { getKabulDay } from '../domain/calendar';
 import { createRetentionPredicates } from '../domain/retention';
 import { buildShipmentSearchKey } from '../domain/search';
 import { createCollection } from './collection';
+import RecordMap from './RecordMap';
 import { CACHE_PREFIX, createUserStorage } from './userStorage';
 
-// A page can change shipments all over the cache, and each one rewrites its
-// chunk. A batch holds hundreds of shipment ids.
+// A batch holds hundreds of shipment ids.
 const CHUNK_SIZES = {
-  shipments: 20,
+  shipments: 100,
   batches: 20,
   expenses: 100,
   handovers: 100,
@@ -32,7 +32,7 @@ function mapCollections(getValue) {
 }
 
 export function createEmptyRecords() {
-  return mapCollections(() => new Map());
+  return mapCollections(() => new RecordMap());
 }
 
 function getEventsKey(shipmentId) {
@@ -82,10 +82,11 @@ export function createCache(storage) {
   function listRemovedIds(name, page, isRetained) {
     const records = collections[name].getRecords();
     if (page.reset) {
-      return Array.from(records.keys());
+      return records.keys();
     }
     const expiredIds = isRetained
-      ? Array.from(records.values())
+      ? records
+          .values()
           .filter(record => !isRetained(record))
           .map(record => record.id)
       : [];

@@ -1,29 +1,64 @@
+import RecordMap from './RecordMap';
+import { splitIntoChunks } from './splitIntoChunks';
+
+// A chunk whose current records fill less of it than this is due for compaction.
+const MIN_FILL_RATIO = 0.75;
+
 /**
- * Holds the records of one type, stored `chunkSize` to a key: Android cannot
- * read a value near 2 MB, and a key per record makes a cold start slow. An id
- * keeps its chunk, so one change rewrites one key.
+ * Holds the records of one type, stored up to `chunkSize` to a key: Android
+ * cannot read a value near 2 MB, and a key per record makes a cold start slow.
+ *
+ * The keys are a log. A change appends chunks, so its cost does not depend on
+ * where the older copies are, and the copy in the last chunk is the current one.
+ * Each change also compacts a few sparse chunks into the ones that it appends.
  */
 export function createCollection(keyPrefix, chunkSize) {
-  let records = new Map();
-  const chunks = new Map();
-  const chunkIndexes = new Map();
-  let lastChunkIndex = 0;
+  let records = new RecordMap();
+  const chunks = new Set();
+  const currentChunksById = new Map();
+  let nextIndex = 0;
 
-  function setChunk(index, chunk) {
-    chunks.set(index, chunk);
-    lastChunkIndex = Math.max(lastChunkIndex, index);
+  function addChunk(index, copies) {
+    const chunk = { index, copies, currentCount: copies.length };
+    chunks.add(chunk);
+    nextIndex = index + 1;
+    copies.forEach(record => {
+      const previousChunk = currentChunksById.get(record.id);
+      if (previousChunk) {
+        previousChunk.currentCount -= 1;
+      }
+      currentChunksById.set(record.id, chunk);
+      records.put(record);
+    });
   }
 
   async function load(storage, allKeys) {
-    const keys = allKeys.filter(key => key.startsWith(keyPrefix));
-    (await storage.read(keys)).forEach((chunk, position) => {
-      const index = Number(keys[position].slice(keyPrefix.length));
-      setChunk(index, chunk ?? []);
-      chunk?.forEach(record => {
-        records.set(record.id, record);
-        chunkIndexes.set(record.id, index);
-      });
-    });
+    const indexes = allKeys
+      .filter(key => key.startsWith(keyPrefix))
+      .map(key => Number(key.slice(keyPrefix.length)))
+      .sort((first, second) => first - second);
+    const values = await storage.read(indexes.map(index => keyPrefix + index));
+    indexes.forEach((index, position) =>
+      addChunk(index, values[position] ?? []),
+    );
+  }
+
+  /** Includes the chunks with an outdated copy, which a load would restore. */
+  function listChunksContaining(ids) {
+    return ids.size === 0
+      ? []
+      : Array.from(chunks).filter(({ copies }) =>
+          copies.some(({ id }) => ids.has(id)),
+        );
+  }
+
+  /** Returns the sparsest chunks that hold up to `maxRecordCount` current records together. */
+  function listSparseChunks(maxRecordCount) {
+    let recordCount = 0;
+    return Array.from(chunks)
+      .filter(chunk => chunk.currentCount < chunkSize * MIN_FILL_RATIO)
+      .sort((first, second) => first.currentCount - second.currentCount)
+      .filter(chunk => (recordCount += chunk.currentCount) <= maxRecordCount);
   }
 
   /**
@@ -31,59 +66,44 @@ export function createCollection(keyPrefix, chunkSize) {
    * memory once they are written. An id in both arguments is kept.
    */
   function prepareChange(upserts, removedIds) {
-    const changedChunks = new Map();
-    const upsertIndexes = new Map();
-    let appendIndex = lastChunkIndex;
-
-    function editChunk(index) {
-      if (!changedChunks.has(index)) {
-        const chunk = chunks.get(index) ?? [];
-        changedChunks.set(index, new Map(chunk.map(row => [row.id, row])));
-      }
-      return changedChunks.get(index);
+    const knownRemovedIds = new Set(removedIds.filter(id => records.has(id)));
+    if (upserts.length === 0 && knownRemovedIds.size === 0) {
+      return { entries: {}, commit() {} };
     }
-
-    function findChunkIndex(id) {
-      const index = upsertIndexes.get(id) ?? chunkIndexes.get(id);
-      if (index !== undefined) {
-        return index;
-      }
-      if (editChunk(appendIndex).size >= chunkSize) {
-        appendIndex += 1;
-      }
-      return appendIndex;
-    }
-
-    const knownRemovedIds = removedIds.filter(id => chunkIndexes.has(id));
-    knownRemovedIds.forEach(id => editChunk(chunkIndexes.get(id)).delete(id));
-    upserts.forEach(record => {
-      const index = findChunkIndex(record.id);
-      upsertIndexes.set(record.id, index);
-      editChunk(index).set(record.id, record);
-    });
+    const changedIds = new Set([
+      ...knownRemovedIds,
+      ...upserts.map(record => record.id),
+    ]);
+    const deletedChunks = new Set([
+      ...listChunksContaining(knownRemovedIds),
+      ...listSparseChunks(chunkSize + upserts.length),
+    ]);
+    const movedRecords = Array.from(deletedChunks)
+      .flatMap(chunk => chunk.copies)
+      .filter(
+        copy => copy === records.get(copy.id) && !changedIds.has(copy.id),
+      );
+    const appendedChunks = splitIntoChunks(
+      [...movedRecords, ...upserts],
+      chunkSize,
+    );
 
     const entries = {};
-    changedChunks.forEach((chunk, index) => {
-      entries[keyPrefix + index] =
-        chunk.size > 0 ? Array.from(chunk.values()) : null;
+    deletedChunks.forEach(({ index }) => {
+      entries[keyPrefix + index] = null;
+    });
+    appendedChunks.forEach((copies, offset) => {
+      entries[keyPrefix + (nextIndex + offset)] = copies;
     });
 
     function commit() {
-      if (changedChunks.size === 0) {
-        return;
-      }
-      records = new Map(records);
+      records = records.clone();
       knownRemovedIds.forEach(id => {
         records.delete(id);
-        chunkIndexes.delete(id);
+        currentChunksById.delete(id);
       });
-      upserts.forEach(record => {
-        records.set(record.id, record);
-        chunkIndexes.set(record.id, upsertIndexes.get(record.id));
-      });
-      changedChunks.forEach((_chunk, index) =>
-        setChunk(index, entries[keyPrefix + index] ?? []),
-      );
+      deletedChunks.forEach(chunk => chunks.delete(chunk));
+      appendedChunks.forEach(copies => addChunk(nextIndex, copies));
     }
 
     return { entries, commit };

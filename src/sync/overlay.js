@@ -17,7 +17,7 @@ export function applyOverlay(baseRecords, items, user, previousRecords) {
   function editCollection(name, id) {
     if (!touchedIds[name]) {
       touchedIds[name] = new Set();
-      records[name] = new Map(records[name]);
+      records[name] = records[name].clone();
     }
     touchedIds[name].add(id);
     return records[name];
@@ -30,7 +30,7 @@ export function applyOverlay(baseRecords, items, user, previousRecords) {
     }
     const get = (name, id) => records[name].get(id);
     const put = (name, record) =>
-      editCollection(name, record.id).set(record.id, { ...record, ...flags });
+      editCollection(name, record.id).put({ ...record, ...flags });
     return {
       user,
       item,
@@ -60,7 +60,7 @@ export function applyOverlay(baseRecords, items, user, previousRecords) {
     ids.forEach(id => {
       const previous = previousRecords?.[name].get(id);
       if (previous?.isQueued && isDeepEqual(previous, records[name].get(id))) {
-        records[name].set(id, previous);
+        records[name].put(previous);
       }
     });
   });

@@ -1,4 +1,5 @@
 import { AppError } from '../domain/errors';
+import { splitIntoChunks } from './splitIntoChunks';
 
 // A new cache format only needs a new version, since a pull refills the cache.
 // A new outbox format needs a migration.
@@ -7,12 +8,6 @@ export const OUTBOX_PREFIX = 'outbox:v1:';
 
 // Older SQLite versions bind at most 999 parameters in one statement.
 const KEYS_PER_CALL = 500;
-
-function splitIntoChunks(values, size) {
-  return Array.from({ length: Math.ceil(values.length / size) }, (_, index) =>
-    values.slice(index * size, (index + 1) * size),
-  );
-}
 
 /** Stores JSON values under keys that belong to one user. */
 export function createUserStorage(storage, userId) {
