@@ -1,4 +1,5 @@
 import { setImmediate as flushMicrotasks } from 'node:timers/promises';
+import { OPERATIONS } from '../../src/sync/operations';
 import { advanceDelivery, voidPayment } from './otherClients';
 import Phone from './Phone';
 import { createRandom } from './random';
@@ -243,6 +244,19 @@ export default class Simulation {
     }
   }
 
+  /** A run continues past `operationCount`, up to twice that, until its seed has drawn the rare operations. */
+  isComplete(operationCount) {
+    const count = this.countOperations();
+    if (count < operationCount) {
+      return false;
+    }
+    const kinds = new Set(this.listOperations().map(({ op }) => op));
+    const hasEveryKind =
+      kinds.size === Object.keys(OPERATIONS).length &&
+      this.voidedPaymentIds.size > 0;
+    return hasEveryKind || count >= 2 * operationCount;
+  }
+
   /** Runs until the phones have queued `operationCount` writes, and settles. */
   async run(operationCount) {
     for (const phone of this.phones) {
@@ -250,7 +264,7 @@ export default class Simulation {
       await this.recoverPhone(phone);
       await phone.syncFully();
     }
-    while (this.countOperations() < operationCount) {
+    while (!this.isComplete(operationCount)) {
       const phone = this.random.pickItem(this.phones);
       await this.random.pickWeighted(this.steps).call(this, phone);
       await this.recoverPhone(phone);

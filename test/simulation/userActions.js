@@ -156,9 +156,10 @@ const collectPayment = createAction(
 );
 
 function recordHandover({ app, records, user }) {
-  const payments = listBranchPayments(records.shipments, user.branchId).filter(
-    isHeldByDriver,
-  );
+  const payments = listBranchPayments(
+    records.shipments.values(),
+    user.branchId,
+  ).filter(isHeldByDriver);
   return (
     payments.length > 0 &&
     app.recordHandover({
