@@ -21,6 +21,13 @@ export const HERAT = {
   translations: { 'fa-AF': { name: 'هرات', city: 'هرات' } },
 };
 
+/** A receipt photo as the image picker returns it. */
+export const PHOTO = {
+  uri: 'file:///receipt.jpeg',
+  type: 'image/jpeg',
+  fileSize: 1000,
+};
+
 let lastCodeNumber = 0;
 
 function createCode(prefix, digitCount = 6) {

@@ -13,7 +13,7 @@ function renderModalProps(props) {
   return DateTimePickerModal.mock.lastCall[0];
 }
 
-it.each([
+test.each([
   ['keeps a date in the range', new Date(2027, 0, 5), new Date(2027, 0, 5)],
   ['clamps a later date', new Date(2027, 5, 1), MAXIMUM_DATE],
   ['clamps an earlier date', new Date(2026, 5, 1), MINIMUM_DATE],
@@ -27,7 +27,7 @@ it.each([
   expect(onConfirm).toHaveBeenCalledWith(expected);
 });
 
-it('translates the buttons on both platforms', () => {
+test('translates the buttons on both platforms', () => {
   expect(
     renderModalProps({ confirmText: 'تایید', cancelText: 'لغو' }),
   ).toMatchObject({

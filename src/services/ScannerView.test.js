@@ -13,7 +13,7 @@ function renderCameraProps(props) {
   return Camera.mock.lastCall[0];
 }
 
-it.each([
+test.each([
   ['reports the text of a code', 'KBL-000123', [['KBL-000123']]],
   ['ignores a code that has no text', null, []],
 ])('%s', (_, codeStringValue, expectedCalls) => {
@@ -24,7 +24,7 @@ it.each([
   expect(onCode.mock.calls).toEqual(expectedCalls);
 });
 
-it.each([
+test.each([
   [true, 'on'],
   [false, 'off'],
 ])('maps isTorchOn %s to torchMode %s', (isTorchOn, expected) => {

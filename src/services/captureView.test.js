@@ -4,7 +4,7 @@ import { captureView } from './captureView';
 
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 
-it('captures a base64 PNG sized in pixels, not points', async () => {
+test('captures a base64 PNG sized in pixels, not points', async () => {
   const ref = { current: {} };
   captureRef.mockResolvedValue('iVBORw0K');
 

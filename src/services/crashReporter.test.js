@@ -19,12 +19,12 @@ beforeEach(() => {
   getApps.mockImplementation(() => [{ name: '[DEFAULT]' }]);
 });
 
-it('starts Crashlytics on creation', () => {
+test('starts Crashlytics on creation', () => {
   createCrashReporter();
   expect(getCrashlytics).toHaveBeenCalled();
 });
 
-it.each([
+test.each([
   ['user-1', 'user-1'],
   [null, ''],
 ])('sets the user id %s as "%s"', (userId, expected) => {
@@ -32,7 +32,7 @@ it.each([
   expect(setUserId).toHaveBeenCalledWith('crashlytics', expected);
 });
 
-it.each([
+test.each([
   ['an Error', new Error('Render failed')],
   ['a thrown string', 'Render failed'],
 ])('records %s as an Error', (_, thrown) => {
@@ -43,7 +43,7 @@ it.each([
   );
 });
 
-it.each([
+test.each([
   ['Android without google-services.json', () => []],
   [
     'iOS without the native module',

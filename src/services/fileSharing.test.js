@@ -9,7 +9,7 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
 }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
-it('writes the text with its byte order mark as UTF-8', async () => {
+test('writes the text with its byte order mark as UTF-8', async () => {
   await fileSharing.shareCsv({
     fileName: 'report.csv',
     text: '\uFEFFdate,net',
@@ -21,7 +21,7 @@ it('writes the text with its byte order mark as UTF-8', async () => {
   );
 });
 
-it('shares the file, and does not treat dismissal as a failure', async () => {
+test('shares the file, and does not treat dismissal as a failure', async () => {
   await fileSharing.shareCsv({ fileName: 'report.csv', text: 'date,net' });
   expect(Share.open).toHaveBeenLastCalledWith({
     url: 'file:///cache/report.csv',

@@ -38,7 +38,7 @@ describe.each([
     });
   });
 
-  it('is copied out of the cache', async () => {
+  test('is copied out of the cache', async () => {
     const { fileName } = await imagePicker.pickImage('camera');
     expect(copyFile).toHaveBeenCalledWith(
       uri,
@@ -46,7 +46,7 @@ describe.each([
     );
   });
 
-  it('is described as a stored image/jpeg', async () => {
+  test('is described as a stored image/jpeg', async () => {
     const image = await imagePicker.pickImage('camera');
     expect(image).toEqual({
       uri: `file:///documents/receipts/${image.fileName}`,
@@ -57,26 +57,26 @@ describe.each([
   });
 });
 
-it('returns null when the user cancels', async () => {
+test('returns null when the user cancels', async () => {
   launchImageLibrary.mockResolvedValue({ didCancel: true });
   expect(await imagePicker.pickImage('library')).toBeNull();
 });
 
-it("rejects with the picker's error code", async () => {
+test("rejects with the picker's error code", async () => {
   launchCamera.mockResolvedValue({ errorCode: 'camera_unavailable' });
   await expect(imagePicker.pickImage('camera')).rejects.toMatchObject({
     code: 'camera_unavailable',
   });
 });
 
-it('rejects when the camera permission is refused', async () => {
+test('rejects when the camera permission is refused', async () => {
   permissions.request.mockResolvedValue('blocked');
   await expect(imagePicker.pickImage('camera')).rejects.toMatchObject({
     code: 'permission',
   });
 });
 
-it('uploads from the current documents directory', async () => {
+test('uploads from the current documents directory', async () => {
   expect(await imagePicker.toUploadPart(STORED_IMAGE)).toEqual({
     uri: 'file:///documents/receipts/a.jpeg',
     type: 'image/jpeg',
@@ -84,7 +84,7 @@ it('uploads from the current documents directory', async () => {
   });
 });
 
-it.each([
+test.each([
   ['deletes a stored image', true, [['/documents/receipts/a.jpeg']]],
   ['ignores an image that is already deleted', false, []],
 ])('%s', async (_, isStored, expectedCalls) => {

@@ -23,24 +23,24 @@ beforeEach(() => {
   RNRestart.getReason.mockResolvedValue(null);
 });
 
-it("disallows RTL for English, whatever the phone's language", async () => {
+test("disallows RTL for English, whatever the phone's language", async () => {
   await applyDirection(false);
   expect(I18nManager.allowRTL).toHaveBeenCalledWith(false);
   expect(I18nManager.forceRTL).toHaveBeenCalledWith(false);
 });
 
-it('restarts when the direction changes', async () => {
+test('restarts when the direction changes', async () => {
   RNRestart.getReason.mockResolvedValue('layout-rtl');
   await applyDirection(false);
   expect(RNRestart.restart).toHaveBeenCalledWith('layout-ltr');
 });
 
-it('does not restart when the direction is unchanged', async () => {
+test('does not restart when the direction is unchanged', async () => {
   await applyDirection(true);
   expect(RNRestart.restart).not.toHaveBeenCalled();
 });
 
-it('does not repeat a restart that had no effect', async () => {
+test('does not repeat a restart that had no effect', async () => {
   RNRestart.getReason.mockResolvedValue('layout-ltr');
   await applyDirection(false);
   expect(RNRestart.restart).not.toHaveBeenCalled();

@@ -2,7 +2,7 @@ import { Linking } from 'react-native';
 
 import { links } from './links';
 
-it('rejects when no app handles the URL', async () => {
+test('rejects when no app handles the URL', async () => {
   Linking.openURL.mockImplementation(url =>
     Promise.reject(new Error(`Unable to open URL: ${url}`)),
   );

@@ -6,7 +6,7 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 
-it.each([
+test.each([
   [{ type: 'cellular', isConnected: true, isInternetReachable: true }, true],
   [{ type: 'wifi', isConnected: true, isInternetReachable: false }, true],
   [{ type: 'unknown', isConnected: null, isInternetReachable: null }, true],
@@ -18,13 +18,13 @@ it.each([
   expect(listener).toHaveBeenCalledWith(expected);
 });
 
-it("returns NetInfo's unsubscribe function", () => {
+test("returns NetInfo's unsubscribe function", () => {
   const unsubscribe = jest.fn();
   NetInfo.addEventListener.mockReturnValue(unsubscribe);
   expect(network.subscribe(jest.fn())).toBe(unsubscribe);
 });
 
-it('turns off the reachability requests', () => {
+test('turns off the reachability requests', () => {
   const [configuration] = NetInfo.configure.mock.lastCall;
   expect(configuration.reachabilityShouldRun()).toBe(false);
 });

@@ -17,7 +17,7 @@ function setPlatform(os, version) {
 
 beforeEach(() => jest.clearAllMocks());
 
-it.each([
+test.each([
   ['camera', 'android', 34, ['android.permission.CAMERA']],
   ['camera', 'ios', '18.0', ['ios.permission.CAMERA']],
   ['bluetooth', 'android', 30, ['android.permission.ACCESS_FINE_LOCATION']],
@@ -29,7 +29,7 @@ it.each([
   expect(library.requestMultiple).toHaveBeenCalledWith(expected);
 });
 
-it.each([
+test.each([
   ['granted', 'granted', 'granted'],
   ['granted', 'denied', 'denied'],
   ['denied', 'blocked', 'blocked'],
@@ -42,7 +42,7 @@ it.each([
   expect(await permissions.request('bluetooth')).toBe(expected);
 });
 
-it('reports missing hardware as blocked', async () => {
+test('reports missing hardware as blocked', async () => {
   setPlatform('ios', '18.0');
   library.checkMultiple.mockResolvedValueOnce({
     'ios.permission.BLUETOOTH': 'unavailable',
@@ -50,7 +50,7 @@ it('reports missing hardware as blocked', async () => {
   expect(await permissions.check('bluetooth')).toBe('blocked');
 });
 
-it.each([
+test.each([
   ['check', 'checkNotifications', 'denied', 'denied'],
   ['check', 'checkNotifications', 'limited', 'granted'],
   ['request', 'requestNotifications', 'blocked', 'blocked'],
@@ -59,7 +59,7 @@ it.each([
   expect(await permissions[method]('notifications')).toBe(expected);
 });
 
-it("opens the app's page in Settings", async () => {
+test("opens the app's page in Settings", async () => {
   await permissions.openSettings();
   expect(library.openSettings).toHaveBeenCalledWith('application');
 });

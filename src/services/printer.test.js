@@ -91,7 +91,7 @@ describe.each(['android', 'ios'])('printer on %s', platform => {
 
   beforeEach(() => setUpPlatform(platform));
 
-  it.each([
+  test.each([
     ['on', true],
     ['off', false],
   ])('reports that Bluetooth is %s', async (state, expected) => {
@@ -99,30 +99,30 @@ describe.each(['android', 'ios'])('printer on %s', platform => {
     expect(await getOutcome(printer.isBluetoothOn())).toBe(expected);
   });
 
-  it('reports a discovered device once', async () => {
+  test('reports a discovered device once', async () => {
     mockDiscovery([DEVICE, DEVICE]);
     expect(await listDevices()).toEqual([
       { deviceId: DEVICE.address, name: 'MTP-II' },
     ]);
   });
 
-  it('omits devices that have no name', async () => {
+  test('omits devices that have no name', async () => {
     mockDiscovery([{ address: 'A' }, { address: 'B', name: '' }]);
     expect(await listDevices()).toEqual([]);
   });
 
-  it('stops reporting devices when discovery ends', async () => {
+  test('stops reporting devices when discovery ends', async () => {
     const devices = await listDevices();
     emitDevice(DEVICE);
     expect(devices).toEqual([]);
   });
 
-  it('ends a discovery that never settles', async () => {
+  test('ends a discovery that never settles', async () => {
     manager.scanDevices.mockImplementation(createPendingPromise);
     expect(await getOutcome(listDevices())).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['findDevices', () => {}],
     ['pair', DEVICE.address],
     ['print', JOB],
@@ -131,12 +131,12 @@ describe.each(['android', 'ios'])('printer on %s', platform => {
     expect(await getOutcome(printer[method](argument))).toBe('bluetooth_off');
   });
 
-  it('pairs by connecting', async () => {
+  test('pairs by connecting', async () => {
     await printer.pair(DEVICE.address);
     expect(manager.connect).toHaveBeenCalledWith(DEVICE.address);
   });
 
-  it.each([
+  test.each([
     [58, 384],
     [80, 576],
   ])('prints %i mm paper at %i dots', async (paperMm, width) => {
@@ -148,13 +148,13 @@ describe.each(['android', 'ios'])('printer on %s', platform => {
     });
   });
 
-  it('connects before each job', async () => {
+  test('connects before each job', async () => {
     await printer.print(JOB);
     await printer.print(JOB);
     expect(manager.connect).toHaveBeenCalledTimes(2);
   });
 
-  it('starts no job while another is printing', async () => {
+  test('starts no job while another is printing', async () => {
     escpos.printPic.mockImplementation(createPendingPromise);
     printer.print(JOB);
     printer.print(JOB);
@@ -162,7 +162,7 @@ describe.each(['android', 'ios'])('printer on %s', platform => {
     expect(manager.connect).toHaveBeenCalledTimes(1);
   });
 
-  it('runs the next job after one fails', async () => {
+  test('runs the next job after one fails', async () => {
     manager.connect.mockRejectedValueOnce(
       new Error('Unable to connect device'),
     );
@@ -171,7 +171,7 @@ describe.each(['android', 'ios'])('printer on %s', platform => {
     expect(escpos.printPic).toHaveBeenCalledTimes(1);
   });
 
-  it.each([
+  test.each([
     ['the connection is refused', manager.connect, 'Unable to connect device'],
     ['a write fails', escpos.printPic, 'COMMAND_NOT_SEND'],
   ])('is unreachable when %s', async (_, nativeMethod, message) => {
@@ -179,7 +179,7 @@ describe.each(['android', 'ios'])('printer on %s', platform => {
     expect(await getOutcome(printer.print(JOB))).toBe('printer_unreachable');
   });
 
-  it.each([
+  test.each([
     ['connect', manager.connect],
     ['printPic', escpos.printPic],
   ])('is unreachable when %s never settles', async (_, nativeMethod) => {
@@ -187,7 +187,7 @@ describe.each(['android', 'ios'])('printer on %s', platform => {
     expect(await getOutcome(printer.print(JOB))).toBe('printer_unreachable');
   });
 
-  it('reports Bluetooth being turned off during a job', async () => {
+  test('reports Bluetooth being turned off during a job', async () => {
     escpos.printPic.mockImplementation(async () => {
       manager.isBluetoothEnabled.mockResolvedValue(shapes.off);
       throw new Error('COMMAND_NOT_SEND');
@@ -199,7 +199,7 @@ describe.each(['android', 'ios'])('printer on %s', platform => {
 describe('printer on android only', () => {
   beforeEach(() => setUpPlatform('android'));
 
-  it('lists paired devices when the OS refuses discovery', async () => {
+  test('lists paired devices when the OS refuses discovery', async () => {
     manager.enableBluetooth.mockResolvedValue([JSON.stringify(DEVICE)]);
     manager.scanDevices.mockRejectedValue(new Error('NOT_STARTED'));
     expect(await listDevices()).toEqual([
@@ -207,7 +207,7 @@ describe('printer on android only', () => {
     ]);
   });
 
-  it('rejects when the user declines to turn Bluetooth on', async () => {
+  test('rejects when the user declines to turn Bluetooth on', async () => {
     manager.enableBluetooth.mockRejectedValue(new Error('BT NOT ENABLED'));
     expect(await getOutcome(printer.enableBluetooth())).toBe('bluetooth_off');
   });
@@ -216,12 +216,12 @@ describe('printer on android only', () => {
 describe('printer on ios only', () => {
   beforeEach(() => setUpPlatform('ios'));
 
-  it('reads the state again while CoreBluetooth starts', async () => {
+  test('reads the state again while CoreBluetooth starts', async () => {
     manager.isBluetoothEnabled.mockResolvedValueOnce('false');
     expect(await getOutcome(printer.isBluetoothOn())).toBe(true);
   });
 
-  it('opens Settings for the user to turn Bluetooth on', async () => {
+  test('opens Settings for the user to turn Bluetooth on', async () => {
     await printer.enableBluetooth();
     expect(Linking.openSettings).toHaveBeenCalled();
   });

@@ -43,20 +43,20 @@ beforeEach(() => {
   handler = jest.fn();
 });
 
-it('keeps its installation id across restarts', async () => {
+test('keeps its installation id across restarts', async () => {
   const installationId = await push.register();
   expect(installationId).toHaveLength(36);
   expect(await createPush(storage).register()).toBe(installationId);
 });
 
-it('displays in a channel that has the translated name', async () => {
+test('displays in a channel that has the translated name', async () => {
   const { android } = await displayNotification();
   expect(notifee.createChannel).toHaveBeenCalledWith(
     expect.objectContaining({ id: android.channelId, name: 'Branch updates' }),
   );
 });
 
-it('displays nothing while disabled', async () => {
+test('displays nothing while disabled', async () => {
   await push.setEnabled(false);
   await push.display(NOTIFICATION, CHANNEL);
   expect(notifee.displayNotification).not.toHaveBeenCalled();
@@ -70,7 +70,7 @@ describe.each(['android', 'ios'])('on %s', platform => {
     notification = await displayNotification();
   });
 
-  it.each(['onForegroundEvent', 'onBackgroundEvent'])(
+  test.each(['onForegroundEvent', 'onBackgroundEvent'])(
     'reports a press from %s',
     async registration => {
       push.onMessage(handler);
@@ -79,20 +79,20 @@ describe.each(['android', 'ios'])('on %s', platform => {
     },
   );
 
-  it('ignores a dismissal', async () => {
+  test('ignores a dismissal', async () => {
     push.onMessage(handler);
     await emitEvent('onForegroundEvent', EventType.DISMISSED, notification);
     expect(handler).not.toHaveBeenCalled();
   });
 
-  it('reports nothing after unsubscribing', async () => {
+  test('reports nothing after unsubscribing', async () => {
     const unsubscribe = push.onMessage(handler);
     unsubscribe();
     await emitEvent('onForegroundEvent', EventType.PRESS, notification);
     expect(handler).not.toHaveBeenCalled();
   });
 
-  it('reports the press that launched the app once', async () => {
+  test('reports the press that launched the app once', async () => {
     notifee.getInitialNotification.mockResolvedValue({ notification });
     await emitEvent('onBackgroundEvent', EventType.PRESS, notification);
     push.onMessage(handler);
@@ -101,7 +101,7 @@ describe.each(['android', 'ios'])('on %s', platform => {
   });
 });
 
-it('reports an Android launch that produced no event', async () => {
+test('reports an Android launch that produced no event', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   const notification = await displayNotification();
   notifee.getInitialNotification.mockResolvedValue({ notification });

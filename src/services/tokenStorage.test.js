@@ -12,7 +12,7 @@ const { tokenStorage } = require('./tokenStorage');
 const TOKENS = { accessToken: 'access', refreshToken: 'refresh' };
 const SERVICE = 'com.karwan.branch.session';
 
-it.each([
+test.each([
   ['android', 'KeystoreAESGCM_NoAuth'],
   ['ios', 'keychain'],
 ])('loads the tokens on %s', async (_, storage) => {
@@ -25,19 +25,19 @@ it.each([
   expect(await tokenStorage.load()).toEqual(TOKENS);
 });
 
-it('loads null when nothing is saved', async () => {
+test('loads null when nothing is saved', async () => {
   keychain.getGenericPasswordForOptions.mockResolvedValue(false);
   expect(await tokenStorage.load()).toBeNull();
 });
 
-it('loads null when decryption fails', async () => {
+test('loads null when decryption fails', async () => {
   keychain.getGenericPasswordForOptions.mockRejectedValue({
     code: 'E_CRYPTO_FAILED',
   });
   expect(await tokenStorage.load()).toBeNull();
 });
 
-it('saves for this device only, with no biometric prompt', async () => {
+test('saves for this device only, with no biometric prompt', async () => {
   await tokenStorage.save(TOKENS);
   expect(keychain.setGenericPasswordForOptions).toHaveBeenCalledWith(
     expect.objectContaining({
@@ -50,7 +50,7 @@ it('saves for this device only, with no biometric prompt', async () => {
   );
 });
 
-it('clears the saved entry', async () => {
+test('clears the saved entry', async () => {
   await tokenStorage.clear();
   expect(keychain.resetGenericPasswordForOptions).toHaveBeenCalledWith(
     expect.objectContaining({ service: SERVICE }),

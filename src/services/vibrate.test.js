@@ -2,7 +2,7 @@ import { Platform, Vibration } from 'react-native';
 
 import { vibrate } from './vibrate';
 
-it.each([
+test.each([
   ['android', 'success', 1],
   ['android', 'error', 2],
   ['ios', 'success', 1],

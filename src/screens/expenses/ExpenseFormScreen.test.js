@@ -1,6 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import moment from 'moment';
-import { buildExpense, buildUser, getTimestamp } from '../../../test/factories';
+import {
+  buildExpense,
+  buildUser,
+  getTimestamp,
+  PHOTO,
+} from '../../../test/factories';
 import {
   enterText,
   openRoute,
@@ -9,12 +14,6 @@ import {
 } from '../../../test/renderApp';
 import { endTestSession } from '../../../test/session';
 import { LIMITS } from '../../domain/rules';
-
-const PHOTO = {
-  uri: 'file:///receipt.jpeg',
-  type: 'image/jpeg',
-  fileSize: 1000,
-};
 
 afterEach(endTestSession);
 

@@ -1,11 +1,11 @@
 import axios from 'axios';
 import MockAdapter from 'axios-mock-adapter';
 
-import { createAuth } from './apiMock/auth';
-import { BRANCH_ROUTES } from './apiMock/branchRoutes';
-import { createDatabase, HttpError } from './apiMock/database';
-import { SHIPMENT_ROUTES } from './apiMock/shipmentRoutes';
-import { DRIVER, HERAT, KABUL, MANAGER } from './factories';
+import { DRIVER, HERAT, KABUL, MANAGER } from '../factories';
+import { createAuth } from './auth';
+import { BRANCH_ROUTES } from './branchRoutes';
+import { createDatabase, HttpError } from './database';
+import { SHIPMENT_ROUTES } from './shipmentRoutes';
 
 /** Matches 'POST /shipments/:id/status'. Returns {id} or null. */
 function matchRoute(pattern, route) {
