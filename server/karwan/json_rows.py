@@ -30,6 +30,12 @@ def select_json_array(rows: Select[*tuple[Any, ...]]) -> ColumnElement[Any]:
     return func.to_json(func.array(select_json_rows(rows).scalar_subquery()), type_=JSON)
 
 
+def select_json_object(pairs: Select[Any, Any]) -> ColumnElement[Any]:
+    """Select rows of a key and a value as one JSON object."""
+    document = func.json_object_agg(*pairs.subquery().c)
+    return select(func.coalesce(document, inline_constant("{}"), type_=JSON)).scalar_subquery()
+
+
 def encode_json(row: ColumnElement[Any]) -> ColumnElement[bytes]:
     """UTF-8 bytes go into a response as they are, whereas text is decoded and encoded again."""
     document = cast(func.to_json(row), Text)

@@ -10,6 +10,7 @@ import karwan.mail.models
 import karwan.notifications.models
 import karwan.payments.models
 import karwan.payouts.models
+import karwan.reports.models
 import karwan.shipments.models
 import karwan.sync.models
 import karwan.users.models

@@ -32,14 +32,6 @@ class Payment(Base):
         Index(None, "shipment_id"),
         Index(None, "branch_id", "at", "id"),
         Index(
-            "ix_payments_revenue",
-            "branch_id",
-            "kind",
-            "at",
-            postgresql_include=["amount"],
-            postgresql_where=text("state = 'recorded'"),
-        ),
-        Index(
             "ix_payments_driver_cash",
             "branch_id",
             "collected_by",

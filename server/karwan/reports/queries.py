@@ -1,176 +1,109 @@
-"""Aggregate statements, built once. Every subquery reads one range of a covering index.
+"""Aggregate statements, built once. Each is one round trip, so its figures share a snapshot.
 
-Each takes the parameters of `build_parameters`, and status counts those of
-`build_status_parameters` too.
+All take `first_day` and `last_day`; DASHBOARD and REPORT also `branch_id` (None: every branch).
 """
 
-from collections.abc import Sequence
+from collections.abc import Iterable
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy import (
-    ARRAY,
     BigInteger,
     ColumnElement,
-    DateTime,
-    FromClause,
-    ScalarSelect,
+    Date,
     SQLColumnExpression,
-    and_,
     bindparam,
-    case,
     cast,
     func,
     select,
 )
-from sqlalchemy.dialects.postgresql import array
 
 from karwan.branches.models import Branch
-from karwan.branches.queries import IS_IN_SCOPE, SCOPE_BRANCH_ID
-from karwan.dates import DateRange
+from karwan.branches.queries import IS_IN_SCOPE
 from karwan.employees.performance import BRANCH_TOTALS
 from karwan.expenses.models import Expense
-from karwan.json_rows import select_json_array
-from karwan.payments.models import Payment, PaymentKind, PaymentState
-from karwan.rules import FINAL_STATUSES, Status
-from karwan.shipments.models import Shipment
+from karwan.json_rows import select_json_array, select_json_object
+from karwan.reports.models import INCOMING_METRICS, OUTGOING_METRICS, DailyTotal, Metric
+from karwan.rules import FINAL_STATUSES, OPEN_STATUSES, Status
 from karwan.statements import inline_constant
 
-
-def build_parameters(branch_id: UUID | None, periods: Sequence[DateRange]) -> dict[str, Any]:
-    return {
-        "branch_id": branch_id,
-        "first_day": periods[0].first_day,
-        "last_day": periods[-1].last_day,
-        "starts": [period.start for period in periods],
-        "ends": [period.end for period in periods],
-    }
-
-
-def build_status_parameters(*, open_range: DateRange, final_range: DateRange) -> dict[str, Any]:
-    return {
-        "open_start": open_range.start,
-        "open_end": open_range.end,
-        "final_start": final_range.start,
-        "final_end": final_range.end,
-    }
+REVENUE_METRICS = (Metric.SHIPPING, Metric.ITEM)
+FIRST_DAY = bindparam("first_day", type_=Date)
+LAST_DAY = bindparam("last_day", type_=Date)
+IS_TOTAL_IN_RANGE = DailyTotal.day.between(FIRST_DAY, LAST_DAY)
+IS_IN_CHART = DailyTotal.day.between(bindparam("chart_first_day"), bindparam("chart_last_day"))
+IS_EXPENSE_IN_RANGE = Expense.date.between(FIRST_DAY, LAST_DAY)
 
 
 def sum_integers(column: SQLColumnExpression[Any]) -> ColumnElement[int]:
     return cast(func.coalesce(func.sum(column), 0), BigInteger)
 
 
-TIMESTAMP = DateTime(timezone=True)
-# The bounds come from Python, so no row's timestamp has to be converted to a Kabul day.
-STARTS = bindparam("starts", type_=ARRAY(TIMESTAMP))
-ENDS = bindparam("ends", type_=ARRAY(TIMESTAMP))
-PERIODS = (
-    func.unnest(STARTS, ENDS)
-    .table_valued("start_at", "end_at", with_ordinality="position")
-    .render_derived("periods")
-)
+def list_status_metrics(statuses: Iterable[Status]) -> list[str]:
+    return [side[status] for status in statuses for side in (OUTGOING_METRICS, INCOMING_METRICS)]
 
 
-def match_period(
-    timestamp: SQLColumnExpression[Any], periods: FromClause = PERIODS
-) -> ColumnElement[bool]:
-    return and_(timestamp >= periods.c.start_at, timestamp < periods.c.end_at)
+def match_metrics(metrics: Iterable[str]) -> ColumnElement[bool]:
+    return DailyTotal.metric.in_([inline_constant(metric) for metric in metrics])
 
 
-def select_revenue(kind: PaymentKind) -> ScalarSelect[int]:
+def select_totals_by(
+    key: SQLColumnExpression[Any], metrics: Iterable[str], *conditions: ColumnElement[bool]
+) -> ColumnElement[Any]:
+    """Select a JSON object with the sum of `metrics` for each value of `key`."""
+    return select_json_object(
+        select(key, sum_integers(DailyTotal.value))
+        .join(Branch, Branch.id == DailyTotal.branch_id)
+        .where(IS_IN_SCOPE, match_metrics(metrics), *conditions)
+        .group_by(key)
+    )
+
+
+def select_expenses_by(key: SQLColumnExpression[Any]) -> ColumnElement[Any]:
+    return select_json_object(
+        select(key, sum_integers(Expense.amount))
+        .join(Branch, Branch.id == Expense.branch_id)
+        .where(IS_IN_SCOPE, IS_EXPENSE_IN_RANGE)
+        .group_by(key)
+    )
+
+
+def select_range_totals(statuses: Iterable[Status]) -> ColumnElement[Any]:
+    metrics = [*REVENUE_METRICS, *list_status_metrics(statuses)]
+    return select_totals_by(DailyTotal.metric, metrics, IS_TOTAL_IN_RANGE)
+
+
+def select_branch_total(metrics: Iterable[str]) -> ColumnElement[int]:
     return (
-        select(func.sum(Payment.amount))
-        .where(
-            Payment.branch_id == Branch.id,
-            Payment.kind == inline_constant(kind),
-            Payment.state == inline_constant(PaymentState.RECORDED),
-            match_period(Payment.at),
-        )
-        .correlate_except(Payment)
+        select(sum_integers(DailyTotal.value))
+        .where(DailyTotal.branch_id == Branch.id, match_metrics(metrics), IS_TOTAL_IN_RANGE)
         .scalar_subquery()
     )
 
 
-def count_shipments(*conditions: ColumnElement[bool]) -> ScalarSelect[int]:
-    return select(func.count()).where(*conditions).correlate_except(Shipment).scalar_subquery()
-
-
-STATUSES = (
-    func.unnest(array([inline_constant(status) for status in Status]))
-    .table_valued("status")
-    .render_derived("statuses")
-)
-IS_FINAL = STATUSES.c.status.in_([inline_constant(status) for status in FINAL_STATUSES])
-STATUS_PERIODS = select(
-    STATUSES.c.status,
-    *(
-        case(
-            (IS_FINAL, bindparam(f"final_{bound}", type_=TIMESTAMP)),
-            else_=bindparam(f"open_{bound}", type_=TIMESTAMP),
-        ).label(f"{bound}_at")
-        for bound in ("start", "end")
-    ),
-).subquery("status_periods")
-IS_COUNTED = and_(
-    Shipment.status == STATUS_PERIODS.c.status, match_period(Shipment.range_at, STATUS_PERIODS)
-)
-OUTGOING_COUNT = count_shipments(Shipment.origin_branch_id == Branch.id, IS_COUNTED)
-# Zero for the whole company, where every shipment is already counted as outgoing.
-INCOMING_COUNT = count_shipments(
-    Shipment.dest_branch_id == SCOPE_BRANCH_ID,
-    Shipment.origin_branch_id != SCOPE_BRANCH_ID,
-    IS_COUNTED,
-)
-STATUS_COUNTS = (
-    select(STATUS_PERIODS.c.status, sum_integers(OUTGOING_COUNT + INCOMING_COUNT).label("total"))
-    .select_from(STATUS_PERIODS)
-    .outerjoin(Branch, IS_IN_SCOPE)
-    .group_by(STATUS_PERIODS.c.status)
+# It also takes `chart_first_day`, `chart_last_day` and the parameters of BRANCH_TOTALS.
+DASHBOARD = select(
+    select_range_totals(FINAL_STATUSES).label("range_totals"),
+    select_totals_by(DailyTotal.metric, list_status_metrics(OPEN_STATUSES)).label("open_totals"),
+    select_totals_by(DailyTotal.day, REVENUE_METRICS, IS_IN_CHART).label("revenue_by_day"),
+    select_totals_by(DailyTotal.day, [Metric.BOOKED], IS_IN_CHART).label("booked_by_day"),
+    select_totals_by(DailyTotal.day, [Metric.DELIVERED], IS_IN_CHART).label("delivered_by_day"),
+    select(sum_integers(Branch.wallet_balance)).where(IS_IN_SCOPE).label("wallet_balance"),
+    select_json_array(BRANCH_TOTALS).label("delivery_totals"),
 )
 
-BOOKED_COUNT = count_shipments(
-    Shipment.origin_branch_id == Branch.id, match_period(Shipment.created_at)
-)
-DELIVERED_COUNT = count_shipments(
-    Shipment.dest_branch_id == Branch.id,
-    Shipment.status == inline_constant(Status.DELIVERED),
-    match_period(Shipment.range_at),
-)
-BOOKED = sum_integers(BOOKED_COUNT).label("booked")
-# The outer join keeps every period while the company has no branch.
-BRANCH_REVENUE = (
-    select(*(sum_integers(select_revenue(kind)).label(kind.value) for kind in PaymentKind))
-    .select_from(PERIODS)
-    .outerjoin(Branch, IS_IN_SCOPE)
+REPORT = select(
+    select_range_totals(Status).label("range_totals"),
+    select_totals_by(DailyTotal.day, REVENUE_METRICS, IS_TOTAL_IN_RANGE).label("revenue_by_day"),
+    select_expenses_by(Expense.date).label("expenses_by_day"),
+    select_expenses_by(Expense.category).label("expenses_by_category"),
 )
 
-# One row per period, in the periods' order.
-REVENUE_BY_PERIOD = BRANCH_REVENUE.group_by(PERIODS.c.position).order_by(PERIODS.c.position)
-ACTIVITY_BY_PERIOD = REVENUE_BY_PERIOD.add_columns(
-    BOOKED,
-    sum_integers(DELIVERED_COUNT).label("delivered"),
-    sum_integers(Branch.wallet_balance).label("wallet_balance"),
-)
-# One round trip and one snapshot. It also takes the parameters of BRANCH_TOTALS.
-DASHBOARD = select(*map(select_json_array, (ACTIVITY_BY_PERIOD, STATUS_COUNTS, BRANCH_TOTALS)))
-
-IS_EXPENSE_IN_RANGE = Expense.date.between(bindparam("first_day"), bindparam("last_day"))
-EXPENSES_BY_DAY_AND_CATEGORY = (
-    select(Expense.date, Expense.category, func.sum(Expense.amount))
-    .join(Branch, Branch.id == Expense.branch_id)
-    .where(IS_IN_SCOPE, IS_EXPENSE_IN_RANGE)
-    .group_by(Expense.date, Expense.category)
-)
-BRANCH_EXPENSES = (
+FIGURES_BY_BRANCH = select(
+    Branch.id,
+    Branch.wallet_balance,
+    select_branch_total([Metric.BOOKED]).label("booked"),
+    select_branch_total(REVENUE_METRICS).label("revenue"),
     select(sum_integers(Expense.amount))
     .where(Expense.branch_id == Branch.id, IS_EXPENSE_IN_RANGE)
-    .scalar_subquery()
-)
-FIGURES_BY_BRANCH = (
-    BRANCH_REVENUE.add_columns(
-        Branch.id, Branch.wallet_balance, BOOKED, BRANCH_EXPENSES.label("expenses")
-    )
-    .where(Branch.id.is_not(None))
-    .group_by(Branch.id)
-    .order_by(Branch.code)
-)
+    .label("expenses"),
+).order_by(Branch.code)

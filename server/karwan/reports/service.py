@@ -1,5 +1,4 @@
-from collections import Counter
-from collections.abc import Iterable, Mapping, Sequence
+from collections.abc import Mapping, Sequence
 from datetime import date, timedelta
 from typing import Any
 from uuid import UUID
@@ -8,9 +7,10 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from karwan.branches.models import Branch
-from karwan.dates import MAX_DATE, MIN_DATE, DateRange, get_today
+from karwan.dates import DateRange, get_today
 from karwan.employees import performance
 from karwan.reports import queries
+from karwan.reports.models import INCOMING_METRICS, OUTGOING_METRICS, Metric
 from karwan.reports.schemas import (
     BranchComparisonResponse,
     BranchFigures,
@@ -25,7 +25,6 @@ from karwan.rules import ExpenseCategory, Status
 from karwan.statements import fetch_rows
 
 CHART_DAY_COUNT = 14
-ALL_TIME = DateRange(MIN_DATE, MAX_DATE)
 
 
 async def load_branches(session: AsyncSession, branch_id: UUID | None) -> Sequence[Branch]:
@@ -36,44 +35,57 @@ async def load_branches(session: AsyncSession, branch_id: UUID | None) -> Sequen
     return (await session.scalars(statement)).all()
 
 
-def read_status_counts(rows: Iterable[Mapping[Any, Any]]) -> dict[Status, int]:
-    counts = {row["status"]: row["total"] for row in rows}
-    return {status: counts[status] for status in Status}
+def build_parameters(branch_id: UUID | None, date_range: DateRange) -> dict[str, Any]:
+    return {
+        "branch_id": branch_id,
+        "first_day": date_range.first_day,
+        "last_day": date_range.last_day,
+    }
 
 
-def build_revenue(*, shipping: int, item: int) -> Revenue:
+def read_status_counts(totals: Mapping[str, int], branch_id: UUID | None) -> dict[Status, int]:
+    # For the whole company, every shipment is already counted as outgoing.
+    sides = (OUTGOING_METRICS, INCOMING_METRICS) if branch_id else (OUTGOING_METRICS,)
+    return {status: sum(totals.get(side[status], 0) for side in sides) for status in Status}
+
+
+def read_revenue(totals: Mapping[str, int]) -> Revenue:
+    shipping, item = totals.get(Metric.SHIPPING, 0), totals.get(Metric.ITEM, 0)
     return Revenue(shipping=shipping, item=item, total=shipping + item)
+
+
+def get_day_total(totals_by_day: Mapping[str, int], day: date) -> int:
+    return totals_by_day.get(day.isoformat(), 0)
 
 
 async def load_dashboard(
     session: AsyncSession, branch_id: UUID | None, date_range: DateRange
 ) -> DashboardResponse:
     today = get_today()
-    days = DateRange(today - timedelta(days=CHART_DAY_COUNT - 1), today).list_days()
-    periods = [date_range, *(DateRange(day, day) for day in days)]
-    parameters = (
-        queries.build_parameters(branch_id, periods)
-        | queries.build_status_parameters(open_range=ALL_TIME, final_range=date_range)
-        | performance.build_parameters(date_range)
-    )
+    chart_range = DateRange(today - timedelta(days=CHART_DAY_COUNT - 1), today)
+    parameters = {
+        **build_parameters(branch_id, date_range),
+        **performance.build_parameters(date_range),
+        "chart_first_day": chart_range.first_day,
+        "chart_last_day": chart_range.last_day,
+    }
     [figures] = await fetch_rows(session, queries.DASHBOARD, parameters)
-    (range_row, *day_rows), status_rows, delivery_rows = figures
-    deliveries = performance.sum_totals(map(performance.read_totals, delivery_rows))
+    deliveries = performance.sum_totals(map(performance.read_totals, figures.delivery_totals))
     return DashboardResponse(
-        status_counts=read_status_counts(status_rows),
-        delivered_count=range_row["delivered"],
-        revenue=build_revenue(shipping=range_row["shipping"], item=range_row["item"]),
-        wallet_balance=range_row["wallet_balance"],
+        status_counts=read_status_counts(figures.open_totals | figures.range_totals, branch_id),
+        delivered_count=deliveries.delivered,
+        revenue=read_revenue(figures.range_totals),
+        wallet_balance=figures.wallet_balance,
         completion_rate=deliveries.completion_rate,
         average_delivery_hours=deliveries.average_delivery_hours,
         days=[
             DashboardDay(
                 date=day,
-                revenue=row["shipping"] + row["item"],
-                booked=row["booked"],
-                delivered=row["delivered"],
+                revenue=get_day_total(figures.revenue_by_day, day),
+                booked=get_day_total(figures.booked_by_day, day),
+                delivered=get_day_total(figures.delivered_by_day, day),
             )
-            for day, row in zip(days, day_rows, strict=True)
+            for day in chart_range.list_days()
         ],
     )
 
@@ -81,30 +93,24 @@ async def load_dashboard(
 async def load_report(
     session: AsyncSession, branch_id: UUID | None, date_range: DateRange
 ) -> ReportResponse:
-    days = date_range.list_days()
-    periods = [DateRange(day, day) for day in days]
-    parameters = queries.build_parameters(branch_id, periods)
-    day_rows = (await session.execute(queries.REVENUE_BY_PERIOD, parameters)).all()
-    revenue = build_revenue(
-        shipping=sum(row.shipping for row in day_rows), item=sum(row.item for row in day_rows)
+    [figures] = await fetch_rows(session, queries.REPORT, build_parameters(branch_id, date_range))
+    revenue = read_revenue(figures.range_totals)
+    expenses = ExpenseTotals(
+        total=sum(figures.expenses_by_category.values()),
+        by_category=dict.fromkeys(ExpenseCategory, 0) | figures.expenses_by_category,
     )
-    expenses_by_day: Counter[date] = Counter()
-    expenses_by_category = dict.fromkeys(ExpenseCategory, 0)
-    expense_rows = await session.execute(queries.EXPENSES_BY_DAY_AND_CATEGORY, parameters)
-    for day, category, amount in expense_rows:
-        expenses_by_day[day] += amount
-        expenses_by_category[category] += amount
-    expenses = ExpenseTotals(total=expenses_by_day.total(), by_category=expenses_by_category)
-    parameters |= queries.build_status_parameters(open_range=date_range, final_range=date_range)
-    status_rows = await session.execute(queries.STATUS_COUNTS, parameters)
     return ReportResponse(
-        status_counts=read_status_counts(status_rows.mappings()),
+        status_counts=read_status_counts(figures.range_totals, branch_id),
         revenue=revenue,
         expenses=expenses,
         net=revenue.total - expenses.total,
         days=[
-            ReportDay(date=day, revenue=row.shipping + row.item, expenses=expenses_by_day[day])
-            for day, row in zip(days, day_rows, strict=True)
+            ReportDay(
+                date=day,
+                revenue=get_day_total(figures.revenue_by_day, day),
+                expenses=get_day_total(figures.expenses_by_day, day),
+            )
+            for day in date_range.list_days()
         ],
     )
 
@@ -112,7 +118,7 @@ async def load_report(
 async def compare_branches(
     session: AsyncSession, date_range: DateRange
 ) -> BranchComparisonResponse:
-    parameters = queries.build_parameters(None, [date_range])
+    parameters = build_parameters(None, date_range)
     deliveries = await performance.load_branch_totals(session, date_range, None)
     return BranchComparisonResponse(
         items=[
@@ -120,7 +126,7 @@ async def compare_branches(
                 branch_id=row.id,
                 booked=row.booked,
                 delivered=deliveries[row.id].delivered,
-                revenue=row.shipping + row.item,
+                revenue=row.revenue,
                 expenses=row.expenses,
                 wallet_balance=row.wallet_balance,
                 completion_rate=deliveries[row.id].completion_rate,

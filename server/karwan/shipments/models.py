@@ -57,7 +57,7 @@ class Shipment(Base):
         ),
         *build_branch_indexes("origin_branch_id", "status", "range_at"),
         *build_branch_indexes("dest_branch_id", "status", "range_at", "origin_branch_id"),
-        # Totals by status, and delivery performance, read only these two indexes.
+        # Date filters seek in these two, and delivery performance reads only the second.
         Index(None, "origin_branch_id", "status", "range_at"),
         Index(
             None,
@@ -123,7 +123,7 @@ class Shipment(Base):
     updated_at: Mapped[ServerTime]
     version: Mapped[int] = mapped_column(server_default="1")
     search_key: Mapped[str]
-    # The time that date filters and totals by status use.
+    # The time that date filters and daily totals use.
     range_at: Mapped[datetime] = mapped_column(
         Computed(
             "CASE WHEN status IN ('delivered', 'cancelled', 'returned') "
