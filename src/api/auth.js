@@ -12,7 +12,7 @@ export function logIn(request, data) {
  * @param {Schemas['RefreshRequest']} data
  * @returns {Promise<Schemas['TokenResponse']>}
  */
-export function refresh(request, data) {
+export function refreshTokens(request, data) {
   return request({ method: 'post', url: '/auth/refresh', data });
 }
 

@@ -12,19 +12,12 @@ import { normalizeError } from './errors';
  *
  * @param options.onSessionChange Receives the renewed session, or null when the
  * server refuses to renew it.
- * @param options.adapter An axios adapter; the platform's by default.
  */
-export function createApiClient({
-  serverUrl,
-  tokenStorage,
-  onSessionChange,
-  adapter,
-}) {
+export function createApiClient({ serverUrl, tokenStorage, onSessionChange }) {
   const http = axios.create({
     baseURL: serverUrl,
     timeout: REQUEST_TIMEOUT_MS,
     paramsSerializer: { indexes: null },
-    adapter,
   });
   let session = null;
   let pendingRefresh = null;
@@ -54,7 +47,10 @@ export function createApiClient({
 
     let nextSession = null;
     try {
-      nextSession = await authApi.refresh(send, { refreshToken, attemptId });
+      nextSession = await authApi.refreshTokens(send, {
+        refreshToken,
+        attemptId,
+      });
     } catch (error) {
       if (error.code !== 'invalid_token' && error.code !== 'account_inactive') {
         throw error.status ? new AppError('service_unavailable') : error;

@@ -1,7 +1,7 @@
 import { AppError } from '../domain/errors';
 
 // For responses without the API's error body, such as a proxy's.
-const STATUS_CODES = {
+const ERROR_CODES_BY_STATUS = {
   401: 'invalid_token',
   403: 'forbidden',
   404: 'not_found',
@@ -22,11 +22,14 @@ export function normalizeError({ response }) {
   const fallbackCode = isTransientStatus(status)
     ? 'service_unavailable'
     : 'unknown';
-  return new AppError(data?.code ?? STATUS_CODES[status] ?? fallbackCode, {
-    status,
-    fields: data?.fields ?? undefined,
-    current: data?.current ?? undefined,
-  });
+  return new AppError(
+    data?.code ?? ERROR_CODES_BY_STATUS[status] ?? fallbackCode,
+    {
+      status,
+      fields: data?.fields ?? undefined,
+      current: data?.current ?? undefined,
+    },
+  );
 }
 
 /** Tells whether the server judged the request, so that a retry cannot help. */

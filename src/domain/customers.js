@@ -13,17 +13,20 @@ function toCustomer(shipment, role) {
   };
 }
 
-/** Adds to `customers`, by phone, each one's first shipment that `isMatch`. */
-function collectCustomers(customers, shipments, role, isMatch) {
+/** Returns one customer for each phone, from the first of `shipments` that satisfies `isMatch`. */
+function findCustomers(shipments, role, isMatch) {
   const phoneField = `${role}Phone`;
-  shipments.some(shipment => {
+  const customersByPhone = new Map();
+  for (const shipment of shipments) {
     const phone = shipment[phoneField];
-    if (isMatch(phone, shipment) && !customers.has(phone)) {
-      customers.set(phone, toCustomer(shipment, role));
+    if (isMatch(phone, shipment) && !customersByPhone.has(phone)) {
+      customersByPhone.set(phone, toCustomer(shipment, role));
     }
-    return customers.size >= MAX_SUGGESTIONS;
-  });
-  return customers;
+    if (customersByPhone.size === MAX_SUGGESTIONS) {
+      break;
+    }
+  }
+  return Array.from(customersByPhone.values());
 }
 
 /**
@@ -39,15 +42,14 @@ export function suggestCustomers(shipments, phoneText, role) {
   }
   const fragment = digits.replace(/^00/, '+').replace(/^0(?=7)/, '+93');
   const isMatch = phone => phone.includes(fragment) || phone.endsWith(digits);
-  const customers = collectCustomers(new Map(), shipments, role, isMatch);
-  if (customers.size > 0) {
-    return Array.from(customers.values());
+  const customers = findCustomers(shipments, role, isMatch);
+  if (customers.length > 0) {
+    return customers;
   }
 
-  // Someone known only in the other role: the parcel goes back the other way.
+  // For a customer known only in the other role, the route is reversed.
   const otherRole = role === 'sender' ? 'receiver' : 'sender';
-  collectCustomers(customers, shipments, otherRole, isMatch);
-  return Array.from(customers.values(), customer => ({
+  return findCustomers(shipments, otherRole, isMatch).map(customer => ({
     ...customer,
     destBranchId: customer.lastShipment.originBranchId,
   }));
@@ -58,11 +60,9 @@ export function getRecentReceivers(shipments, senderPhoneText) {
   if (!senderPhone) {
     return [];
   }
-  const customers = collectCustomers(
-    new Map(),
+  return findCustomers(
     shipments,
     'receiver',
     (_phone, shipment) => shipment.senderPhone === senderPhone,
   );
-  return Array.from(customers.values());
 }

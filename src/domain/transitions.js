@@ -36,11 +36,6 @@ export function getStatusOptions(shipment, user) {
   }));
 }
 
-/** @returns {'note'|'assignee'|null} */
-function getRequiredInput(to) {
-  return REQUIRED_INPUTS[to] ?? null;
-}
-
 export function getNoteBlocker(note) {
   return note?.trim() ? null : 'note_required';
 }
@@ -54,7 +49,7 @@ export function getAssigneeBlocker(assigneeId, users) {
 }
 
 export function getInputBlocker({ to, note, assigneeId }, users) {
-  switch (getRequiredInput(to)) {
+  switch (REQUIRED_INPUTS[to]) {
     case 'note':
       return getNoteBlocker(note);
     case 'assignee':

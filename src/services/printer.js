@@ -1,6 +1,7 @@
 import { Linking, NativeEventEmitter, Platform } from 'react-native';
 
 import { DOTS_BY_PAPER_MM } from '../config/paper';
+import { createMutex } from '../domain/mutex';
 import { createServiceError } from './serviceError';
 import { rejectAfterTimeout, waitForDelay } from './timing';
 
@@ -123,14 +124,9 @@ async function runJob(job) {
  * 'bluetooth_off' or 'printer_unreachable'.
  */
 export function createPrinter() {
-  let previousJob = Promise.resolve();
-
   // The library tracks one connection and one pending promise at a time.
-  function enqueueJob(job) {
-    const result = previousJob.then(() => runJob(job));
-    previousJob = result.catch(() => {});
-    return result;
-  }
+  const runExclusively = createMutex();
+  const enqueueJob = job => runExclusively(() => runJob(job));
 
   return {
     isBluetoothOn,

@@ -1,7 +1,7 @@
 import * as authApi from '../api/auth';
 import { createApiClient } from '../api/client';
 import { toAsciiDigits } from '../domain/input';
-import { createMutex } from '../sync/mutex';
+import { createMutex } from '../domain/mutex';
 import { enqueue, findConnection, request } from './connection';
 import { useSessionStore } from './currentUser';
 import { closeUserData, openUserData } from './lifecycle';

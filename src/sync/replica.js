@@ -1,6 +1,6 @@
+import { createMutex } from '../domain/mutex';
 import { createCache, createEmptyRecords } from './cache';
 import { describeItems } from './dependencies';
-import { createMutex } from './mutex';
 import { OPERATIONS } from './operations';
 import { createOutbox } from './outbox';
 import {
