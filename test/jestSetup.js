@@ -1,5 +1,8 @@
 import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import { Platform } from 'react-native';
+import avoidKabulMidnight from './avoidKabulMidnight';
+
+const MAX_EXPECTED_TEST_DURATION_MS = 30_000;
 
 jest.mock(
   'react-native-safe-area-context',
@@ -10,6 +13,8 @@ jest.mock(
 Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
 
 configure({ asyncUtilTimeout: 5000 });
+
+beforeEach(() => avoidKabulMidnight(MAX_EXPECTED_TEST_DURATION_MS));
 
 // The automatic cleanup yields to the event loop before it unmounts, so due timers would update
 // the tree outside act(). This hook is registered first and starts unmounting at once.
