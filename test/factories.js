@@ -165,6 +165,16 @@ export function buildBatch(overrides) {
   };
 }
 
+/** A dispatched batch from Herat to Kabul. */
+export function buildIncomingBatch(overrides) {
+  return buildBatch({
+    originBranchId: HERAT.id,
+    destBranchId: KABUL.id,
+    state: 'dispatched',
+    ...overrides,
+  });
+}
+
 export function buildExpense(overrides) {
   return {
     id: createId(),

@@ -22,14 +22,12 @@ export function normalizeError({ response }) {
   const fallbackCode = isTransientStatus(status)
     ? 'service_unavailable'
     : 'unknown';
-  return new AppError(
-    data?.code ?? ERROR_CODES_BY_STATUS[status] ?? fallbackCode,
-    {
-      status,
-      fields: data?.fields ?? undefined,
-      current: data?.current ?? undefined,
-    },
-  );
+  const code = data?.code ?? ERROR_CODES_BY_STATUS[status] ?? fallbackCode;
+  return new AppError(code, {
+    status,
+    fields: data?.fields ?? undefined,
+    current: data?.current ?? undefined,
+  });
 }
 
 /** Tells whether the server judged the request, so that a retry cannot help. */

@@ -28,12 +28,14 @@ test('a longer range becomes weeks, of which the first can be partial', () => {
   });
 });
 
-test.each([1, 32, 217, 218, 731])(
-  '%i days fit one chart and keep their sum',
-  count => {
-    const periods = groupNetByPeriod(buildDays(count));
+describe.each([1, 32, 217, 218, 731])('%i days', count => {
+  const periods = groupNetByPeriod(buildDays(count));
 
+  test('fit one chart', () => {
     expect(periods.length).toBeLessThanOrEqual(31);
+  });
+
+  test('keep their sum', () => {
     expect(periods.reduce((sum, { net }) => sum + net, 0)).toBe(count * 70);
-  },
-);
+  });
+});

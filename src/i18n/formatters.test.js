@@ -4,7 +4,7 @@ import i18n from './i18n';
 
 const NOW = Date.parse('2027-01-11T06:00:00Z');
 
-function createFor(language, calendar = 'gregorian') {
+function getFormatters(language, calendar = 'gregorian') {
   const t = i18n.getFixedT(language);
   return createFormatters({ t, language, calendar, getNow: () => NOW });
 }
@@ -15,25 +15,25 @@ describe('numbers', () => {
     ['fa-AF', '۱٬۲۳۴٬۵۶۸ افغانی'],
     ['ps', '۱٬۲۳۴٬۵۶۸ افغانۍ'],
   ])('money in %s is %s', (language, expected) => {
-    expect(createFor(language).formatMoney(1234568)).toBe(expected);
+    expect(getFormatters(language).formatMoney(1234568)).toBe(expected);
   });
 
   test('a Dari fraction has the Arabic decimal separator', () => {
-    expect(createFor('fa-AF').formatNumber(2.5)).toBe('۲٫۵');
+    expect(getFormatters('fa-AF').formatNumber(2.5)).toBe('۲٫۵');
   });
 
   test('a negative amount has a minus sign', () => {
-    expect(createFor('en').formatSignedNumber(-60000)).toBe('−60,000');
+    expect(getFormatters('en').formatSignedNumber(-60000)).toBe('−60,000');
   });
 
   test('a rate with a zero denominator is a dash', () => {
-    expect(createFor('en').formatPercent(null)).toBe('–');
+    expect(getFormatters('en').formatPercent(null)).toBe('–');
   });
 });
 
 describe('dates', () => {
   test('Dari shows the Afghan month name, not the Iranian one', () => {
-    expect(createFor('fa-AF', 'solar').formatDay('2027-01-11')).toBe(
+    expect(getFormatters('fa-AF', 'solar').formatDay('2027-01-11')).toBe(
       '۲۱ جدی ۱۴۰۵',
     );
   });
@@ -50,19 +50,19 @@ describe('dates', () => {
     ['2026-03-21', '1 Hamal 1405'],
     ['2028-03-20', '1 Hamal 1407'],
   ])('%s is %s', (isoDay, expected) => {
-    expect(createFor('en', 'solar').formatDay(isoDay)).toBe(expected);
+    expect(getFormatters('en', 'solar').formatDay(isoDay)).toBe(expected);
   });
 
   test.each([
     ['2027-01-10T19:29:59Z', 'Yesterday 23:59'],
     ['2027-01-10T19:30:00Z', 'Today 00:00'],
   ])('%s is %s in Kabul', (timestamp, expected) => {
-    expect(createFor('en').formatDateTime(timestamp)).toBe(expected);
+    expect(getFormatters('en').formatDateTime(timestamp)).toBe(expected);
   });
 });
 
 describe('left-to-right text in Pashto', () => {
-  const { formatCode, formatPhone } = createFor('ps');
+  const { formatCode, formatPhone } = getFormatters('ps');
 
   test('a phone number is isolated, in ASCII digits', () => {
     expect(formatPhone('+93701234567')).toBe('\u2066070 123 4567\u2069');
@@ -83,13 +83,13 @@ describe('left-to-right text in Pashto', () => {
 });
 
 test('a Pashto line of isolated parts starts with a right-to-left mark', () => {
-  expect(createFor('ps').joinParts('KBL-000123', 'Zahra')).toBe(
+  expect(getFormatters('ps').joinParts('KBL-000123', 'Zahra')).toBe(
     '\u200F\u2066KBL-000123\u2069، \u2066Zahra\u2069',
   );
 });
 
 test('an unknown error code has the general message', () => {
-  expect(createFor('en').formatError({ code: 'teapot' })).toBe(
+  expect(getFormatters('en').formatError({ code: 'teapot' })).toBe(
     'Something went wrong. Try again.',
   );
 });

@@ -1,8 +1,8 @@
 import { readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import openApi from '../../server/openapi.json';
-import dari from './locales/fa-AF';
 import en from './locales/en';
+import dari from './locales/fa-AF';
 import pashto from './locales/ps';
 
 const SOURCE_DIRECTORY = path.resolve('src');

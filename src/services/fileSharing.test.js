@@ -21,7 +21,7 @@ test('writes the text with its byte order mark as UTF-8', async () => {
   );
 });
 
-test('shares the file, and does not treat dismissal as a failure', async () => {
+test('opens the share sheet for the file with failOnCancel off', async () => {
   await fileSharing.shareCsv({ fileName: 'report.csv', text: 'date,net' });
   expect(Share.open).toHaveBeenLastCalledWith({
     url: 'file:///cache/report.csv',

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 import notifee, { EventType } from 'react-native-notify-kit';
 
+import { createMemoryStorage } from '../../test/memoryStorage';
 import { createPush } from './push';
 
 jest.mock('react-native-notify-kit', () =>
@@ -34,11 +35,7 @@ function emitEvent(registration, type, notification) {
 beforeEach(() => {
   jest.clearAllMocks();
   notifee.getInitialNotification.mockResolvedValue(null);
-  const values = new Map();
-  storage = {
-    getItem: async key => values.get(key) ?? null,
-    setItem: async (key, value) => values.set(key, value),
-  };
+  storage = createMemoryStorage();
   push = createPush(storage);
   handler = jest.fn();
 });

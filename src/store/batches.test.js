@@ -1,5 +1,6 @@
 import {
   buildBatch,
+  buildIncomingBatch,
   buildIncomingShipment,
   buildShipment,
   HERAT,
@@ -15,9 +16,9 @@ import {
 } from './batches';
 import { useRecordStore } from './recordStore';
 import { changeStatus } from './shipmentActions';
+import { getShipment } from './shipments';
 import { syncNow, useSyncStore } from './syncStore';
 
-const getShipment = id => useRecordStore.getState().shipments.get(id);
 const getBatch = id => useRecordStore.getState().batches.get(id);
 
 async function startWithQueuedBatch(otherShipments = []) {
@@ -44,10 +45,17 @@ test('adding a Pending shipment sets it to Waiting', async () => {
   });
 });
 
+test('dispatching a batch offline sets its shipments to In Transit', async () => {
+  const { shipment, batch } = await startWithQueuedBatch();
+
+  await dispatchBatch(batch.id);
+
+  expect(getShipment(shipment.id).status).toBe('in_transit');
+});
+
 test('a batch dispatched offline reaches the server', async () => {
   const { api, network, shipment, batch } = await startWithQueuedBatch();
   await dispatchBatch(batch.id);
-  expect(getShipment(shipment.id).status).toBe('in_transit');
 
   network.setConnected(true);
   await syncNow();
@@ -95,25 +103,30 @@ test('an empty batch cannot be dispatched', async () => {
   });
 });
 
-test('a shipment that is not received stays In Transit and is missing', async () => {
-  const shipments = [1, 2].map(() =>
-    buildIncomingShipment({ status: 'in_transit' }),
-  );
-  const ids = shipments.map(({ id }) => id);
-  const batch = buildBatch({
-    originBranchId: HERAT.id,
-    destBranchId: KABUL.id,
-    state: 'dispatched',
-    shipmentIds: ids,
+describe('receiving one of two shipments', () => {
+  async function receiveFirstShipment() {
+    const shipments = [1, 2].map(() =>
+      buildIncomingShipment({ status: 'in_transit' }),
+    );
+    const ids = shipments.map(({ id }) => id);
+    const batch = buildIncomingBatch({ shipmentIds: ids });
+    const { network } = await startTestSession({ shipments, batches: [batch] });
+    network.setConnected(false);
+    return { ids, counts: await receiveBatch(batch.id, [ids[0]]) };
+  }
+
+  test('leaves the other In Transit and missing', async () => {
+    const { ids } = await receiveFirstShipment();
+
+    expect(ids.map(getShipment)).toMatchObject([
+      { status: 'arrived', isMissing: false },
+      { status: 'in_transit', isMissing: true },
+    ]);
   });
-  const { network } = await startTestSession({ shipments, batches: [batch] });
-  network.setConnected(false);
 
-  const counts = await receiveBatch(batch.id, [ids[0]]);
+  test('returns the received and the missing count', async () => {
+    const { counts } = await receiveFirstShipment();
 
-  expect(counts).toEqual({ receivedCount: 1, missingCount: 1 });
-  expect(ids.map(getShipment)).toMatchObject([
-    { status: 'arrived', isMissing: false },
-    { status: 'in_transit', isMissing: true },
-  ]);
+    expect(counts).toEqual({ receivedCount: 1, missingCount: 1 });
+  });
 });

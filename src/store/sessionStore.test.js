@@ -67,21 +67,33 @@ test('signOut clears the cache and keeps the outbox', async () => {
   ]);
 });
 
-test('queued items wait for the user who made them', async () => {
-  const { api, network } = await startWithQueuedBooking();
-  await signOut();
-  network.setConnected(true);
+describe('after another user has signed in', () => {
+  async function switchUserWithQueuedBooking() {
+    const { api, network } = await startWithQueuedBooking();
+    await signOut();
+    network.setConnected(true);
+    await signInAs(OTHER_USER);
+    await syncNow();
+    return api;
+  }
 
-  await signInAs(OTHER_USER);
-  await syncNow();
-  expect(useSyncStore.getState().items).toEqual([]);
-  await signOut();
-  await signInAs(MANAGER);
-  await syncNow();
+  test("that user does not see the first user's queued items", async () => {
+    await switchUserWithQueuedBooking();
 
-  expect(api.listRequests('POST /shipments')).toMatchObject([
-    { user: { id: MANAGER.id } },
-  ]);
+    expect(useSyncStore.getState().items).toEqual([]);
+  });
+
+  test('a queued item is sent only by the user who made it', async () => {
+    const api = await switchUserWithQueuedBooking();
+
+    await signOut();
+    await signInAs(MANAGER);
+    await syncNow();
+
+    expect(api.listRequests('POST /shipments')).toMatchObject([
+      { user: { id: MANAGER.id } },
+    ]);
+  });
 });
 
 test('a response that arrives after sign-out is not stored', async () => {
@@ -99,7 +111,7 @@ test('a response that arrives after sign-out is not stored', async () => {
   expect(services.storage.values.size).toBe(0);
 });
 
-test('a refused refresh signs out and keeps the outbox', async () => {
+test('the outbox of an expired session is sent after the next sign-in', async () => {
   const { api, network } = await startWithQueuedBooking();
   api.revokeSessions();
 

@@ -6,7 +6,6 @@ import {
   DRIVER,
 } from '../../test/factories';
 import { endTestSession, startTestSession } from '../../test/session';
-import { useRecordStore } from './recordStore';
 import {
   changeReturnState,
   changeStatus,
@@ -16,34 +15,42 @@ import {
   recordPickup,
   updateShipment,
 } from './shipmentActions';
+import { getShipment } from './shipments';
 import { syncNow, useSyncStore } from './syncStore';
-
-const getShipment = id => useRecordStore.getState().shipments.get(id);
 
 afterEach(endTestSession);
 
 describe('createShipment', () => {
-  test('shows an offline booking with a temporary code', async () => {
+  async function bookOffline() {
     const { network } = await startTestSession();
     network.setConnected(false);
+    return { network, booking: await createShipment(buildShipmentValues()) };
+  }
 
-    const shipment = await createShipment(buildShipmentValues());
+  test('shows an offline booking with a temporary code', async () => {
+    const { booking } = await bookOffline();
 
-    expect(shipment).toMatchObject({ status: 'pending', isQueued: true });
-    expect(shipment.code).toMatch(/^TMP-[2-9A-Z]{10}$/);
+    expect(booking).toMatchObject({ status: 'pending', isQueued: true });
+    expect(booking.code).toMatch(/^TMP-[2-9A-Z]{10}$/);
   });
 
-  test('takes the server code after a reconnect and keeps the alias', async () => {
-    const { network } = await startTestSession();
-    network.setConnected(false);
-    const { id, code } = await createShipment(buildShipmentValues());
+  test("replaces the booking with the server's record after a reconnect", async () => {
+    const { network, booking } = await bookOffline();
 
     network.setConnected(true);
     await syncNow();
 
-    expect(getShipment(id).code).toMatch(/^KBL-/);
-    expect(getShipment(id).tempCode).toBe(code);
-    expect(getShipment(id).isQueued).toBeUndefined();
+    expect(getShipment(booking.id).code).toMatch(/^KBL-/);
+    expect(getShipment(booking.id).isQueued).toBeUndefined();
+  });
+
+  test('keeps the temporary code as an alias after a reconnect', async () => {
+    const { network, booking } = await bookOffline();
+
+    network.setConnected(true);
+    await syncNow();
+
+    expect(getShipment(booking.id).tempCode).toBe(booking.code);
   });
 });
 
@@ -121,26 +128,36 @@ describe('changeStatus', () => {
 });
 
 describe('changeStatuses', () => {
-  test('changes the eligible shipments and reports the others', async () => {
+  async function assignThreeArrivedAndOnePending() {
     const arrived = [1, 2, 3].map(() => buildIncomingShipment());
     const pending = buildShipment();
     const shipments = [...arrived, pending];
     const { api } = await startTestSession({ shipments });
     const ids = shipments.map(({ id }) => id);
-
     const plan = await changeStatuses(ids, 'assigned', {
       assigneeId: DRIVER.id,
     });
+    return { api, ids, pending, plan };
+  }
+
+  test('changes only the eligible shipments', async () => {
+    const { api, ids } = await assignThreeArrivedAndOnePending();
+
     await syncNow();
 
-    expect(plan.skipped).toEqual([
-      { id: pending.id, code: pending.code, reason: 'invalid_transition' },
-    ]);
     expect(ids.map(id => api.get('shipments', id).status)).toEqual([
       'assigned',
       'assigned',
       'assigned',
       'pending',
+    ]);
+  });
+
+  test('reports a skipped shipment with its reason', async () => {
+    const { pending, plan } = await assignThreeArrivedAndOnePending();
+
+    expect(plan.skipped).toEqual([
+      { id: pending.id, code: pending.code, reason: 'invalid_transition' },
     ]);
   });
 

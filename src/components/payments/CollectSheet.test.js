@@ -19,34 +19,34 @@ async function openSheet(overrides, options) {
   act(() => {
     openCollectSheet(shipment.id, options);
   });
-  return () => api.get('shipments', shipment.id);
+  return { api, id: shipment.id };
 }
 
-function expectPayments(getServerShipment, payments) {
+function waitForServerPayments({ api, id }, payments) {
   return waitFor(() =>
-    expect(getServerShipment().payments).toMatchObject(payments),
+    expect(api.get('shipments', id).payments).toMatchObject(payments),
   );
 }
 
 test('a part payment settles shipping before the item', async () => {
-  const getServerShipment = await openSheet();
+  const session = await openSheet();
 
   await enterText('Amount', '۳۰۰');
   await pressControl('Collect 300 AFN');
 
-  await expectPayments(getServerShipment, [
+  await waitForServerPayments(session, [
     { kind: 'item', amount: 50 },
     { kind: 'shipping', amount: 250 },
   ]);
 });
 
 test('choosing a kind collects only that kind', async () => {
-  const getServerShipment = await openSheet();
+  const session = await openSheet();
 
   await pressControl('Item', 'radio');
   await pressControl('Collect 950 AFN');
 
-  await expectPayments(getServerShipment, [{ kind: 'item', amount: 950 }]);
+  await waitForServerPayments(session, [{ kind: 'item', amount: 950 }]);
 });
 
 test("the receiver is not asked for the sender's shipping", async () => {
@@ -71,13 +71,13 @@ test('an amount above what is due is refused with the limit', async () => {
 });
 
 test('an online payment is sent with its reference', async () => {
-  const getServerShipment = await openSheet({ shippingCharge: 0 });
+  const session = await openSheet({ shippingCharge: 0 });
 
   await pressControl('Online', 'radio');
   await enterText('Reference', ' HP۴۴۱۲ ');
   await pressControl('Collect 950 AFN');
 
-  await expectPayments(getServerShipment, [
+  await waitForServerPayments(session, [
     { method: 'online', reference: 'HP4412' },
   ]);
 });
@@ -100,18 +100,13 @@ test('delivery is not offered before the shipment is out for delivery', async ()
 
 describe('when another phone collects while the sheet is open', () => {
   async function openSheetAndSyncPayment(amount) {
-    const shipment = buildIncomingShipment({
-      itemValue: 950,
+    const { api, id } = await openSheet({
+      status: 'arrived',
       shippingCharge: 0,
+      payer: 'sender',
     });
-    const { api } = await renderApp({ shipments: [shipment] });
-    act(() => {
-      openCollectSheet(shipment.id);
-    });
-    api.update('shipments', shipment.id, {
-      payments: [
-        buildPayment({ shipmentId: shipment.id, kind: 'item', amount }),
-      ],
+    api.update('shipments', id, {
+      payments: [buildPayment({ shipmentId: id, kind: 'item', amount })],
     });
     await act(syncNow);
   }

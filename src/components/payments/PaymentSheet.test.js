@@ -17,14 +17,11 @@ async function openSheet({
   paymentFields,
   ...options
 } = {}) {
-  const shipment = buildIncomingShipment({ status, itemValue: 100 });
-  const payment = buildPayment({ shipmentId: shipment.id, ...paymentFields });
-  const session = await renderApp({
-    shipments: [{ ...shipment, payments: [payment] }],
-    ...options,
-  });
+  const payments = [buildPayment(paymentFields)];
+  const shipment = buildIncomingShipment({ status, itemValue: 100, payments });
+  const session = await renderApp({ shipments: [shipment], ...options });
   act(() => {
-    showSheet(PaymentSheet, { payment });
+    showSheet(PaymentSheet, { payment: shipment.payments[0] });
   });
   return session;
 }

@@ -3,6 +3,7 @@ import {
   HERAT,
   KABUL,
   buildBatch,
+  buildIncomingBatch,
   buildIncomingShipment,
   buildShipment,
 } from '../../../test/factories';
@@ -19,15 +20,12 @@ import { useRecordStore } from '../../store/recordStore';
 afterEach(endTestSession);
 
 async function openBatch({
-  batchFields,
+  batch: emptyBatch,
   members = [],
   others = [],
   direction,
 }) {
-  const batch = buildBatch({
-    ...batchFields,
-    shipmentIds: members.map(({ id }) => id),
-  });
+  const batch = { ...emptyBatch, shipmentIds: members.map(({ id }) => id) };
   const session = await renderApp({
     batches: [batch],
     shipments: [
@@ -47,18 +45,14 @@ async function openBatch({
 }
 
 const openOutgoingBatch = options =>
-  openBatch({ ...options, direction: /Outgoing/ });
+  openBatch({ ...options, batch: buildBatch(), direction: /Outgoing/ });
 
 async function openIncomingBatch() {
   const members = [1, 2].map(() =>
     buildIncomingShipment({ status: 'in_transit' }),
   );
   await openBatch({
-    batchFields: {
-      originBranchId: HERAT.id,
-      destBranchId: KABUL.id,
-      state: 'dispatched',
-    },
+    batch: buildIncomingBatch(),
     members,
     direction: /Incoming/,
   });

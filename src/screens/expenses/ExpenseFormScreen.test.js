@@ -14,6 +14,7 @@ import {
 } from '../../../test/renderApp';
 import { endTestSession } from '../../../test/session';
 import { LIMITS } from '../../domain/rules';
+import { i18n } from '../../i18n';
 
 afterEach(endTestSession);
 
@@ -41,6 +42,18 @@ async function fillNewExpense(pickImage) {
   return session;
 }
 
+function pickDate(date) {
+  return act(async () =>
+    fireEvent(screen.getByTestId('date-picker'), 'confirm', date),
+  );
+}
+
+async function deleteOpenExpense() {
+  await pressControl('Delete');
+  await screen.findByText('Delete this expense?');
+  await pressControl('Delete');
+}
+
 async function openRefusedExpense() {
   const session = await fillNewExpense();
   session.api.failNext('POST /expenses', 422, 'validation_failed');
@@ -51,11 +64,7 @@ async function openRefusedExpense() {
 
 test('a future date from the picker is refused at the field', async () => {
   const { api } = await fillNewExpense();
-  fireEvent(
-    screen.getByTestId('date-picker'),
-    'confirm',
-    moment().add(2, 'days').toDate(),
-  );
+  await pickDate(moment().add(2, 'days').toDate());
 
   await pressControl('Save');
 
@@ -65,24 +74,32 @@ test('a future date from the picker is refused at the field', async () => {
   expect(api.listRequests('POST /expenses')).toEqual([]);
 });
 
-test('Dari shows an Afghan month name and sends a Gregorian date', async () => {
-  const { api } = await renderApp({ preferences: { language: 'fa-AF' } });
-  await openRoute('Expenses');
-  await pressControl('مصرف جدید');
-  await pressControl('تیل');
-  await enterText('مبلغ', '۲۵۰');
+describe('a date picked in Dari', () => {
+  async function fillExpenseInDari() {
+    const session = await renderApp({ preferences: { language: 'fa-AF' } });
+    await openRoute('Expenses');
+    await pressControl(i18n.t('expenses.new'));
+    await pressControl(i18n.t('expenses.categories.fuel'));
+    await enterText(i18n.t('common.amount'), '۲۵۰');
+    await pickDate(new Date(2025, 0, 10));
+    return session;
+  }
 
-  fireEvent(
-    screen.getByTestId('date-picker'),
-    'confirm',
-    new Date(2025, 0, 10),
-  );
-  expect(await screen.findByText('۲۱ جدی ۱۴۰۳')).toBeOnTheScreen();
-  await pressControl('ثبت');
+  test('is shown with its Afghan month name', async () => {
+    await fillExpenseInDari();
 
-  await waitFor(() =>
-    expect(api.list('expenses')).toMatchObject([{ date: '2025-01-10' }]),
-  );
+    expect(await screen.findByText('۲۱ جدی ۱۴۰۳')).toBeOnTheScreen();
+  });
+
+  test('is sent as a Gregorian date', async () => {
+    const { api } = await fillExpenseInDari();
+
+    await pressControl(i18n.t('common.save'));
+
+    await waitFor(() =>
+      expect(api.list('expenses')).toMatchObject([{ date: '2025-01-10' }]),
+    );
+  });
 });
 
 test('an expense is edited on its creation day', async () => {
@@ -99,9 +116,7 @@ test('an expense is edited on its creation day', async () => {
 test('an expense is deleted after a confirmation', async () => {
   const { api } = await openExpense();
 
-  await pressControl('Delete');
-  await screen.findByText('Delete this expense?');
-  await pressControl('Delete');
+  await deleteOpenExpense();
 
   await waitFor(() => expect(api.list('expenses')).toEqual([]));
 });
@@ -136,9 +151,7 @@ test('saving a refused expense sends the corrected one', async () => {
 test('deleting a refused expense leaves nothing to decide', async () => {
   await openRefusedExpense();
 
-  await pressControl('Delete');
-  await screen.findByText('Delete this expense?');
-  await pressControl('Delete');
+  await deleteOpenExpense();
 
   expect(
     await screen.findByText('No expenses in this period'),

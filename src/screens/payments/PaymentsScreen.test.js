@@ -8,11 +8,8 @@ import { getToday } from '../../store/syncStore';
 afterEach(endTestSession);
 
 async function openPayments(paymentFields) {
-  const shipment = buildShipment();
-  const payments = paymentFields.map(fields =>
-    buildPayment({ shipmentId: shipment.id, ...fields }),
-  );
-  await renderApp({ shipments: [{ ...shipment, payments }] });
+  const payments = paymentFields.map(buildPayment);
+  await renderApp({ shipments: [buildShipment({ payments })] });
   await openRoute('Payments');
 }
 
@@ -47,11 +44,9 @@ test('a filter with no match can be cleared', async () => {
 });
 
 test("an older range adds the server's subtotals to the cached payments", async () => {
-  const shipment = buildShipment();
-  const payment = buildPayment({ shipmentId: shipment.id, amount: 200 });
-  const { api } = await renderApp({
-    shipments: [{ ...shipment, payments: [payment] }],
-  });
+  const shipment = buildShipment({ payments: [buildPayment({ amount: 200 })] });
+  const [payment] = shipment.payments;
+  const { api } = await renderApp({ shipments: [shipment] });
   api.stub('GET /payments', {
     items: [{ ...payment, shipmentCode: shipment.code }],
     nextCursor: null,

@@ -85,8 +85,7 @@ test('the chip of an attention filter removes that filter', async () => {
 
 test('Clear filters leads from No results back to every shipment', async () => {
   const shipment = buildShipment();
-  const { api } = await renderShipments([shipment]);
-  api.stub('GET /shipments', { items: [], nextCursor: null });
+  await renderShipments([shipment]);
   await enterText('Search', 'nobody');
 
   await pressControl('Clear filters');

@@ -21,7 +21,6 @@ const listStatuses = shipments =>
 
 async function selectAll(shipments, options) {
   const session = await renderApp({ shipments, ...options });
-  session.api.stub('GET /shipments', { items: [], nextCursor: null });
   await openRoute('Shipments');
   fireEvent(screen.getAllByText(/^[A-Z]{3}-\d{6}$/)[0], 'longPress');
   await pressControl('Select all');
@@ -45,13 +44,21 @@ describe('selection', () => {
     ).toBeOnTheScreen();
   });
 
-  test('the header button starts a selection with nothing selected', async () => {
+  async function startEmptySelection() {
     await renderApp({ shipments: buildPendingShipments(2) });
     await openRoute('Shipments');
-
     await pressControl('Select shipments');
+  }
+
+  test('the header button starts a selection with nothing selected', async () => {
+    await startEmptySelection();
 
     expect(screen.getAllByRole('checkbox', { checked: false })).toHaveLength(2);
+  });
+
+  test('an empty selection cannot change status', async () => {
+    await startEmptySelection();
+
     expect(
       screen.getByRole('button', { name: 'Change status' }),
     ).toBeDisabled();
