@@ -6,7 +6,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import ErrorBoundary from './components/feedback/ErrorBoundary';
 import LaunchView from './components/feedback/LaunchView';
 import Toaster from './components/feedback/Toaster';
-import { FormattersProvider, LANGUAGES } from './i18n';
+import KeyboardFrame from './components/layout/KeyboardFrame';
+import { FormattersProvider, LANGUAGES, TranslationProvider } from './i18n';
 import RootNavigator from './navigation/RootNavigator';
 import ServicesProvider, { useServices } from './services/ServicesProvider';
 import {
@@ -30,13 +31,15 @@ function Appearance({ children }) {
   const isDark = (theme === 'system' ? systemTheme : theme) === 'dark';
   return (
     <ThemeProvider isDark={isDark} isRtl={isRtl}>
-      <FormattersProvider
-        language={language}
-        calendar={calendar}
-        getNow={getNow}
-      >
-        <layoutDirection.Root isRtl={isRtl}>{children}</layoutDirection.Root>
-      </FormattersProvider>
+      <TranslationProvider>
+        <FormattersProvider
+          language={language}
+          calendar={calendar}
+          getNow={getNow}
+        >
+          <layoutDirection.Root isRtl={isRtl}>{children}</layoutDirection.Root>
+        </FormattersProvider>
+      </TranslationProvider>
     </ThemeProvider>
   );
 }
@@ -79,10 +82,12 @@ export default function App({ services }) {
           <QueryClientProvider client={queryClient}>
             <Appearance>
               <StatusBar barStyle="light-content" />
-              <ErrorBoundary onError={services.crashReporter.recordError}>
-                <Startup />
-              </ErrorBoundary>
-              <Toaster />
+              <KeyboardFrame>
+                <ErrorBoundary onError={services.crashReporter.recordError}>
+                  <Startup />
+                </ErrorBoundary>
+                <Toaster />
+              </KeyboardFrame>
             </Appearance>
           </QueryClientProvider>
         </ServicesProvider>

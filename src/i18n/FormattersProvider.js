@@ -1,6 +1,6 @@
 import { createContext, useContext, useMemo } from 'react';
 import { createFormatters } from './formatters';
-import i18n from './i18n';
+import { useTranslation } from './TranslationProvider';
 
 const FormattersContext = createContext(null);
 
@@ -10,10 +10,11 @@ export default function FormattersProvider({
   getNow,
   children,
 }) {
-  const formatters = useMemo(() => {
-    const t = i18n.getFixedT(language);
-    return createFormatters({ t, language, calendar, getNow });
-  }, [language, calendar, getNow]);
+  const { t } = useTranslation();
+  const formatters = useMemo(
+    () => createFormatters({ t, language, calendar, getNow }),
+    [t, language, calendar, getNow],
+  );
   return <FormattersContext value={formatters}>{children}</FormattersContext>;
 }
 

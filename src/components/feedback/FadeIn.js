@@ -1,21 +1,9 @@
-import { useEffect, useState } from 'react';
 import { Animated } from 'react-native';
-import { TRANSITION_DURATION } from '../../theme';
+import useTransitionProgress from './useTransitionProgress';
 
 /** Fades and grows `children` into view when it mounts, for a success state. */
 export default function FadeIn({ children }) {
-  const [progress] = useState(() => new Animated.Value(0));
-
-  useEffect(() => {
-    const transition = Animated.timing(progress, {
-      toValue: 1,
-      duration: TRANSITION_DURATION,
-      useNativeDriver: true,
-    });
-    transition.start();
-    return () => transition.stop();
-  }, [progress]);
-
+  const progress = useTransitionProgress(true);
   const scale = progress.interpolate({
     inputRange: [0, 1],
     outputRange: [0.96, 1],

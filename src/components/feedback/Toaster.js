@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
-import { AccessibilityInfo, KeyboardAvoidingView, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { createThemedStyles, radius, spacing } from '../../theme';
@@ -57,28 +57,21 @@ export default function Toaster() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      pointerEvents="none"
-      style={styles.layer}
-    >
-      <View style={styles.area}>
-        <Toast
-          config={toastConfig}
-          position="bottom"
-          bottomOffset={insets.bottom + FOOTER_CLEARANCE}
-          swipeable={false}
-          // The library avoids the keyboard on iOS only.
-          avoidKeyboard={false}
-        />
-      </View>
-    </KeyboardAvoidingView>
+    <View pointerEvents="none" style={styles.layer}>
+      <Toast
+        config={toastConfig}
+        position="bottom"
+        bottomOffset={insets.bottom + FOOTER_CLEARANCE}
+        swipeable={false}
+        // `KeyboardFrame` avoids the keyboard; the library does so on iOS only.
+        avoidKeyboard={false}
+      />
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
   layer: { position: 'absolute', inset: 0, overflow: 'hidden' },
-  area: { flex: 1 },
   toast: {
     maxWidth: '92%',
     flexDirection: 'row',

@@ -1,20 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
-import { KeyboardAvoidingView } from 'react-native';
+import { View } from 'react-native';
 import { createThemedStyles } from '../../theme';
 
-/** The root of every screen. Edge-to-edge Android does not resize for the keyboard, so both platforms pad. */
+/** The root of every screen. */
 export default function Screen({ style, children }) {
   const styles = useStyles();
-  const isFocused = useIsFocused();
-  return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      enabled={isFocused}
-      style={[styles.screen, style]}
-    >
-      {children}
-    </KeyboardAvoidingView>
-  );
+  return <View style={[styles.screen, style]}>{children}</View>;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

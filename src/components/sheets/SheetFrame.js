@@ -1,11 +1,5 @@
-import { useEffect, useState } from 'react';
-import {
-  Animated,
-  Easing,
-  KeyboardAvoidingView,
-  Pressable,
-  View,
-} from 'react-native';
+import { memo, useEffect, useState } from 'react';
+import { Animated, Pressable, View } from 'react-native';
 import {
   Directions,
   GestureDetector,
@@ -14,48 +8,30 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../i18n';
 import { removeSheet } from '../../store/overlayStore';
-import {
-  TOUCH_TARGET,
-  TRANSITION_DURATION,
-  createThemedStyles,
-  radius,
-  spacing,
-} from '../../theme';
+import { TOUCH_TARGET, createThemedStyles, radius, spacing } from '../../theme';
 import { hideToast } from '../feedback/Toaster';
+import useTransitionProgress from '../feedback/useTransitionProgress';
 import useBackButton from '../useBackButton';
 import { SheetDirtyRefContext } from './SheetContext';
 import dismissSheets from './dismissSheets';
 
 const SLIDE_DISTANCE = 120;
 
-/** `progress` runs from 0 to 1 while `isOpening`. The sheet unmounts after it returns to 0. */
-function useTransition({ id, isOpen }) {
-  const [progress] = useState(() => new Animated.Value(0));
-  const [isOpening, setIsOpening] = useState(true);
-  useEffect(() => {
-    Animated.timing(progress, {
-      toValue: isOpen ? 1 : 0,
-      duration: TRANSITION_DURATION,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: true,
-    }).start(() => {
-      if (isOpen) {
-        setIsOpening(false);
-      } else {
-        removeSheet(id);
-      }
-    });
-  }, [id, isOpen, progress]);
-  return { progress, isOpening };
-}
+// The content does not render again when its sheet opens, closes or is covered.
+const SheetContent = memo(({ Component, props, onClose }) => (
+  <Component {...props} onClose={onClose} />
+));
 
 /** The backdrop and panel around one sheet. Backdrop, back button and a downward swipe dismiss it. */
 export default function SheetFrame({ sheet, isTop }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const { progress, isOpening } = useTransition(sheet);
-  const { Component, props, close, isDirtyRef } = sheet;
+  const { id, isOpen, Component, props, close, isDirtyRef } = sheet;
+  const [isOpening, setIsOpening] = useState(true);
+  const progress = useTransitionProgress(isOpen, () =>
+    isOpen ? setIsOpening(false) : removeSheet(id),
+  );
 
   // The previous action's toast would cover this sheet.
   useEffect(hideToast, []);
@@ -78,33 +54,31 @@ export default function SheetFrame({ sheet, isTop }) {
       aria-hidden={!isTop}
       style={[styles.backdrop, { opacity: progress, paddingTop: insets.top }]}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <Pressable
-          role="button"
-          aria-label={t('common.close')}
-          disabled={!sheet.isOpen}
-          onPress={dismiss}
-          style={styles.dismissArea}
-        />
-        <Animated.View
-          role="dialog"
-          onAccessibilityEscape={dismiss}
-          style={[
-            styles.panel,
-            !sheet.isOpen && styles.closingPanel,
-            { paddingBottom: insets.bottom, transform: [{ translateY }] },
-          ]}
-        >
-          <GestureDetector gesture={swipeDown}>
-            <View collapsable={false} style={styles.handleArea}>
-              <View style={styles.handle} />
-            </View>
-          </GestureDetector>
-          <SheetDirtyRefContext value={isDirtyRef}>
-            <Component {...props} onClose={close} />
-          </SheetDirtyRefContext>
-        </Animated.View>
-      </KeyboardAvoidingView>
+      <Pressable
+        role="button"
+        aria-label={t('common.close')}
+        disabled={!isOpen}
+        onPress={dismiss}
+        style={styles.dismissArea}
+      />
+      <Animated.View
+        role="dialog"
+        onAccessibilityEscape={dismiss}
+        style={[
+          styles.panel,
+          !isOpen && styles.closingPanel,
+          { paddingBottom: insets.bottom, transform: [{ translateY }] },
+        ]}
+      >
+        <GestureDetector gesture={swipeDown}>
+          <View collapsable={false} style={styles.handleArea}>
+            <View style={styles.handle} />
+          </View>
+        </GestureDetector>
+        <SheetDirtyRefContext value={isDirtyRef}>
+          <SheetContent Component={Component} props={props} onClose={close} />
+        </SheetDirtyRefContext>
+      </Animated.View>
       {/* Absorbs the second tap of a double tap, which would press a button or the backdrop. */}
       {isOpening && <View collapsable={false} style={styles.touchBlocker} />}
     </Animated.View>
@@ -118,7 +92,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     overflow: 'hidden',
     backgroundColor: colors.backdrop,
   },
-  fill: { flex: 1 },
   touchBlocker: { position: 'absolute', inset: 0 },
   dismissArea: { flexGrow: 1, minHeight: TOUCH_TARGET },
   panel: {
