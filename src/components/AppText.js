@@ -7,6 +7,7 @@ import {
 import {
   MAX_FONT_SCALE,
   arabicScriptTextStyles,
+  createThemedStyles,
   latinTextStyles,
   useTheme,
 } from '../theme';
@@ -42,7 +43,9 @@ export default function AppText({
   children,
   ...textProps
 }) {
-  const { colors, tones, isRtl } = useTheme();
+  const { isRtl } = useTheme();
+  const colorStyles = useColorStyles();
+  const toneStyles = useToneStyles();
   const textStyles = isRtl ? arabicScriptTextStyles : latinTextStyles;
   const isMixed =
     !isRtl && typeof children === 'string' && hasArabicScript(children);
@@ -53,7 +56,7 @@ export default function AppText({
       style={[
         textStyles[variant],
         isMixed && { lineHeight: arabicScriptTextStyles[variant].lineHeight },
-        { color: tone ? tones[tone].text : colors[color] },
+        tone ? toneStyles[tone] : colorStyles[color],
         isRtl ? styles.rtl : styles.ltr,
         isMixed && startsWithArabicScript(children) && styles.rtlInLtrLayout,
         isCentered && styles.centered,
@@ -64,6 +67,23 @@ export default function AppText({
     </Text>
   );
 }
+
+function createColorStyles(entries, getColor) {
+  return Object.fromEntries(
+    Object.entries(entries).map(([name, entry]) => [
+      name,
+      { color: getColor(entry) },
+    ]),
+  );
+}
+
+const useColorStyles = createThemedStyles(({ colors }) =>
+  createColorStyles(colors, color => color),
+);
+
+const useToneStyles = createThemedStyles(({ tones }) =>
+  createColorStyles(tones, tone => tone.text),
+);
 
 const styles = StyleSheet.create({
   // The layout's direction aligns the text, whatever script a name is written in.

@@ -6,6 +6,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Send from 'lucide-react-native/icons/send';
 import Truck from 'lucide-react-native/icons/truck';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../theme';
 
@@ -21,18 +22,26 @@ const DIRECTIONAL_ICONS = new Set([
 ]);
 
 /** Draws a lucide icon, mirrored in right-to-left layouts when it points somewhere. */
-export default function Icon({ icon: Glyph, size = 20, color = 'text', tone }) {
+function Icon({ icon: Glyph, size = 20, color = 'text', tone }) {
   const { colors, tones, isRtl } = useTheme();
-  return (
-    <View
-      aria-hidden
-      style={isRtl && DIRECTIONAL_ICONS.has(Glyph) && styles.mirrored}
-    >
-      <Glyph size={size} color={tone ? tones[tone].text : colors[color]} />
-    </View>
+  const glyph = (
+    <Glyph
+      size={size}
+      color={tone ? tones[tone].text : colors[color]}
+      style={styles.glyph}
+    />
+  );
+  // react-native-svg applies a transform in `style` to both its view and its drawing.
+  return isRtl && DIRECTIONAL_ICONS.has(Glyph) ? (
+    <View style={styles.mirrored}>{glyph}</View>
+  ) : (
+    glyph
   );
 }
 
+export default memo(Icon);
+
 const styles = StyleSheet.create({
+  glyph: { flexShrink: 0 },
   mirrored: { transform: [{ scaleX: -1 }] },
 });

@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, useTheme } from '../theme';
 import Icon from './Icon';
 
-export default function IconTile({ icon, tone = 'neutral', size = 40 }) {
+function IconTile({ icon, tone = 'neutral', size = 40 }) {
   const { tones } = useTheme();
   const tileStyle = {
     width: size,
@@ -15,6 +16,8 @@ export default function IconTile({ icon, tone = 'neutral', size = 40 }) {
     </View>
   );
 }
+
+export default memo(IconTile);
 
 const styles = StyleSheet.create({
   tile: {

@@ -7,6 +7,7 @@ import Truck from 'lucide-react-native/icons/truck';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import Warehouse from 'lucide-react-native/icons/warehouse';
+import { memo } from 'react';
 import { useTranslation } from '../i18n';
 import Badge from './Badge';
 
@@ -22,7 +23,7 @@ export const STATUS_ICONS = {
   returned: Undo2,
 };
 
-export default function StatusBadge({ status }) {
+function StatusBadge({ status }) {
   const { t } = useTranslation();
   return (
     <Badge
@@ -32,3 +33,5 @@ export default function StatusBadge({ status }) {
     />
   );
 }
+
+export default memo(StatusBadge);

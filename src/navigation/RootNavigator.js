@@ -5,7 +5,7 @@ import {
   useIsFocused,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import PushListener from '../components/notifications/PushListener';
 import SheetHost from '../components/sheets/SheetHost';
 import SyncNoticeListener from '../components/outbox/SyncNoticeListener';
@@ -23,9 +23,9 @@ const SCREEN_OPTIONS = { headerShown: false, freezeOnBlur: true };
 
 // `freezeOnBlur` leaves the screen directly under the focused one running.
 function ScreenFocusProvider({ children }) {
-  return (
-    <ScreenFocusContext value={useIsFocused()}>{children}</ScreenFocusContext>
-  );
+  // A change of focus renders the screen again, which must not delay the navigation.
+  const isFocused = useDeferredValue(useIsFocused());
+  return <ScreenFocusContext value={isFocused}>{children}</ScreenFocusContext>;
 }
 
 function renderScreenLayout({ children }) {

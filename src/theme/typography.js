@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 const TEXT_VARIANTS = {
   caption: { fontSize: 12, weight: 'Regular' },
   label: { fontSize: 12, weight: 'Bold' },
@@ -32,5 +34,7 @@ function createTextStyles({ family, lineHeightRatio }) {
   );
 }
 
-export const latinTextStyles = createTextStyles(LATIN_FONT);
-export const arabicScriptTextStyles = createTextStyles(ARABIC_SCRIPT_FONT);
+export const latinTextStyles = StyleSheet.create(createTextStyles(LATIN_FONT));
+export const arabicScriptTextStyles = StyleSheet.create(
+  createTextStyles(ARABIC_SCRIPT_FONT),
+);

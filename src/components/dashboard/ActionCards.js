@@ -5,6 +5,7 @@ import PackagePlus from 'lucide-react-native/icons/package-plus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import Send from 'lucide-react-native/icons/send';
 import Users from 'lucide-react-native/icons/users';
+import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTranslation } from '../../i18n';
@@ -59,7 +60,7 @@ function ActionCard({ label, icon, isPrimary, onPress }) {
 }
 
 /** The role's three most frequent actions, overlapping the header's lower edge. */
-export default function ActionCards() {
+function ActionCards() {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -81,6 +82,8 @@ export default function ActionCards() {
     </View>
   );
 }
+
+export default memo(ActionCards);
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: {

@@ -6,6 +6,7 @@ import PackageSearch from 'lucide-react-native/icons/package-search';
 import Truck from 'lucide-react-native/icons/truck';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserCheck from 'lucide-react-native/icons/user-check';
+import { memo } from 'react';
 import { useFormatters, useTranslation } from '../../i18n';
 import { useBatches } from '../../store/batches';
 import { useBranch } from '../../store/branches';
@@ -111,7 +112,7 @@ function RecentActivityList() {
   );
 }
 
-export default function ActivityCard() {
+function ActivityCard() {
   const { t } = useTranslation();
   return (
     <TabbedCard
@@ -131,3 +132,5 @@ export default function ActivityCard() {
     />
   );
 }
+
+export default memo(ActivityCard);

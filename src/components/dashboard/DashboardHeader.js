@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { memo } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormatters, useTranslation } from '../../i18n';
@@ -93,7 +94,7 @@ function NotificationsButton({ onPress }) {
   );
 }
 
-export default function DashboardHeader() {
+function DashboardHeader() {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -120,6 +121,8 @@ export default function DashboardHeader() {
     </View>
   );
 }
+
+export default memo(DashboardHeader);
 
 const useStyles = createThemedStyles(({ colors }) => ({
   header: {

@@ -1,12 +1,13 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo } from 'react';
 import { useFormatters, useTranslation } from '../../i18n';
 import { useSyncStore } from '../../store/syncStore';
 import Banner from './Banner';
 
 /** Shows that the phone is offline or that a change needs a decision. It opens the Sync screen. */
-export default function SyncBanner() {
+function SyncBanner() {
   const { t } = useTranslation();
   const { joinParts } = useFormatters();
   const navigation = useNavigation();
@@ -42,3 +43,5 @@ export default function SyncBanner() {
     />
   );
 }
+
+export default memo(SyncBanner);

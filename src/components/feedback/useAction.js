@@ -5,9 +5,9 @@ import { showToast } from './Toaster';
 
 /**
  * Returns `run(action)`, which awaits one action at a time and passes its failure to `onError`.
- * By default the failure is shown in a toast.
+ * By default the failure is shown in a toast. `isRunning` turns true after `indicatorDelay` ms.
  */
-export default function useAction(onError) {
+export default function useAction(onError, indicatorDelay = 0) {
   const { formatError } = useFormatters();
   const { crashReporter } = useServices();
   const isRunningRef = useRef(false);
@@ -29,12 +29,18 @@ export default function useAction(onError) {
       return;
     }
     isRunningRef.current = true;
-    setIsRunning(true);
+    let timer;
+    if (indicatorDelay > 0) {
+      timer = setTimeout(() => setIsRunning(true), indicatorDelay);
+    } else {
+      setIsRunning(true);
+    }
     try {
       await action();
     } catch (error) {
       handleError(error);
     } finally {
+      clearTimeout(timer);
       isRunningRef.current = false;
       setIsRunning(false);
     }

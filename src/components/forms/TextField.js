@@ -1,6 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../i18n';
 import { spacing } from '../../theme';
@@ -26,7 +26,7 @@ const KIND_PROPS = {
  * `kind` selects the keyboard and direction. A `lockReason` makes the field read-only and says why;
  * `isLocked` alone is for a group of fields that shows its reason once.
  */
-export default function TextField({
+function TextField({
   label,
   kind = 'text',
   icon,
@@ -96,6 +96,8 @@ export default function TextField({
     </FieldFrame>
   );
 }
+
+export default memo(TextField);
 
 const styles = StyleSheet.create({
   icon: { paddingStart: spacing.md },

@@ -4,6 +4,9 @@ import { parseForm } from '../../domain/validation';
 import useAction from '../feedback/useAction';
 import { SheetDirtyRefContext } from '../sheets/SheetContext';
 
+// A queued write ends sooner, so it neither flashes a spinner nor renders the form again.
+const SPINNER_DELAY = 150;
+
 const toFormError = ({ code, limit }) => ({ type: code, limit });
 
 function resolveFields(texts, { fieldRules }) {
@@ -29,7 +32,7 @@ export default function useValidatedForm(fieldRules, defaultTexts) {
     context: { fieldRules },
   });
   const [submitError, setSubmitError] = useState(null);
-  const { run, isRunning } = useAction(showSubmitError);
+  const { run, isRunning } = useAction(showSubmitError, SPINNER_DELAY);
   const isSavingRef = useRef(false);
   const sheetDirtyRef = useContext(SheetDirtyRefContext);
   const { isDirty } = form.formState;

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
+import { gapStyles } from './gapStyles';
 
 /** Children top to bottom. `gap` names a spacing token; `isFlexible` takes the free space. */
 export default function Column({
@@ -11,7 +11,7 @@ export default function Column({
   return (
     <View
       {...viewProps}
-      style={[{ gap: spacing[gap] }, isFlexible && styles.flexible, style]}
+      style={[gapStyles[gap], isFlexible && styles.flexible, style]}
     />
   );
 }

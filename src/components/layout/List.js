@@ -10,6 +10,9 @@ const getId = item => item.id;
 // Without this, a record that arrives at the top stays above the visible area.
 const NO_SCROLL_ANCHORING = { disabled: true };
 
+// The default measures two rows a render until the screen is full.
+const FIRST_RENDER = { initialDrawBatchSize: 8 };
+
 function RowGap() {
   return <View style={styles.rowGap} />;
 }
@@ -39,6 +42,7 @@ export default function List({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      overrideProps={FIRST_RENDER}
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={hasRowGaps ? RowGap : undefined}

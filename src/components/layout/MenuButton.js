@@ -1,10 +1,11 @@
 import Menu from 'lucide-react-native/icons/menu';
+import { memo } from 'react';
 import { useTranslation } from '../../i18n';
 import { showSheet } from '../../store/overlayStore';
 import MenuSheet from '../sheets/MenuSheet';
 import HeaderButton from './HeaderButton';
 
-export default function MenuButton() {
+function MenuButton() {
   const { t } = useTranslation();
   return (
     <HeaderButton
@@ -14,3 +15,5 @@ export default function MenuButton() {
     />
   );
 }
+
+export default memo(MenuButton);

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
+import { gapStyles } from './gapStyles';
 
 /** Children side by side. `gap` names a spacing token; `isSpread` pushes them to both ends. */
 export default function Row({
@@ -11,12 +11,7 @@ export default function Row({
   return (
     <View
       {...viewProps}
-      style={[
-        styles.row,
-        isSpread && styles.spread,
-        { gap: spacing[gap] },
-        style,
-      ]}
+      style={[styles.row, isSpread && styles.spread, gapStyles[gap], style]}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
   allocateAmount,
@@ -125,6 +125,7 @@ function CollectSheet({ openedShipment, side, onClose }) {
   const dueParts = getDueParts(openedShipment, side);
   const [kind, setKind] = useState(ALL_KINDS);
   const [isDeliveryChecked, setIsDeliveryChecked] = useState(false);
+  const isCollectedRef = useRef(false);
 
   const selectedParts = selectParts(dueParts, kind);
   const amountDue = sumAmounts(selectedParts);
@@ -164,6 +165,7 @@ function CollectSheet({ openedShipment, side, onClose }) {
       reference,
       markDelivered,
     });
+    isCollectedRef.current = true;
     showToast(
       t(
         markDelivered ? 'payments.collectedAndDelivered' : 'payments.collected',
@@ -176,7 +178,7 @@ function CollectSheet({ openedShipment, side, onClose }) {
   });
 
   const currentAmount = getCollectableAmount(shipment, side);
-  const isOwnChange = form.formState.isSubmitSuccessful || form.isSubmitting;
+  const isOwnChange = form.isSavingRef.current || isCollectedRef.current;
   if (currentAmount !== sumAmounts(dueParts) && !isOwnChange) {
     return <ChangedAmountSheet amount={currentAmount} onClose={onClose} />;
   }

@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useFormatters, useTranslation } from '../../i18n';
 import { isolateText } from '../../i18n/bidi';
 import { useBranch } from '../../store/branches';
-import { useShipmentTimeline } from '../../store/shipments';
+import { useShipment, useShipmentTimeline } from '../../store/shipments';
 import { createThemedStyles, radius, spacing, useTheme } from '../../theme';
 import AppText from '../AppText';
 import Column from '../layout/Column';
@@ -26,7 +27,7 @@ function getEventKey({ kind, from, to, returnState }) {
   return from === 'assigned' && to === 'arrived' ? 'unassigned' : to;
 }
 
-function TimelineRow({ event, branchNames, isLatest, isOldest }) {
+function TimelineRow({ event, origin, destination, isLatest, isOldest }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { tones, isRtl } = useTheme();
@@ -45,7 +46,8 @@ function TimelineRow({ event, branchNames, isLatest, isOldest }) {
       <Column isFlexible style={!isOldest && styles.spacedBody}>
         <AppText variant="smallStrong">
           {t(`shipmentDetail.events.${getEventKey(event)}`, {
-            ...branchNames,
+            origin,
+            destination,
             name: isPickup ? event.note : event.assigneeName,
           })}
         </AppText>
@@ -60,8 +62,14 @@ function TimelineRow({ event, branchNames, isLatest, isOldest }) {
   );
 }
 
-/** A shipment's events, newest first. */
-export default function Timeline({ shipment }) {
+const MemoizedRow = memo(TimelineRow);
+
+/**
+ * A shipment's events, newest first. It reads the current shipment itself: an earlier one would
+ * repeat its queued events beside their stored copies.
+ */
+export default function Timeline({ shipmentId }) {
+  const { shipment } = useShipment(shipmentId);
   const { formatBranchName } = useFormatters();
   const events = [...useShipmentTimeline(shipment)].reverse();
   const branchNames = {
@@ -71,10 +79,10 @@ export default function Timeline({ shipment }) {
   return (
     <View role="list">
       {events.map((event, index) => (
-        <TimelineRow
+        <MemoizedRow
           key={event.id}
           event={event}
-          branchNames={branchNames}
+          {...branchNames}
           isLatest={index === 0}
           isOldest={index === events.length - 1}
         />

@@ -1,26 +1,17 @@
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 
-import Card from '../../components/Card';
-import TabbedCard from '../../components/TabbedCard';
 import Banner from '../../components/feedback/Banner';
 import SyncBanner from '../../components/feedback/SyncBanner';
 import Header from '../../components/layout/Header';
 import Screen from '../../components/layout/Screen';
 import ScrollContent from '../../components/layout/ScrollContent';
-import ShipmentPayments from '../../components/payments/ShipmentPayments';
-import ReturnProgress from '../../components/returns/ReturnProgress';
-import ArrivalCard from '../../components/shipmentDetail/ArrivalCard';
 import BalanceCard from '../../components/shipmentDetail/BalanceCard';
-import BatchLink from '../../components/shipmentDetail/BatchLink';
 import BookedCard from '../../components/shipmentDetail/BookedCard';
 import DetailFooter from '../../components/shipmentDetail/DetailFooter';
 import HeaderActions from '../../components/shipmentDetail/HeaderActions';
-import PartiesCard from '../../components/shipmentDetail/PartiesCard';
-import ShipmentFacts from '../../components/shipmentDetail/ShipmentFacts';
+import LowerCards from '../../components/shipmentDetail/LowerCards';
 import ShipmentPlaceholder from '../../components/shipmentDetail/ShipmentPlaceholder';
 import SummaryCard from '../../components/shipmentDetail/SummaryCard';
-import Timeline from '../../components/shipmentDetail/Timeline';
-import { getPickupBlocker } from '../../domain/transitions';
 import { useFormatters, useTranslation } from '../../i18n';
 import { isolateText } from '../../i18n/bidi';
 import { useUser } from '../../store/sessionStore';
@@ -48,11 +39,6 @@ export default function ShipmentDetailScreen({ route }) {
 
   const isJustBooked =
     isNew && shipment.status === 'pending' && !shipment.hasSyncFailure;
-  const tabs = [
-    { value: 'timeline', content: <Timeline shipment={shipment} /> },
-    { value: 'payments', content: <ShipmentPayments shipment={shipment} /> },
-    { value: 'details', content: <ShipmentFacts shipment={shipment} /> },
-  ].map(tab => ({ ...tab, label: t(`shipmentDetail.tabs.${tab.value}`) }));
 
   return (
     <Screen>
@@ -73,17 +59,7 @@ export default function ShipmentDetailScreen({ route }) {
           />
         )}
         <BalanceCard shipment={shipment} />
-        {shipment.returnRecord && (
-          <Card title={t('shipmentDetail.return')}>
-            <ReturnProgress shipment={shipment} />
-          </Card>
-        )}
-        {!getPickupBlocker(shipment, user) && (
-          <ArrivalCard shipment={shipment} />
-        )}
-        <PartiesCard shipment={shipment} />
-        <BatchLink batchId={shipment.batchId} />
-        <TabbedCard tabs={tabs} />
+        <LowerCards shipment={shipment} user={user} />
       </ScrollContent>
       <DetailFooter shipment={shipment} user={user} />
     </Screen>
