@@ -17,10 +17,12 @@ from karwan.rules import Role, Status
 from karwan.settings import Settings
 from karwan.shipments.models import Payer
 from tests.database import create_database, delete_all_rows
-from tests.factories import ApiClient, Factory
-from tests.smtp import HOST, SmtpServer
+from tests.factories import NEW_PASSWORD, ApiClient, Factory
+from tests.network import HOST
+from tests.smtp import SmtpServer
 
-PASSWORD_INPUT = "a long password\n" * 2
+# The prompt asks for the password and its confirmation.
+PASSWORD_INPUT = f"{NEW_PASSWORD}\n" * 2
 
 
 @pytest.fixture(scope="session")
@@ -118,6 +120,16 @@ def create_shipment(factory, kabul_manager, herat):
 
 
 @pytest.fixture
+async def arrived_shipment(create_shipment):
+    return await create_shipment(status=Status.ARRIVED)
+
+
+@pytest.fixture
+async def assigned_shipment(create_shipment, herat_driver):
+    return await create_shipment(status=Status.ASSIGNED, assignee_id=herat_driver.user.id)
+
+
+@pytest.fixture
 async def unpaid_shipment(create_shipment, herat_driver):
     """Out for delivery in Herat; the receiver owes 500 for the item and 200 for shipping."""
     return await create_shipment(
@@ -139,13 +151,13 @@ def set_time(monkeypatch):
 
 @pytest.fixture
 def run_command(app, settings):
-    async def invoke(command_line, typed_input=PASSWORD_INPUT):
+    async def invoke_command(command_line):
         environment = {"DATABASE_URL": settings.database_url, "BCRYPT_ROUNDS": "4"}
         return await asyncio.to_thread(
-            CliRunner().invoke, cli.app, shlex.split(command_line), typed_input, environment
+            CliRunner().invoke, cli.app, shlex.split(command_line), PASSWORD_INPUT, environment
         )
 
-    return invoke
+    return invoke_command
 
 
 @pytest.fixture

@@ -1,12 +1,14 @@
 """Test data, written straight to the database so that a test can start in any state."""
 
 from datetime import timedelta
+from io import BytesIO
 from itertools import count
 from typing import Any
 from uuid import uuid4
 
 from fastapi import FastAPI
 from httpx import ASGITransport, AsyncClient
+from PIL import Image
 
 from karwan.auth.models import AuthSession
 from karwan.auth.passwords import hash_password
@@ -24,6 +26,7 @@ from karwan.users.models import User
 from karwan.wallet.models import EntryReason, WalletEntry
 
 PASSWORD = "correct horse battery"
+NEW_PASSWORD = "a new password"
 
 
 def build_shipment_body(destination: Branch, **overrides: Any) -> dict[str, Any]:
@@ -44,6 +47,12 @@ def build_shipment_body(destination: Branch, **overrides: Any) -> dict[str, Any]
         "payer": "sender",
         **overrides,
     }
+
+
+def build_image(image_format: str = "PNG", color: str = "white") -> bytes:
+    output = BytesIO()
+    Image.new("RGB", (40, 40), color).save(output, image_format)
+    return output.getvalue()
 
 
 class ApiClient(AsyncClient):

@@ -8,6 +8,7 @@ from sqlalchemy import select
 
 from karwan.dates import get_today
 from karwan.notifications.models import Notification
+from tests.factories import PASSWORD, build_shipment_body
 
 
 def get_error(response) -> tuple[int, str]:
@@ -19,9 +20,26 @@ def list_ids(records) -> list[str]:
     return [record["id"] if isinstance(record, dict) else str(record.id) for record in records]
 
 
+async def post_sign_in(client, identifier, password=PASSWORD):
+    return await client.post("/auth/login", json={"identifier": identifier, "password": password})
+
+
+async def put_employee(client, user, **overrides):
+    body = {"name": user.name, "phone": user.phone, "active": True}
+    return await client.put(f"/employees/{user.id}", json=body | overrides)
+
+
+async def post_shipment(client, destination, **overrides):
+    return await client.post("/shipments", json=build_shipment_body(destination, **overrides))
+
+
+async def post_shipment_action(client, shipment, action, **body):
+    return await client.post(f"/shipments/{shipment.id}/{action}", json=body)
+
+
 async def set_status(client, shipment, to, **fields):
     body = {"to": to, "version": shipment.version, **fields}
-    return await client.post(f"/shipments/{shipment.id}/status", json=body)
+    return await post_shipment_action(client, shipment, "status", **body)
 
 
 async def set_statuses(client, shipments, to, **fields):

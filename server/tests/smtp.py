@@ -3,7 +3,8 @@ from email import message_from_bytes, policy
 
 from aiosmtpd.controller import Controller
 
-HOST = "127.0.0.1"
+from tests.network import HOST
+
 REFUSED_ADDRESS = "refused@karwan.test"
 
 

@@ -23,15 +23,15 @@ async def members(factory, kabul_manager, herat, batch):
 
 
 @pytest.fixture
-def receive(herat_manager, batch):
-    async def receive_shipments(shipments):
+def receive_shipments(herat_manager, batch):
+    async def post_receive(shipments):
         ids = None if shipments is None else [str(shipment.id) for shipment in shipments]
         response = await herat_manager.post(
             f"/batches/{batch.id}/receive", json={"shipmentIds": ids}
         )
         return response.json()
 
-    return receive_shipments
+    return post_receive
 
 
 async def load_states(factory):
@@ -39,66 +39,72 @@ async def load_states(factory):
     return (await factory.execute(statement)).all()
 
 
-async def test_receiving_defaults_to_all(factory, members, receive):
-    result = await receive(None)
+async def test_receiving_sets_the_batch_to_received(members, receive_shipments):
+    result = await receive_shipments(None)
 
     assert result["batch"]["state"] == "received"
+
+
+async def test_receiving_defaults_to_all_members(factory, members, receive_shipments):
+    await receive_shipments(None)
+
     assert await load_states(factory) == [ARRIVED] * 3
 
 
-async def test_unlisted_shipment_stays_in_transit_and_is_flagged(factory, members, receive):
-    await receive(members[:2])
+async def test_unlisted_shipment_stays_in_transit_and_is_flagged(
+    factory, members, receive_shipments
+):
+    await receive_shipments(members[:2])
 
     assert await load_states(factory) == [ARRIVED, ARRIVED, MISSING]
 
 
-async def test_missing_shipments_notify_the_origin_once(factory, kabul_manager, members, receive):
-    await receive(members[:1])
-    await receive(members[1:2])
+async def test_missing_shipments_notify_the_origin_once(
+    factory, kabul_manager, members, receive_shipments
+):
+    await receive_shipments(members[:1])
+    await receive_shipments(members[1:2])
 
     notification = (await factory.execute(select(Notification))).scalar_one()
-    assert (notification.user_id, notification.kind, notification.params["count"]) == (
-        kabul_manager.user.id,
-        "shipments_missing",
-        2,
-    )
+    assert notification.user_id == kabul_manager.user.id
+    assert (notification.kind, notification.params["count"]) == ("shipments_missing", 2)
 
 
-async def test_missing_shipment_gets_a_timeline_row(factory, members, receive):
-    await receive(members[:2])
+async def test_missing_shipment_gets_an_event(factory, members, receive_shipments):
+    await receive_shipments(members[:2])
 
     statement = select(StatusEvent.shipment_id).where(StatusEvent.kind == EventKind.MISSING)
     assert (await factory.execute(statement)).scalar_one() == members[2].id
 
 
-async def test_missing_shipment_can_be_received_later(factory, members, receive):
-    await receive(members[:2])
+async def test_missing_shipment_can_be_received_later(factory, members, receive_shipments):
+    await receive_shipments(members[:2])
 
-    await receive(members[2:])
+    await receive_shipments(members[2:])
 
     assert await load_states(factory) == [ARRIVED] * 3
 
 
-async def test_later_receipt_keeps_the_first_time(members, receive):
-    first = await receive(members[:2])
+async def test_second_receive_keeps_the_first_received_time(members, receive_shipments):
+    first = await receive_shipments(members[:2])
 
-    second = await receive(None)
+    second = await receive_shipments(None)
 
     assert second["batch"]["receivedAt"] == first["batch"]["receivedAt"]
 
 
-async def test_delivered_member_is_left_alone(factory, batch, create_shipment, receive):
+async def test_delivered_member_is_unchanged(factory, batch, create_shipment, receive_shipments):
     await create_shipment(status=Status.DELIVERED, batch_id=batch.id)
 
-    await receive(None)
+    await receive_shipments(None)
 
     assert await load_states(factory) == [(Status.DELIVERED, False)]
 
 
-async def test_shipment_outside_the_batch_is_named(create_shipment, receive):
+async def test_shipment_outside_the_batch_is_skipped(create_shipment, receive_shipments):
     shipment = await create_shipment(status=Status.IN_TRANSIT)
 
-    result = await receive([shipment])
+    result = await receive_shipments([shipment])
 
     expected = {"id": str(shipment.id), "code": shipment.code, "reason": "not_in_batch"}
     assert result["skipped"] == [expected]

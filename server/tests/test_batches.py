@@ -28,12 +28,12 @@ async def post_batch(client, destination, **overrides):
     return await client.post("/batches", json=body)
 
 
-async def post_action(client, batch, action, *shipments):
+async def post_batch_action(client, batch, action, *shipments):
     body = {"shipmentIds": [str(shipment.id) for shipment in shipments]}
     return await client.post(f"/batches/{batch.id}/{action}", json=body)
 
 
-def get_reasons(response):
+def list_skip_reasons(response):
     return [shipment["reason"] for shipment in response.json()["skipped"]]
 
 
@@ -84,7 +84,7 @@ async def test_adding_a_pending_shipment_sets_it_to_waiting(
 ):
     shipment = await create_shipment()
 
-    await post_action(kabul_manager, batch, "add", shipment)
+    await post_batch_action(kabul_manager, batch, "add", shipment)
 
     result = await factory.execute(select(Shipment.status, Shipment.batch_id, Shipment.version))
     assert result.one() == (Status.WAITING, batch.id, 2)
@@ -93,14 +93,14 @@ async def test_adding_a_pending_shipment_sets_it_to_waiting(
 async def test_adding_a_waiting_shipment_keeps_its_version(kabul_manager, batch, create_shipment):
     shipment = await create_shipment(status=Status.WAITING)
 
-    response = await post_action(kabul_manager, batch, "add", shipment, shipment)
+    response = await post_batch_action(kabul_manager, batch, "add", shipment, shipment)
 
     expected = [{"id": str(shipment.id), "previousVersion": 1, "version": 1}]
     assert response.json()["changed"] == expected
 
 
 async def test_adding_a_member_again_is_ignored(kabul_manager, batch, member):
-    result = (await post_action(kabul_manager, batch, "add", member)).json()
+    result = (await post_batch_action(kabul_manager, batch, "add", member)).json()
 
     assert (result["changed"], result["skipped"]) == ([], [])
 
@@ -117,9 +117,9 @@ async def test_each_refused_shipment_has_a_reason(
         "in_other_batch": await create_shipment(status=Status.WAITING, batch_id=other_batch.id),
     }
 
-    response = await post_action(kabul_manager, batch, "add", *shipments.values())
+    response = await post_batch_action(kabul_manager, batch, "add", *shipments.values())
 
-    assert get_reasons(response) == list(shipments)
+    assert list_skip_reasons(response) == list(shipments)
 
 
 async def test_concurrent_additions_put_a_shipment_in_one_batch(
@@ -129,37 +129,42 @@ async def test_concurrent_additions_put_a_shipment_in_one_batch(
     batches = [await factory.create_batch(kabul_manager.user, herat) for _ in range(4)]
 
     responses = await asyncio.gather(
-        *(post_action(kabul_manager, batch, "add", shipment) for batch in batches)
+        *(post_batch_action(kabul_manager, batch, "add", shipment) for batch in batches)
     )
 
-    assert sorted(map(get_reasons, responses)) == [[], *[["in_other_batch"]] * 3]
+    assert sorted(map(list_skip_reasons, responses)) == [[]] + [["in_other_batch"]] * 3
 
 
-async def test_batch_takes_more_shipments_than_a_bulk_change(factory, kabul_manager, herat, batch):
+async def test_batch_size_is_not_bound_by_the_bulk_limit(factory, kabul_manager, herat, batch):
     shipments = await factory.create_shipments(kabul_manager.user, herat, LIMITS.bulk_size + 1)
 
-    response = await post_action(kabul_manager, batch, "add", *shipments)
+    response = await post_batch_action(kabul_manager, batch, "add", *shipments)
 
     assert len(response.json()["batch"]["shipmentIds"]) == len(shipments)
 
 
 async def test_removed_shipment_stays_waiting(factory, kabul_manager, batch, member):
-    await post_action(kabul_manager, batch, "remove", member)
+    await post_batch_action(kabul_manager, batch, "remove", member)
 
     result = await factory.execute(select(Shipment.status, Shipment.batch_id))
     assert result.one() == (Status.WAITING, None)
 
 
 async def test_removing_a_non_member_is_skipped(kabul_manager, batch, create_shipment):
-    response = await post_action(kabul_manager, batch, "remove", await create_shipment())
+    response = await post_batch_action(kabul_manager, batch, "remove", await create_shipment())
 
-    assert get_reasons(response) == ["not_in_batch"]
+    assert list_skip_reasons(response) == ["not_in_batch"]
+
+
+async def test_deleted_batch_is_not_found(kabul_manager, batch, member):
+    await kabul_manager.delete(f"/batches/{batch.id}")
+
+    assert (await kabul_manager.get(f"/batches/{batch.id}")).status_code == 404
 
 
 async def test_deleting_a_batch_detaches_its_shipments(factory, kabul_manager, batch, member):
     await kabul_manager.delete(f"/batches/{batch.id}")
 
-    assert (await kabul_manager.get(f"/batches/{batch.id}")).status_code == 404
     assert (await factory.execute(select(Shipment.batch_id))).scalar_one() is None
 
 
@@ -169,18 +174,23 @@ async def test_dispatched_batch_cannot_be_deleted(factory, kabul_manager, herat)
     assert (await kabul_manager.delete(f"/batches/{batch.id}")).json()["code"] == "batch_not_open"
 
 
+async def test_dispatch_sets_the_batch_to_dispatched(kabul_manager, batch, member):
+    response = await post_batch_action(kabul_manager, batch, "dispatch")
+
+    assert response.json()["batch"]["state"] == "dispatched"
+
+
 async def test_dispatch_sets_members_in_transit(factory, kabul_manager, batch, member):
-    response = await post_action(kabul_manager, batch, "dispatch")
+    await post_batch_action(kabul_manager, batch, "dispatch")
 
     result = await factory.execute(select(Shipment.status, Shipment.batch_id))
     assert result.one() == (Status.IN_TRANSIT, batch.id)
-    assert response.json()["batch"]["state"] == "dispatched"
 
 
 async def test_dispatch_notifies_the_destination(
     factory, kabul_manager, kabul_supervisor, herat_manager, batch, member
 ):
-    await post_action(kabul_manager, batch, "dispatch")
+    await post_batch_action(kabul_manager, batch, "dispatch")
 
     result = await factory.execute(select(Notification.user_id, Notification.kind))
     assert result.all() == [(herat_manager.user.id, "batch_dispatched")]
@@ -189,25 +199,29 @@ async def test_dispatch_notifies_the_destination(
 async def test_dispatch_syncs_the_batch_to_both_branches(
     factory, kabul_manager, kabul, herat, batch, member
 ):
-    await post_action(kabul_manager, batch, "dispatch")
+    await post_batch_action(kabul_manager, batch, "dispatch")
 
     result = await factory.execute(select(Change.feed_id).where(Change.entity == Entity.BATCH))
     assert set(result.scalars()) == {kabul.id, herat.id}
 
 
 async def test_empty_batch_cannot_be_dispatched(kabul_manager, batch):
-    assert (await post_action(kabul_manager, batch, "dispatch")).json()["code"] == "batch_empty"
+    assert (await post_batch_action(kabul_manager, batch, "dispatch")).json()[
+        "code"
+    ] == "batch_empty"
 
 
 @pytest.mark.parametrize("action", ["add", "remove", "dispatch"])
 async def test_dispatched_batch_refuses_origin_actions(kabul_manager, batch, member, action):
-    await post_action(kabul_manager, batch, "dispatch")
+    await post_batch_action(kabul_manager, batch, "dispatch")
 
-    response = await post_action(kabul_manager, batch, action, member)
+    response = await post_batch_action(kabul_manager, batch, action, member)
 
     assert response.json()["code"] == "batch_not_open"
 
 
 @pytest.mark.parametrize("action", ["add", "remove", "dispatch"])
 async def test_destination_cannot_take_origin_actions(herat_manager, batch, member, action):
-    assert (await post_action(herat_manager, batch, action, member)).json()["code"] == "origin_only"
+    assert (await post_batch_action(herat_manager, batch, action, member)).json()[
+        "code"
+    ] == "origin_only"

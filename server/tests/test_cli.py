@@ -2,14 +2,10 @@ import json
 
 import pytest
 
-from tests.helpers import get_error
+from tests.factories import NEW_PASSWORD
+from tests.helpers import get_error, post_sign_in
 
 CREATE_USER = "create-user --username Laila --name 'Laila Azizi' --phone 0701234567"
-
-
-async def sign_in(client, username):
-    body = {"identifier": username, "password": "a long password"}
-    return await client.post("/auth/login", json=body)
 
 
 async def test_migrate_is_repeatable(run_command):
@@ -28,14 +24,23 @@ async def test_new_branch_syncs_with_its_translations(run_command, kabul_manager
 async def test_created_user_can_sign_in(run_command, anonymous, kabul):
     await run_command(f"{CREATE_USER} --role manager --branch kbl")
 
-    assert (await sign_in(anonymous, "laila")).json()["user"]["branchId"] == str(kabul.id)
+    response = await post_sign_in(anonymous, "laila", NEW_PASSWORD)
+
+    assert response.json()["user"]["branchId"] == str(kabul.id)
 
 
-async def test_password_reset_signs_the_user_out(run_command, anonymous, kabul_manager):
+async def test_password_reset_signs_the_user_out(run_command, kabul_manager):
     await run_command(f"reset-password {kabul_manager.user.username}")
 
     assert get_error(await kabul_manager.get("/me")) == (401, "invalid_token")
-    assert (await sign_in(anonymous, kabul_manager.user.username)).status_code == 200
+
+
+async def test_password_reset_sets_the_new_password(run_command, anonymous, kabul_manager):
+    username = kabul_manager.user.username
+
+    await run_command(f"reset-password {username}")
+
+    assert (await post_sign_in(anonymous, username, NEW_PASSWORD)).status_code == 200
 
 
 @pytest.mark.parametrize(

@@ -68,13 +68,13 @@ async def test_assignment_after_the_range_is_not_overdue_in_it(create_assignment
     assert (await load_driver(DateRange(day, day))).overdue == 0
 
 
-async def test_driver_without_work_has_no_rate_or_hours(herat_driver, load_driver):
+async def test_driver_without_assignments_has_no_rate_or_hours(herat_driver, load_driver):
     driver = await load_driver()
 
     assert (driver.completion_rate, driver.average_delivery_hours) == (None, None)
 
 
-async def test_delivery_hours_run_from_the_last_assignment(create_assignment, load_driver):
+async def test_delivery_hours_are_measured_from_the_last_assignment(create_assignment, load_driver):
     now = get_now()
     for hours in (2, 4):
         assigned_at = now - timedelta(hours=hours)
@@ -146,7 +146,7 @@ async def test_delivery_does_not_count_for_the_origin(create_assignment, kabul, 
     assert (await load_totals(kabul)).delivered == 0
 
 
-async def test_company_totals_add_up_the_branches(
+async def test_company_totals_sum_the_branches(
     factory, create_assignment, herat_manager, kabul, load_totals
 ):
     await create_assignment(Status.DELIVERED)

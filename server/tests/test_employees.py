@@ -7,6 +7,7 @@ from karwan.auth.passwords import verify_password
 from karwan.rules import Status
 from karwan.users.models import User
 from tests.factories import PASSWORD
+from tests.helpers import put_employee
 
 
 async def post_employee(client, **overrides):
@@ -21,16 +22,11 @@ async def post_employee(client, **overrides):
     return await client.post("/employees", json=body | overrides)
 
 
-async def put_employee(client, user, **overrides):
-    body = {"name": user.name, "phone": user.phone, "active": True}
-    return await client.put(f"/employees/{user.id}", json=body | overrides)
-
-
 def get_ids(response, key="id"):
     return {item[key] for item in response.json()["items"]}
 
 
-async def test_manager_lists_only_the_own_branch(herat_manager, herat_driver, kabul_manager):
+async def test_manager_lists_only_their_branch(herat_manager, herat_driver, kabul_manager):
     response = await herat_manager.get("/employees")
 
     assert get_ids(response) == {str(herat_manager.user.id), str(herat_driver.user.id)}
@@ -55,12 +51,12 @@ async def test_performance_lists_the_drivers(herat_manager, herat_driver):
     assert get_ids(response, "userId") == {str(herat_driver.user.id)}
 
 
-async def test_new_employee_joins_the_branch_of_the_manager(herat_manager, herat):
+async def test_new_employee_has_the_branch_of_the_manager(herat_manager, herat):
     assert (await post_employee(herat_manager)).json()["branchId"] == str(herat.id)
 
 
 @pytest.mark.parametrize("role", ["manager", "admin"])
-async def test_manager_cannot_create_a_higher_role(herat_manager, role):
+async def test_manager_cannot_create_a_manager_or_administrator(herat_manager, role):
     assert list((await post_employee(herat_manager, role=role)).json()["fields"]) == ["role"]
 
 

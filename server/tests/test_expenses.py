@@ -39,12 +39,12 @@ async def test_expense_writes_no_wallet_entry(kabul_manager, expense):
     ("now", "expected_code"),
     [(LAST_SECOND_OF_CREATION_DAY, "future_date"), ("2027-01-10T20:00:00Z", None)],
 )
-async def test_future_dates_are_judged_in_kabul(kabul_manager, set_time, now, expected_code):
+async def test_future_date_check_uses_the_kabul_day(kabul_manager, set_time, now, expected_code):
     set_time(now)
 
-    assert (await post_expense(kabul_manager, date="2027-01-11")).json().get(
-        "code"
-    ) == expected_code
+    response = await post_expense(kabul_manager, date="2027-01-11")
+
+    assert response.json().get("code") == expected_code
 
 
 async def test_solar_hijri_date_is_refused(kabul_manager):
@@ -99,12 +99,19 @@ async def test_expense_is_locked_after_its_creation_day(kabul_manager, expense, 
 
 
 @pytest.mark.parametrize(("role", "expected_status"), [(Role.MANAGER, 200), (Role.SUPERVISOR, 403)])
-async def test_only_a_manager_edits_a_colleagues_expense(
+async def test_only_a_manager_edits_another_users_expense(
     factory, kabul, expense, role, expected_status
 ):
-    colleague = await factory.create_client(role, kabul)
+    client = await factory.create_client(role, kabul)
 
-    assert (await put_expense(colleague, expense, at=CREATED_AT)).status_code == expected_status
+    assert (await put_expense(client, expense, at=CREATED_AT)).status_code == expected_status
+
+
+async def test_edit_keeps_an_audit_row(factory, kabul_supervisor, expense):
+    await put_expense(kabul_supervisor, expense, amount=300, at=CREATED_AT)
+
+    audit = (await factory.execute(select(ExpenseAudit))).scalar_one()
+    assert (audit.action, audit.previous_values["amount"]) == ("edited", 250)
 
 
 async def test_deletion_keeps_an_audit_row(factory, kabul_manager):

@@ -34,15 +34,21 @@ async def test_handover_writes_no_wallet_entry(herat_manager, payments):
     assert await get_entries(herat_manager) == [("collection", 200), ("collection", 500)]
 
 
-async def test_handover_syncs_with_only_its_listed_payments_marked(herat_manager, payments):
+async def test_handover_syncs_to_its_branch(herat_manager, payments):
     cursor = (await get_json(herat_manager, "/sync"))["cursor"]
 
     handover = (await post_handover(herat_manager, payments[:1], 500)).json()
 
-    changes = await get_json(herat_manager, "/sync", {"cursor": cursor})
-    assert changes["handovers"] == [handover]
-    synced_payments = changes["shipments"][0]["payments"]
-    assert [payment["handoverId"] for payment in synced_payments] == [handover["id"], None]
+    assert (await get_json(herat_manager, "/sync", {"cursor": cursor}))["handovers"] == [handover]
+
+
+async def test_only_listed_payments_sync_with_the_handover_id(herat_manager, payments):
+    cursor = (await get_json(herat_manager, "/sync"))["cursor"]
+
+    handover = (await post_handover(herat_manager, payments[:1], 500)).json()
+
+    [shipment] = (await get_json(herat_manager, "/sync", {"cursor": cursor}))["shipments"]
+    assert [payment["handoverId"] for payment in shipment["payments"]] == [handover["id"], None]
 
 
 async def test_payment_is_handed_over_once(herat_manager, payments):
@@ -53,7 +59,7 @@ async def test_payment_is_handed_over_once(herat_manager, payments):
     assert get_error(response) == (422, "payment_already_handed_over")
 
 
-async def test_payment_voided_in_the_meantime_is_not_expected(herat_manager, payments):
+async def test_voided_payment_is_excluded_from_the_expected_amount(herat_manager, payments):
     await post_void(herat_manager, payments[1])
 
     handover = (await post_handover(herat_manager, payments, 700)).json()
@@ -77,7 +83,7 @@ async def test_cash_of_another_driver_is_refused(factory, herat, herat_manager, 
     assert list(response.json()["fields"]) == ["paymentIds"]
 
 
-async def test_other_branch_cannot_take_the_cash(kabul_manager, payments):
+async def test_other_branch_cannot_record_the_handover(kabul_manager, payments):
     response = await post_handover(kabul_manager, payments, 700)
 
     assert list(response.json()["fields"]) == ["paymentIds"]
@@ -85,8 +91,7 @@ async def test_other_branch_cannot_take_the_cash(kabul_manager, payments):
 
 async def test_history_is_filtered_by_driver(herat_manager, payments):
     handover = (await post_handover(herat_manager, payments, 700)).json()
+    driver_filter = {"driverId": handover["driverId"]}
 
-    assert await get_items(herat_manager, "/handovers", {"driverId": handover["driverId"]}) == [
-        handover
-    ]
+    assert await get_items(herat_manager, "/handovers", driver_filter) == [handover]
     assert await get_items(herat_manager, "/handovers", {"driverId": str(uuid4())}) == []

@@ -14,6 +14,7 @@ from karwan.mail.rendering import render_message
 from karwan.rules import Language, Role
 from karwan.sync.models import Change
 from tests.factories import build_shipment_body
+from tests.helpers import post_shipment
 
 
 @pytest.fixture
@@ -36,9 +37,9 @@ async def load_summary(factory):
 
 async def test_summary_reports_yesterday_in_kabul(factory, engine, recipient, create_shipment):
     midnight = get_day_start(get_today())
-    for amount, moment in ((100, midnight - timedelta(seconds=1)), (200, midnight)):
-        shipment = await create_shipment(created_at=moment)
-        await factory.create_payment(recipient, shipment, amount, at=moment)
+    for amount, timestamp in ((100, midnight - timedelta(seconds=1)), (200, midnight)):
+        shipment = await create_shipment(created_at=timestamp)
+        await factory.create_payment(recipient, shipment, amount, at=timestamp)
 
     await queue_daily_summaries(engine)
 
@@ -89,9 +90,9 @@ async def test_rows_are_pruned_only_after_their_retention(
     assert has_rows == [True, False]
 
 
-async def test_phone_behind_the_pruned_log_gets_a_snapshot(factory, engine, kabul_manager, herat):
+async def test_cursor_in_the_pruned_log_gets_a_snapshot(factory, engine, kabul_manager, herat):
     cursor = (await kabul_manager.get("/sync")).json()["cursor"]
-    await kabul_manager.post("/shipments", json=build_shipment_body(herat))
+    await post_shipment(kabul_manager, herat)
     await set_age(factory, Change.created_at, timedelta(days=31))
 
     await prune_expired_rows(engine)

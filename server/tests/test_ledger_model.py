@@ -30,7 +30,7 @@ SEED = 1405
 SHIPMENT_COUNT = 2
 CHARGES = {"item": 500, "shipping": 200}
 PAYOUT_TRANSITIONS = {("requested", "approved"), ("requested", "rejected"), ("approved", "paid")}
-# Multiples of 50 often land exactly on a limit.
+# Multiples of 50 often equal a limit exactly.
 AMOUNTS = st.integers(1, 6).map(lambda multiple: multiple * 50)
 
 
@@ -47,7 +47,7 @@ class LedgerMachine(RuleBasedStateMachine):
         self.payments = []
         self.payouts = []
         # The range stays valid when a run crosses midnight.
-        self.range = {"from": get_today().isoformat()}
+        self.date_range = {"from": get_today().isoformat()}
         self.run_coroutine(self.create_records(factory))
 
     def run_coroutine(self, coroutine):
@@ -77,10 +77,9 @@ class LedgerMachine(RuleBasedStateMachine):
 
     @property
     def balance(self):
-        debited = sum_amounts(self.payouts, state="approved") + sum_amounts(
-            self.payouts, state="paid"
-        )
-        return self.revenue - debited
+        approved = sum_amounts(self.payouts, state="approved")
+        paid = sum_amounts(self.payouts, state="paid")
+        return self.revenue - approved - paid
 
     @property
     def available(self):
@@ -136,10 +135,10 @@ class LedgerMachine(RuleBasedStateMachine):
 
     @invariant()
     def check_figures(self):
-        dashboard = self.run_coroutine(get_json(self.manager, "/dashboard", self.range))
-        report = self.run_coroutine(get_json(self.manager, "/reports", self.range))
-        summary = self.run_coroutine(get_summary(self.manager, self.range))
-        payment_rows = self.run_coroutine(get_payment_rows(self.manager, self.range))
+        dashboard = self.run_coroutine(get_json(self.manager, "/dashboard", self.date_range))
+        report = self.run_coroutine(get_json(self.manager, "/reports", self.date_range))
+        summary = self.run_coroutine(get_summary(self.manager, self.date_range))
+        payment_rows = self.run_coroutine(get_payment_rows(self.manager, self.date_range))
         assert dashboard["walletBalance"] == self.balance
         assert dashboard["revenue"] == report["revenue"]
         assert report["revenue"]["total"] == int(summary["Revenue"]) == self.revenue

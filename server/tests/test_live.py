@@ -15,10 +15,11 @@ from karwan.main import create_app
 from karwan.rules import Role
 from karwan.users.models import User
 from karwan.users.service import record_user_change
-from tests.helpers import set_status
+from tests.helpers import put_employee, set_status
+from tests.network import HOST, receive_message_type
 
 TIMEOUT_SECONDS = 10
-SILENCE_SECONDS = 0.3
+IDLE_TIMEOUT_SECONDS = 0.3
 TERMINATE_LISTENER = text("""
     SELECT pg_terminate_backend(pid) FROM pg_stat_activity
     WHERE datname = current_database() AND query LIKE 'LISTEN%'
@@ -29,8 +30,8 @@ TERMINATE_LISTENER = text("""
 async def live_url(app, settings):
     """A second worker: writes go through `app`, so only PostgreSQL connects the two."""
     server = uvicorn.Server(uvicorn.Config(create_app(settings), log_config=None))
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        url = f"ws://127.0.0.1:{listener.getsockname()[1]}/live"
+    with socket.create_server((HOST, 0)) as listener:
+        url = f"ws://{HOST}:{listener.getsockname()[1]}/live"
         task = asyncio.create_task(server.serve([listener]))
         yield url
         server.should_exit = True
@@ -50,20 +51,16 @@ async def open_socket(live_url):
 
 
 @pytest.fixture
-def subscribe(open_socket):
+def open_subscription(open_socket):
     async def open_ready_socket(client):
         websocket = await open_socket(json.dumps({"token": client.access_token}))
-        assert await receive_type(websocket) == "ready"
+        assert await receive_message_type(websocket, TIMEOUT_SECONDS) == "ready"
         # The worker announces a change when its listener first connects.
         with suppress(TimeoutError):
-            await receive_type(websocket, SILENCE_SECONDS)
+            await receive_message_type(websocket, IDLE_TIMEOUT_SECONDS)
         return websocket
 
     return open_ready_socket
-
-
-async def receive_type(websocket, timeout_seconds=TIMEOUT_SECONDS):
-    return json.loads(await asyncio.wait_for(websocket.recv(), timeout_seconds))["type"]
 
 
 async def get_close_code(websocket):
@@ -71,16 +68,19 @@ async def get_close_code(websocket):
     return websocket.close_code
 
 
-async def test_commit_reaches_only_the_shipments_branches(
-    subscribe, kabul_manager, herat_manager, mazar_manager, create_shipment
+async def test_commit_is_announced_only_to_the_origin_and_destination(
+    open_subscription, kabul_manager, herat_manager, mazar_manager, create_shipment
 ):
-    herat_socket, mazar_socket = await subscribe(herat_manager), await subscribe(mazar_manager)
+    herat_socket, mazar_socket = (
+        await open_subscription(herat_manager),
+        await open_subscription(mazar_manager),
+    )
 
     await set_status(kabul_manager, await create_shipment(), "waiting")
 
-    assert await receive_type(herat_socket) == "changed"
+    assert await receive_message_type(herat_socket, TIMEOUT_SECONDS) == "changed"
     with pytest.raises(TimeoutError):
-        await receive_type(mazar_socket, SILENCE_SECONDS)
+        await receive_message_type(mazar_socket, IDLE_TIMEOUT_SECONDS)
 
 
 @pytest.mark.parametrize("frame", ['{"token": "invalid"}', "{}", "text", b"\x00"])
@@ -95,16 +95,18 @@ async def test_driver_cannot_subscribe(open_socket, herat_driver):
 
 
 async def test_socket_closes_when_its_token_expires(
-    subscribe, factory, kabul, settings, monkeypatch
+    open_subscription, factory, kabul, settings, monkeypatch
 ):
     monkeypatch.setattr(settings, "access_token_seconds", 3)
-    websocket = await subscribe(await factory.create_client(Role.MANAGER, kabul))
+    websocket = await open_subscription(await factory.create_client(Role.MANAGER, kabul))
 
     assert await get_close_code(websocket) == 4401
 
 
-async def test_socket_closes_when_its_user_is_deactivated(subscribe, engine, kabul_supervisor):
-    websocket = await subscribe(kabul_supervisor)
+async def test_socket_closes_when_its_user_is_deactivated(
+    open_subscription, engine, kabul_supervisor
+):
+    websocket = await open_subscription(kabul_supervisor)
 
     async with open_transaction(engine) as session:
         user = await session.get_one(User, kabul_supervisor.user.id)
@@ -115,24 +117,22 @@ async def test_socket_closes_when_its_user_is_deactivated(subscribe, engine, kab
 
 
 async def test_socket_closes_when_a_manager_deactivates_its_user(
-    subscribe, kabul_manager, kabul_supervisor
+    open_subscription, kabul_manager, kabul_supervisor
 ):
-    websocket = await subscribe(kabul_supervisor)
-    user = kabul_supervisor.user
+    websocket = await open_subscription(kabul_supervisor)
 
-    body = {"name": user.name, "phone": user.phone, "active": False}
-    await kabul_manager.put(f"/employees/{user.id}", json=body)
+    await put_employee(kabul_manager, kabul_supervisor.user, active=False)
 
     assert await get_close_code(websocket) == 4401
 
 
 async def test_updates_resume_after_the_listener_is_disconnected(
-    subscribe, factory, kabul_manager, create_shipment
+    open_subscription, factory, kabul_manager, create_shipment
 ):
-    websocket = await subscribe(kabul_manager)
+    websocket = await open_subscription(kabul_manager)
 
     await factory.execute(TERMINATE_LISTENER)
-    assert await receive_type(websocket) == "changed"
+    assert await receive_message_type(websocket, TIMEOUT_SECONDS) == "changed"
 
     await set_status(kabul_manager, await create_shipment(), "waiting")
-    assert await receive_type(websocket) == "changed"
+    assert await receive_message_type(websocket, TIMEOUT_SECONDS) == "changed"

@@ -40,9 +40,9 @@ def test_date_follows_the_calendar_of_the_language(day, language, expected):
 
 
 def test_time_is_shown_in_kabul():
-    moment = datetime(2027, 1, 10, 19, 30, tzinfo=UTC)
+    timestamp = datetime(2027, 1, 10, 19, 30, tzinfo=UTC)
 
-    assert format_date_time(moment, Language.ENGLISH) == "11 Jan 2027, 00:00"
+    assert format_date_time(timestamp, Language.ENGLISH) == "11 Jan 2027, 00:00"
 
 
 @pytest.mark.parametrize(

@@ -14,7 +14,7 @@ PAYOUT = {"amount": 1500, "state": "approved", "note": "Rent", "actor_name": "Om
 
 @pytest.fixture
 def queue_payout_mail(engine, kabul):
-    async def queue(role, branch=kabul, template=MailTemplate.PAYOUT_REQUESTED, **context):
+    async def queue_for_role(role, branch=kabul, template=MailTemplate.PAYOUT_REQUESTED, **context):
         async with open_transaction(engine) as session:
             await queue_mail(
                 session,
@@ -24,7 +24,7 @@ def queue_payout_mail(engine, kabul):
                 context=PAYOUT | context,
             )
 
-    return queue
+    return queue_for_role
 
 
 @pytest.fixture
@@ -66,7 +66,7 @@ async def test_mail_is_in_the_language_of_the_recipient(
     assert smtp_server.messages[0]["Subject"] == expected_subject
 
 
-async def test_note_stays_text_in_html(administrator, queue_payout_mail, send_mail, smtp_server):
+async def test_note_is_html_escaped(administrator, queue_payout_mail, send_mail, smtp_server):
     smtp_server.start()
     await queue_payout_mail(Role.ADMIN, note="<b>Rent</b>")
 
@@ -91,7 +91,7 @@ async def test_branch_name_cannot_add_a_header(
     assert "Bcc" not in smtp_server.messages[0]
 
 
-async def test_mail_goes_out_after_smtp_returns(
+async def test_mail_is_sent_after_an_smtp_outage(
     factory, administrator, queue_payout_mail, send_mail, smtp_server
 ):
     await queue_payout_mail(Role.ADMIN)

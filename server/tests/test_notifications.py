@@ -27,7 +27,9 @@ async def test_owner_marks_a_notification_read(factory, kabul_manager, notificat
     assert await mark_read(factory, kabul_manager, notification) is not None
 
 
-async def test_another_user_cannot_mark_it_read(factory, kabul_supervisor, notification):
+async def test_another_user_cannot_mark_a_notification_read(
+    factory, kabul_supervisor, notification
+):
     assert await mark_read(factory, kabul_supervisor, notification) is None
 
 
@@ -37,7 +39,7 @@ async def test_second_read_keeps_the_first_time(factory, kabul_manager, notifica
     assert await mark_read(factory, kabul_manager, notification) == first_time
 
 
-async def test_read_state_enters_the_change_log(factory, kabul_manager, notification):
+async def test_read_state_is_appended_to_the_change_log(factory, kabul_manager, notification):
     await mark_read(factory, kabul_manager, notification)
 
     assert (await factory.execute(select(Change.entity_id))).scalar_one() == notification.id

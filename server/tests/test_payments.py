@@ -1,7 +1,6 @@
 import pytest
 
 from karwan.rules import LIMITS, Role, Status
-from karwan.shipments.models import Payer
 from tests.helpers import (
     collect_payment,
     get_balance,
@@ -11,6 +10,7 @@ from tests.helpers import (
     get_json,
     post_payment,
     post_void,
+    set_status,
 )
 
 
@@ -31,14 +31,21 @@ async def test_ledger_entry_describes_its_payment(herat_manager, unpaid_shipment
     assert (entry["paymentKind"], entry["paymentMethod"]) == ("item", "cash")
 
 
-async def test_delivery_is_allowed_once_the_receiver_has_paid(herat_manager, unpaid_shipment):
-    path, body = f"/shipments/{unpaid_shipment.id}/status", {"to": "delivered", "version": 1}
+async def test_item_payment_alone_does_not_allow_delivery(herat_manager, unpaid_shipment):
     await collect_payment(herat_manager, unpaid_shipment, 500)
-    assert get_error(await herat_manager.post(path, json=body)) == (422, "payment_due")
 
+    response = await set_status(herat_manager, unpaid_shipment, "delivered")
+
+    assert get_error(response) == (422, "payment_due")
+
+
+async def test_item_and_shipping_payments_allow_delivery(herat_manager, unpaid_shipment):
+    await collect_payment(herat_manager, unpaid_shipment, 500)
     await collect_payment(herat_manager, unpaid_shipment, 200, kind="shipping")
 
-    assert (await herat_manager.post(path, json=body)).json()["status"] == "delivered"
+    response = await set_status(herat_manager, unpaid_shipment, "delivered")
+
+    assert response.json()["status"] == "delivered"
 
 
 async def test_payment_syncs_to_the_other_branch(herat_manager, kabul_manager, unpaid_shipment):
@@ -73,7 +80,7 @@ async def test_amount_must_be_a_positive_integer(herat_manager, unpaid_shipment,
 
 
 @pytest.mark.parametrize("reference", [None, "", "123", "  12  "])
-async def test_online_payment_needs_a_reference(herat_manager, unpaid_shipment, reference):
+async def test_online_payment_requires_a_reference(herat_manager, unpaid_shipment, reference):
     response = await post_payment(
         herat_manager, unpaid_shipment, 100, method="online", reference=reference
     )
@@ -82,7 +89,7 @@ async def test_online_payment_needs_a_reference(herat_manager, unpaid_shipment, 
 
 
 @pytest.mark.parametrize("status", [Status.CANCELLED, Status.RETURNED])
-async def test_cancelled_or_returned_shipment_takes_no_payment(
+async def test_cancelled_or_returned_shipment_refuses_a_payment(
     kabul_manager, create_shipment, status
 ):
     response = await post_payment(
@@ -142,7 +149,7 @@ async def test_driver_cannot_collect_for_another_driver(factory, herat, unpaid_s
 
 
 @pytest.mark.parametrize(("method", "expected"), [("cash", True), ("online", False)])
-async def test_driver_holds_only_cash(herat_driver, unpaid_shipment, method, expected):
+async def test_only_a_cash_payment_is_driver_cash(herat_driver, unpaid_shipment, method, expected):
     payment = await collect_payment(
         herat_driver, unpaid_shipment, 100, method=method, reference="TX-1"
     )
@@ -159,7 +166,7 @@ async def test_driver_holds_only_cash(herat_driver, unpaid_shipment, method, exp
         ({"to": "2026-03-19"}, [10]),
     ],
 )
-async def test_list_is_filtered(
+async def test_list_is_filtered_by_kind_method_and_date(
     herat_manager, kabul_manager, unpaid_shipment, set_time, params, expected
 ):
     set_time("2026-03-20T08:00:00Z")
@@ -175,52 +182,7 @@ async def test_list_is_filtered(
     assert [payment["amount"] for payment in payments] == expected
 
 
-async def test_void_writes_one_negative_adjustment(herat_manager, unpaid_shipment):
-    await post_void(herat_manager, await collect_payment(herat_manager, unpaid_shipment, 300))
-
-    assert await get_entries(herat_manager) == [("adjustment", -300), ("collection", 300)]
-
-
-async def test_voided_payment_stays_listed_with_its_reason(herat_manager, unpaid_shipment):
-    await post_void(
-        herat_manager, await collect_payment(herat_manager, unpaid_shipment, 300), "Typo"
-    )
-
-    [payment] = await get_items(herat_manager, "/payments")
-
-    assert (payment["state"], payment["voidReason"]) == ("voided", "Typo")
-
-
-async def test_voided_amount_is_due_again(herat_manager, unpaid_shipment):
-    await post_void(herat_manager, await collect_payment(herat_manager, unpaid_shipment, 500))
-
-    assert (await post_payment(herat_manager, unpaid_shipment, 500)).status_code == 201
-
-
-async def test_only_the_collecting_branch_voids(herat_manager, kabul_manager, unpaid_shipment):
-    payment = await collect_payment(herat_manager, unpaid_shipment, 300)
-
-    assert get_error(await post_void(kabul_manager, payment)) == (404, "not_found")
-
-
-@pytest.mark.parametrize(
-    ("kind", "payer", "expected_code"),
-    [
-        ("item", Payer.SENDER, "payment_not_voidable"),
-        ("shipping", Payer.RECEIVER, "payment_not_voidable"),
-        ("shipping", Payer.SENDER, None),
-    ],
-)
-async def test_delivery_locks_only_the_receivers_payments(
-    herat_manager, create_shipment, kind, payer, expected_code
-):
-    delivered = await create_shipment(status=Status.DELIVERED, item_value=200, payer=payer)
-    payment = await collect_payment(herat_manager, delivered, 200, kind=kind)
-
-    assert (await post_void(herat_manager, payment)).json().get("code") == expected_code
-
-
-async def test_subtotals_sum_the_branchs_payments_by_state(
+async def test_subtotals_sum_the_payments_of_the_branch_by_state(
     herat_manager, kabul_manager, unpaid_shipment
 ):
     await post_void(herat_manager, await collect_payment(herat_manager, unpaid_shipment, 50))

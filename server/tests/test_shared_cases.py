@@ -15,7 +15,7 @@ CASES = json.loads((Path(__file__).parents[2] / "test" / "shared-cases.json").re
 
 
 @pytest.mark.parametrize("case", CASES["amountDue"], ids=lambda case: case["name"])
-def test_amounts_due(case):
+def test_amounts_due_match_the_shared_case(case):
     paid = Counter()
     for payment in case["payments"]:
         if payment["state"] == "recorded":
@@ -32,15 +32,15 @@ def test_amounts_due(case):
 
 
 @pytest.mark.parametrize("case", CASES["searchKey"])
-def test_search_key(case):
+def test_search_key_matches_the_shared_case(case):
     assert build_search_key(case["input"]) == case["expected"]
 
 
 @pytest.mark.parametrize("case", CASES["phone"])
-def test_phone_normalization(case):
+def test_normalized_phone_matches_the_shared_case(case):
     assert normalize_phone(case["input"]) == case["expected"]
 
 
 @pytest.mark.parametrize("case", CASES["code"])
-def test_code_normalization(case):
+def test_normalized_code_matches_the_shared_case(case):
     assert normalize_code(case["input"]) == case["expected"]

@@ -23,21 +23,33 @@ DESTINATION_PAIRS = [
     ("out_for_delivery", "delivered"),
     ("out_for_delivery", "returned"),
 ]
+ALLOWED_PAIRS = ORIGIN_PAIRS + DESTINATION_PAIRS
+REFUSED_PAIRS = [pair for pair in product(Status, Status) if pair not in ALLOWED_PAIRS]
 
 
-@pytest.mark.parametrize(("current", "to"), list(product(Status, Status)))
-async def test_every_pair_of_statuses(factory, kabul, kabul_manager, current, to):
-    local_shipment = await factory.create_shipment(kabul_manager.user, kabul, status=current)
+@pytest.fixture
+def change_local_status(factory, kabul, kabul_manager):
+    """The manager is on both sides of a local shipment, and sends every optional field."""
 
-    response = await set_status(
-        kabul_manager, local_shipment, to, note="Reason", assigneeId=str(kabul_manager.user.id)
-    )
+    async def change_status(current, to):
+        user = kabul_manager.user
+        shipment = await factory.create_shipment(user, kabul, status=Status(current))
+        return await set_status(kabul_manager, shipment, to, note="Reason", assigneeId=str(user.id))
 
-    if (current, to) in ORIGIN_PAIRS + DESTINATION_PAIRS:
-        event = response.json()["events"][-1]
-        assert (response.json()["status"], event["from"], event["to"]) == (to, current, to)
-    else:
-        assert get_error(response) == (422, "invalid_transition")
+    return change_status
+
+
+@pytest.mark.parametrize(("current", "to"), ALLOWED_PAIRS)
+async def test_allowed_transition_is_applied(change_local_status, current, to):
+    shipment = (await change_local_status(current, to)).json()
+
+    event = shipment["events"][-1]
+    assert (shipment["status"], event["from"], event["to"]) == (to, current, to)
+
+
+@pytest.mark.parametrize(("current", "to"), REFUSED_PAIRS)
+async def test_any_other_transition_is_refused(change_local_status, current, to):
+    assert get_error(await change_local_status(current, to)) == (422, "invalid_transition")
 
 
 @pytest.mark.parametrize(("current", "to"), ORIGIN_PAIRS)
@@ -64,7 +76,9 @@ async def test_stale_version_returns_the_current_shipment(kabul_manager, create_
     assert response.json()["current"] == current
 
 
-async def test_one_of_two_concurrent_changes_wins(kabul_manager, kabul_supervisor, create_shipment):
+async def test_second_of_two_concurrent_changes_is_a_conflict(
+    kabul_manager, kabul_supervisor, create_shipment
+):
     shipment = await create_shipment()
 
     responses = await asyncio.gather(
@@ -91,7 +105,7 @@ async def test_cancel_note_appears_in_the_timeline(kabul_manager, create_shipmen
 
 
 @pytest.mark.parametrize("to", ["cancelled", "in_transit"])
-async def test_manual_change_leaves_the_open_batch(
+async def test_status_change_removes_the_shipment_from_its_open_batch(
     factory, kabul_manager, herat, create_shipment, to
 ):
     batch = await factory.create_batch(kabul_manager.user, herat)
@@ -106,16 +120,21 @@ async def test_arrival_clears_the_missing_flag(herat_manager, create_shipment):
     assert (await set_status(herat_manager, shipment, "arrived")).json()["isMissing"] is False
 
 
-async def test_delivery_waits_for_the_full_amount(factory, herat_manager, create_shipment):
-    shipment = await create_shipment(
-        status=Status.OUT_FOR_DELIVERY, item_value=300, shipping_charge=200, payer=Payer.RECEIVER
-    )
+async def test_delivery_is_refused_after_a_partial_payment(factory, herat_manager, unpaid_shipment):
+    await factory.create_payment(herat_manager.user, unpaid_shipment, 500)
 
-    await factory.create_payment(herat_manager.user, shipment, 300)
-    assert get_error(await set_status(herat_manager, shipment, "delivered")) == (422, "payment_due")
+    response = await set_status(herat_manager, unpaid_shipment, "delivered")
 
-    await factory.create_payment(herat_manager.user, shipment, 200, kind="shipping")
-    assert (await set_status(herat_manager, shipment, "delivered")).json()["status"] == "delivered"
+    assert get_error(response) == (422, "payment_due")
+
+
+async def test_delivery_is_allowed_after_full_payment(factory, herat_manager, unpaid_shipment):
+    await factory.create_payment(herat_manager.user, unpaid_shipment, 500)
+    await factory.create_payment(herat_manager.user, unpaid_shipment, 200, kind="shipping")
+
+    response = await set_status(herat_manager, unpaid_shipment, "delivered")
+
+    assert response.json()["status"] == "delivered"
 
 
 async def test_unpaid_sender_shipping_does_not_block_delivery(herat_manager, create_shipment):
@@ -132,15 +151,13 @@ async def test_dispatch_notifies_the_destination(
     await set_status(kabul_manager, shipment, "in_transit")
 
     [notification] = await list_notifications(factory, herat_manager.user)
-    assert (notification.kind, notification.params["code"]) == (
-        "shipments_dispatched",
-        shipment.code,
-    )
+    assert notification.kind == "shipments_dispatched"
+    assert notification.params["code"] == shipment.code
     assert notification.target == {"type": "shipment", "id": str(shipment.id)}
 
 
 @pytest.mark.parametrize("to", ["delivered", "returned"])
-async def test_outcome_notifies_the_origin(
+async def test_delivery_or_return_notifies_the_origin(
     factory, kabul_manager, herat_manager, create_shipment, to
 ):
     shipment = await create_shipment(status=Status.OUT_FOR_DELIVERY)

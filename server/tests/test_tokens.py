@@ -5,8 +5,7 @@ from sqlalchemy import update
 
 from karwan.rules import Role
 from karwan.users.models import User
-from tests.factories import PASSWORD
-from tests.helpers import get_error
+from tests.helpers import get_error, post_sign_in
 
 INVALID_TOKEN = (401, "invalid_token")
 
@@ -14,11 +13,10 @@ INVALID_TOKEN = (401, "invalid_token")
 @pytest.fixture
 async def tokens(anonymous, factory, kabul):
     user = await factory.create_user(Role.MANAGER, kabul)
-    body = {"identifier": user.username, "password": PASSWORD}
-    return (await anonymous.post("/auth/login", json=body)).json()
+    return (await post_sign_in(anonymous, user.username)).json()
 
 
-async def refresh(client, tokens, attempt_id):
+async def post_refresh(client, tokens, attempt_id):
     body = {"refreshToken": tokens["refreshToken"], "attemptId": attempt_id}
     return await client.post("/auth/refresh", json=body)
 
@@ -27,53 +25,58 @@ async def get_profile(client, token):
     return await client.get("/me", headers={"Authorization": f"Bearer {token}"})
 
 
-async def test_refresh_rotates_the_tokens(anonymous, tokens):
-    rotated = (await refresh(anonymous, tokens, "first")).json()
+async def test_refresh_rotates_the_refresh_token(anonymous, tokens):
+    rotated = (await post_refresh(anonymous, tokens, "first")).json()
 
     assert rotated["refreshToken"] != tokens["refreshToken"]
+
+
+async def test_refresh_issues_a_valid_access_token(anonymous, tokens):
+    rotated = (await post_refresh(anonymous, tokens, "first")).json()
+
     assert (await get_profile(anonymous, rotated["accessToken"])).status_code == 200
 
 
 async def test_retry_after_a_lost_response_succeeds(anonymous, tokens):
-    await refresh(anonymous, tokens, "first")
+    await post_refresh(anonymous, tokens, "first")
 
-    retried = await refresh(anonymous, tokens, "first")
+    retried = await post_refresh(anonymous, tokens, "first")
 
-    assert (await refresh(anonymous, retried.json(), "second")).status_code == 200
+    assert (await post_refresh(anonymous, retried.json(), "second")).status_code == 200
 
 
 async def test_concurrent_refreshes_of_one_attempt_all_succeed(anonymous, tokens):
-    responses = await asyncio.gather(*(refresh(anonymous, tokens, "first") for _ in range(5)))
+    responses = await asyncio.gather(*(post_refresh(anonymous, tokens, "first") for _ in range(5)))
 
     assert [response.status_code for response in responses] == [200] * 5
 
 
 @pytest.mark.parametrize(("first_attempt", "second_attempt"), [("first", "other"), (None, None)])
 async def test_reuse_revokes_the_sign_in(anonymous, tokens, first_attempt, second_attempt):
-    rotated = (await refresh(anonymous, tokens, first_attempt)).json()
+    rotated = (await post_refresh(anonymous, tokens, first_attempt)).json()
 
-    assert get_error(await refresh(anonymous, tokens, second_attempt)) == INVALID_TOKEN
-    assert get_error(await refresh(anonymous, rotated, "next")) == INVALID_TOKEN
+    assert get_error(await post_refresh(anonymous, tokens, second_attempt)) == INVALID_TOKEN
+    assert get_error(await post_refresh(anonymous, rotated, "next")) == INVALID_TOKEN
     assert get_error(await get_profile(anonymous, rotated["accessToken"])) == INVALID_TOKEN
 
 
 async def test_retry_is_refused_once_a_later_token_was_used(anonymous, tokens):
-    rotated = (await refresh(anonymous, tokens, "first")).json()
-    await refresh(anonymous, rotated, "first")
+    rotated = (await post_refresh(anonymous, tokens, "first")).json()
+    await post_refresh(anonymous, rotated, "first")
 
-    assert get_error(await refresh(anonymous, tokens, "first")) == INVALID_TOKEN
+    assert get_error(await post_refresh(anonymous, tokens, "first")) == INVALID_TOKEN
 
 
 async def test_inactive_account_cannot_refresh(anonymous, factory, tokens):
     await factory.execute(update(User).values(active=False))
 
-    assert get_error(await refresh(anonymous, tokens, "first")) == (401, "account_inactive")
+    assert get_error(await post_refresh(anonymous, tokens, "first")) == (401, "account_inactive")
 
 
 async def test_sign_out_revokes_both_tokens(anonymous, tokens):
     await anonymous.post("/auth/logout", json={"refreshToken": tokens["refreshToken"]})
 
-    assert get_error(await refresh(anonymous, tokens, "first")) == INVALID_TOKEN
+    assert get_error(await post_refresh(anonymous, tokens, "first")) == INVALID_TOKEN
     assert get_error(await get_profile(anonymous, tokens["accessToken"])) == INVALID_TOKEN
 
 
@@ -83,16 +86,21 @@ async def test_sign_out_accepts_a_token_that_is_no_longer_valid(anonymous):
     assert response.status_code == 204
 
 
-async def test_token_types_are_not_interchangeable(anonymous, tokens):
-    swapped = {"refreshToken": tokens["accessToken"]}
+async def test_access_token_is_refused_as_a_refresh_token(anonymous, tokens):
+    response = await post_refresh(anonymous, {"refreshToken": tokens["accessToken"]}, "first")
 
-    assert get_error(await refresh(anonymous, swapped, "first")) == INVALID_TOKEN
+    assert get_error(response) == INVALID_TOKEN
+
+
+async def test_refresh_token_is_refused_as_an_access_token(anonymous, tokens):
     assert get_error(await get_profile(anonymous, tokens["refreshToken"])) == INVALID_TOKEN
 
 
 @pytest.mark.parametrize("token", ["text", "a.b.c", "ب.پ.ت", "e30.e30."])
 async def test_malformed_token_is_refused(anonymous, token):
-    assert get_error(await refresh(anonymous, {"refreshToken": token}, "first")) == INVALID_TOKEN
+    response = await post_refresh(anonymous, {"refreshToken": token}, "first")
+
+    assert get_error(response) == INVALID_TOKEN
 
 
 async def test_expired_access_token_is_refused(factory, kabul, settings, monkeypatch):

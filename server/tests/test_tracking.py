@@ -6,33 +6,34 @@ import pytest
 from karwan.rules import Language, Role, Status
 from karwan.shipments.models import Payer
 from tests.factories import build_shipment_body
+from tests.helpers import post_shipment_action
 
 MAX_PAGE_BYTES = 30_000
-
-
-@pytest.fixture
-async def shipment(create_shipment):
-    return await create_shipment(status=Status.ARRIVED)
 
 
 async def get_page(client, shipment, **params):
     return await client.get(f"/track/{shipment.tracking_token}", params=params)
 
 
-async def post_action(client, shipment, action, **body):
-    path = f"/shipments/{shipment.id}"
-    version = (await client.get(path)).json()["version"]
-    (await client.post(f"{path}/{action}", json={"version": version, **body})).raise_for_status()
+async def apply_action(client, shipment, action, **body):
+    """Post `action` with the shipment's current version, and require it to succeed."""
+    version = (await client.get(f"/shipments/{shipment.id}")).json()["version"]
+    response = await post_shipment_action(client, shipment, action, version=version, **body)
+    response.raise_for_status()
 
 
 def get_timeline(response):
     return re.findall(r"<b>(.*)</b>", response.text)
 
 
-async def test_page_shows_the_code_and_route(anonymous, shipment):
-    response = await get_page(anonymous, shipment)
+async def test_page_shows_the_code_and_route(anonymous, arrived_shipment):
+    response = await get_page(anonymous, arrived_shipment)
 
-    assert re.findall(r"<bdi.*?>(.*?)</bdi>", response.text) == [shipment.code, "Kabul", "Herat"]
+    assert re.findall(r"<bdi.*?>(.*?)</bdi>", response.text) == [
+        arrived_shipment.code,
+        "Kabul",
+        "Herat",
+    ]
 
 
 async def test_timeline_lists_the_newest_event_first(anonymous, kabul_manager, herat):
@@ -47,25 +48,31 @@ async def test_timeline_lists_the_newest_event_first(anonymous, kabul_manager, h
     assert get_timeline(response) == ["Ready to leave", "Booked in Kabul"]
 
 
-async def test_counter_pickup_is_one_row(anonymous, herat_manager, shipment):
-    await post_action(herat_manager, shipment, "pickup", recipientName="Zarghona")
+async def test_counter_pickup_is_one_row(anonymous, herat_manager, arrived_shipment):
+    await apply_action(herat_manager, arrived_shipment, "pickup", recipientName="Zarghona")
 
-    assert get_timeline(await get_page(anonymous, shipment)) == ["Picked up at the branch"]
-
-
-async def test_change_of_driver_is_one_row(anonymous, factory, herat, herat_manager, shipment):
-    first_id, second_id = [str((await factory.create_user(Role.DRIVER, herat)).id) for _ in "12"]
-    await post_action(herat_manager, shipment, "status", to="assigned", assigneeId=first_id)
-    await post_action(herat_manager, shipment, "reassign", assigneeId=second_id)
-
-    assert get_timeline(await get_page(anonymous, shipment)) == ["Assigned to a driver"]
+    assert get_timeline(await get_page(anonymous, arrived_shipment)) == ["Picked up at the branch"]
 
 
-async def test_return_shows_its_progress(anonymous, herat_manager, shipment):
-    await post_action(herat_manager, shipment, "status", to="returned", note="Refused")
-    await post_action(herat_manager, shipment, "return-state", to="in_transit_back")
+async def test_change_of_driver_is_one_row(
+    anonymous, factory, herat, herat_manager, arrived_shipment
+):
+    first_id, second_id = [
+        str((await factory.create_user(Role.DRIVER, herat)).id) for _ in range(2)
+    ]
+    await apply_action(
+        herat_manager, arrived_shipment, "status", to="assigned", assigneeId=first_id
+    )
+    await apply_action(herat_manager, arrived_shipment, "reassign", assigneeId=second_id)
 
-    timeline = get_timeline(await get_page(anonymous, shipment))
+    assert get_timeline(await get_page(anonymous, arrived_shipment)) == ["Assigned to a driver"]
+
+
+async def test_return_shows_its_progress(anonymous, herat_manager, arrived_shipment):
+    await apply_action(herat_manager, arrived_shipment, "status", to="returned", note="Refused")
+    await apply_action(herat_manager, arrived_shipment, "return-state", to="in_transit_back")
+
+    timeline = get_timeline(await get_page(anonymous, arrived_shipment))
 
     assert timeline == ["On its way back to Kabul", "Return started"]
 
@@ -81,8 +88,8 @@ async def test_page_holds_no_name_phone_note_or_amount(
         payer=Payer.RECEIVER,
         notes="Fragile",
     )
-    await post_action(herat_manager, shipment, "failed-attempts", note="Gate locked")
-    await post_action(herat_manager, shipment, "notes", note="Damaged corner")
+    await apply_action(herat_manager, shipment, "failed-attempts", note="Gate locked")
+    await apply_action(herat_manager, shipment, "notes", note="Damaged corner")
 
     page = (await get_page(anonymous, shipment)).text
 
@@ -102,8 +109,8 @@ async def test_every_status_renders_within_the_size_limit(
     assert len(response.content) < MAX_PAGE_BYTES
 
 
-async def test_page_refers_to_no_other_resource(anonymous, shipment):
-    page = (await get_page(anonymous, shipment)).text
+async def test_page_refers_to_no_other_resource(anonymous, arrived_shipment):
+    page = (await get_page(anonymous, arrived_shipment)).text
 
     urls = re.findall(r'(?:href="|src="|url\()([^")]*)', page)
     assert urls == ["data:,", "?lang=en", "?lang=fa-AF", "?lang=ps"]
@@ -118,14 +125,14 @@ async def test_page_refers_to_no_other_resource(anonymous, shipment):
     ],
 )
 async def test_language_comes_from_the_link_then_the_browser(
-    anonymous, shipment, lang, accept_language, expected
+    anonymous, arrived_shipment, lang, accept_language, expected
 ):
     anonymous.headers["Accept-Language"] = accept_language
 
-    assert f"<html {expected}>" in (await get_page(anonymous, shipment, lang=lang)).text
+    assert f"<html {expected}>" in (await get_page(anonymous, arrived_shipment, lang=lang)).text
 
 
-async def test_translated_city_is_shown_as_text(anonymous, factory, kabul_manager):
+async def test_translated_city_is_html_escaped(anonymous, factory, kabul_manager):
     translations = {"ps": {"name": "کندهار", "city": "<i>کندهار"}}
     kandahar = await factory.create_branch("KDH", "Kandahar", translations=translations)
     shipment = await factory.create_shipment(kabul_manager.user, kandahar)
@@ -133,8 +140,8 @@ async def test_translated_city_is_shown_as_text(anonymous, factory, kabul_manage
     assert "&lt;i&gt;کندهار" in (await get_page(anonymous, shipment, lang="ps")).text
 
 
-async def test_link_stays_out_of_indexes_and_referrers(anonymous, shipment):
-    headers = (await get_page(anonymous, shipment)).headers
+async def test_headers_forbid_indexing_and_referrers(anonymous, arrived_shipment):
+    headers = (await get_page(anonymous, arrived_shipment)).headers
 
     assert "noindex" in headers["X-Robots-Tag"]
     assert headers["Referrer-Policy"] == "no-referrer"
@@ -149,33 +156,33 @@ async def test_unknown_token_explains_offline_receipts(anonymous, token):
 
 
 async def test_unknown_tokens_count_towards_the_rate_limit(
-    anonymous, settings, monkeypatch, shipment
+    anonymous, settings, monkeypatch, arrived_shipment
 ):
     monkeypatch.setattr(settings, "tracking_views_per_address", 2)
     for _ in range(2):
         await anonymous.get(f"/track/{uuid4()}")
 
-    response = await get_page(anonymous, shipment)
+    response = await get_page(anonymous, arrived_shipment)
 
     assert response.status_code == 429
     assert int(response.headers["Retry-After"]) > 0
 
 
-async def test_database_outage_shows_a_page(anonymous, shipment, monkeypatch):
+async def test_database_outage_shows_an_error_page(anonymous, arrived_shipment, monkeypatch):
     async def lose_connection(session):
         raise ConnectionResetError
 
     monkeypatch.setattr("sqlalchemy.ext.asyncio.AsyncSession.commit", lose_connection)
 
-    response = await get_page(anonymous, shipment)
+    response = await get_page(anonymous, arrived_shipment)
 
     assert response.status_code == 503
     assert "Tracking is unavailable right now" in response.text
 
 
-async def test_log_omits_the_token(anonymous, shipment, capsys):
-    await get_page(anonymous, shipment)
+async def test_log_omits_the_token(anonymous, arrived_shipment, capsys):
+    await get_page(anonymous, arrived_shipment)
 
     log = capsys.readouterr().out
     assert "/track/{tracking_token}" in log
-    assert str(shipment.tracking_token) not in log
+    assert str(arrived_shipment.tracking_token) not in log

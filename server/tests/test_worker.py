@@ -12,7 +12,8 @@ from sqlalchemy import func, select, update
 
 from karwan.mail.models import MailMessage
 from karwan.rules import Role
-from tests.smtp import HOST
+from tests.helpers import post_payout
+from tests.network import HOST
 
 REDIS_URL = os.environ.get("REDIS_URL", "redis://localhost:6379")
 WORKER_COMMAND = "celery -A karwan.jobs.worker worker --beat --concurrency 1"
@@ -61,12 +62,12 @@ async def wait_for_message(factory, condition):
 
 
 @pytest.mark.usefixtures("worker")
-async def test_worker_sends_a_payout_request_once_smtp_returns(
+async def test_worker_sends_a_payout_request_after_an_smtp_outage(
     factory, kabul_manager, create_shipment, smtp_server
 ):
     await factory.create_user(Role.ADMIN, None, email="admin@karwan.test")
     await factory.create_payment(kabul_manager.user, await create_shipment(), 1000)
-    await kabul_manager.post("/payouts", json={"id": str(uuid4()), "amount": 800, "note": "Rent"})
+    await post_payout(kabul_manager, 800)
     await wait_for_message(factory, MailMessage.last_error.is_not(None))
 
     smtp_server.start()

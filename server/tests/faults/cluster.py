@@ -7,8 +7,7 @@ import shutil
 import subprocess
 from pathlib import Path
 
-from tests.faults.network import find_free_port
-from tests.smtp import HOST
+from tests.network import HOST, find_free_port
 
 UNPRIVILEGED_USER = "nobody"
 

@@ -1,8 +1,8 @@
 import pytest
 
 from karwan.rules import Role
+from tests.access import ACCESS
 from tests.faults.valid_values import create_valid_values
-from tests.test_route_access import ACCESS
 
 
 @pytest.fixture

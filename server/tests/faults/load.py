@@ -12,8 +12,8 @@ import httpx
 
 from karwan.branches.models import Branch
 from tests.factories import build_shipment_body
-from tests.faults.network import TIMEOUT_SECONDS, wait_until
 from tests.faults.workers import Worker
+from tests.network import TIMEOUT_SECONDS, wait_until
 
 CLIENT_COUNT = 16
 RETRY_DELAY_SECONDS = 0.05
@@ -45,7 +45,7 @@ class WriteLoad:
                 self.failure_counts[response.status_code] += 1
             await asyncio.sleep(RETRY_DELAY_SECONDS)
 
-    async def book_and_collect(self) -> None:
+    async def send_bookings_and_payments(self) -> None:
         while not self.is_stopping:
             body = build_shipment_body(self.destination, shippingCharge=PAYMENT_AMOUNT)
             self.shipments.append(await self.send_write("/shipments", body))
@@ -71,6 +71,6 @@ class WriteLoad:
             asyncio.TaskGroup() as clients,
         ):
             for _ in range(CLIENT_COUNT):
-                clients.create_task(self.book_and_collect())
+                clients.create_task(self.send_bookings_and_payments())
             yield
             self.is_stopping = True

@@ -14,9 +14,9 @@ from schemathesis.checks import not_a_server_error
 from schemathesis.specs.openapi import checks
 
 from karwan.rules import Role
+from tests.access import ACCESS
 from tests.faults.valid_values import create_valid_values
 from tests.faults.workers import run_worker
-from tests.test_route_access import ACCESS
 
 SEED = int(os.environ.get("FUZZING_SEED", "1"))
 CASES_PER_MODE = int(os.environ.get("FUZZING_CASES", "10"))
@@ -80,7 +80,9 @@ def build_valid_case(route, valid_values):
 
 def insert_valid_values(case, valid_values, random):
     for part in (case.path_parameters, case.query, case.body):
-        for name in part if isinstance(part, dict) else ():
+        if not isinstance(part, dict):
+            continue
+        for name in part:
             if name in valid_values and random.random() < VALID_VALUE_PROBABILITY:
                 part[name] = valid_values[name]
 

@@ -67,7 +67,7 @@ def build_bulk_items(item_count):
     return [{"id": str(uuid4()), "version": 1} for _ in range(item_count)]
 
 
-def build_range(day_count):
+def build_date_range(day_count):
     first_day = date(2024, 1, 1)
     return {"from": first_day, "to": first_day + timedelta(days=day_count - 1)}
 
@@ -97,9 +97,9 @@ async def test_number_beyond_its_limit_is_refused(send_fields, route, field, lim
 
 
 async def test_bulk_change_of_500_is_accepted(send_fields):
-    assert (
-        await send_fields("POST /shipments/bulk-status", items=build_bulk_items(500))
-    ).is_success
+    response = await send_fields("POST /shipments/bulk-status", items=build_bulk_items(500))
+
+    assert response.is_success
 
 
 async def test_bulk_change_of_501_is_refused(send_fields):
@@ -110,12 +110,12 @@ async def test_bulk_change_of_501_is_refused(send_fields):
 
 @pytest.mark.parametrize("path", REPORT_PATHS)
 async def test_range_of_two_years_is_accepted(clients, path):
-    assert (await clients[Role.ADMIN].get(path, params=build_range(731))).is_success
+    assert (await clients[Role.ADMIN].get(path, params=build_date_range(731))).is_success
 
 
 @pytest.mark.parametrize("path", REPORT_PATHS)
 async def test_range_beyond_two_years_is_refused(clients, path):
-    response = await clients[Role.ADMIN].get(path, params=build_range(732))
+    response = await clients[Role.ADMIN].get(path, params=build_date_range(732))
 
     assert get_refusal(response) == (422, {"to": {"code": "too_large", "limit": 731}})
 

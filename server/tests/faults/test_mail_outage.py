@@ -7,9 +7,8 @@ import httpx
 import pytest
 
 from karwan.rules import Role
-from tests.faults.network import TIMEOUT_SECONDS
 from tests.faults.workers import run_worker
-from tests.smtp import HOST
+from tests.network import HOST, TIMEOUT_SECONDS
 
 
 @pytest.fixture
@@ -26,7 +25,7 @@ def worker(settings, smtp_server):
             yield worker
 
 
-async def test_payout_is_accepted_and_its_mail_goes_out_later(
+async def test_payout_is_accepted_and_its_mail_is_sent_later(
     worker, factory, send_mail, smtp_server, kabul_manager, create_shipment
 ):
     await factory.create_user(Role.ADMIN, None, email="admin@karwan.test")

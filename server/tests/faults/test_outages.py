@@ -7,7 +7,6 @@ from contextlib import asynccontextmanager, suppress
 from dataclasses import dataclass
 from pathlib import Path
 from tempfile import TemporaryDirectory
-from uuid import uuid4
 
 import pytest
 from sqlalchemy import select
@@ -23,12 +22,12 @@ from tests.database import delete_all_rows
 from tests.factories import ApiClient, Factory
 from tests.faults.cluster import Cluster
 from tests.faults.load import PAYMENT_AMOUNT, WriteLoad
-from tests.faults.network import TIMEOUT_SECONDS, wait_until
 from tests.faults.workers import run_worker
-from tests.helpers import list_ids
+from tests.helpers import list_ids, post_expense
+from tests.network import TIMEOUT_SECONDS, receive_message_type, wait_until
 
 PAYMENTS_PER_PHASE = 100
-SILENCE_SECONDS = 0.5
+IDLE_TIMEOUT_SECONDS = 0.5
 
 
 @dataclass(frozen=True)
@@ -54,23 +53,19 @@ OUTAGES = {
 }
 
 
-async def receive_type(websocket, timeout_seconds=TIMEOUT_SECONDS):
-    return json.loads(await asyncio.wait_for(websocket.recv(), timeout_seconds))["type"]
-
-
-async def skip_messages(websocket):
+async def drain_messages(websocket):
     with suppress(TimeoutError):
         while True:
-            await receive_type(websocket, SILENCE_SECONDS)
+            await receive_message_type(websocket, IDLE_TIMEOUT_SECONDS)
 
 
 @asynccontextmanager
-async def subscribe(worker, client):
+async def open_subscription(worker, client):
     url = f"ws://{worker.address}/live"
     # An unbounded queue lets the client answer pings while nothing reads its messages.
     async with connect(url, proxy=None, open_timeout=TIMEOUT_SECONDS, max_queue=None) as websocket:
         await websocket.send(json.dumps({"token": client.access_token}))
-        assert await receive_type(websocket) == "ready"
+        assert await receive_message_type(websocket) == "ready"
         yield websocket
 
 
@@ -104,7 +99,7 @@ async def outcome(request, cluster, cluster_app):
     settings = cluster_app.state.settings
     with run_worker(settings) as first_worker, run_worker(settings) as second_worker:
         load = WriteLoad([first_worker, second_worker], manager.access_token, destination)
-        async with subscribe(first_worker, manager) as websocket:
+        async with open_subscription(first_worker, manager) as websocket:
             async with load.run():
                 await load.wait_for_payments(PAYMENTS_PER_PHASE)
                 await OUTAGES[request.param](cluster, load, second_worker)
@@ -149,9 +144,8 @@ async def test_change_log_has_every_acknowledged_write(outcome):
 
 
 async def test_open_socket_announces_a_later_write(outcome):
-    await skip_messages(outcome.websocket)
+    await drain_messages(outcome.websocket)
 
-    expense = {"id": str(uuid4()), "category": "fuel", "amount": 250, "date": "2026-01-01"}
-    await outcome.manager.post("/expenses", json=expense)
+    await post_expense(outcome.manager)
 
-    assert await receive_type(outcome.websocket) == "changed"
+    assert await receive_message_type(outcome.websocket) == "changed"

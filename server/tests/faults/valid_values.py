@@ -1,10 +1,7 @@
 """Records and field values with which each operation succeeds."""
 
-from io import BytesIO
 from typing import Any
 from uuid import uuid4
-
-from PIL import Image
 
 from karwan.auth.service import start_session
 from karwan.batches.models import BatchState
@@ -12,7 +9,7 @@ from karwan.branches.models import Branch
 from karwan.database import open_transaction
 from karwan.dates import get_now, get_today
 from karwan.rules import ASSIGNED_STATUSES, Role, Status
-from tests.factories import PASSWORD, ApiClient, Factory, build_shipment_body
+from tests.factories import PASSWORD, ApiClient, Factory, build_image, build_shipment_body
 
 # The shipment of any other operation is out for delivery, so the driver reaches it too.
 SHIPMENT_STATUSES = {
@@ -33,22 +30,16 @@ TARGET_STATES = {
 }
 
 
-def build_photo() -> bytes:
-    photo = BytesIO()
-    Image.new("RGB", (1, 1)).save(photo, "PNG")
-    return photo.getvalue()
-
-
 async def create_shipment_values(
     factory: Factory, branch: Branch, clients: dict[Role, ApiClient], route: str
 ) -> dict[str, Any]:
     """A local shipment, of which the branch is both the origin and the destination."""
     manager, driver = clients[Role.MANAGER].user, clients[Role.DRIVER].user
     status = SHIPMENT_STATUSES.get(route, Status.OUT_FOR_DELIVERY)
-    dispatch = {"state": BatchState.DISPATCHED, "dispatched_at": get_now()}
-    batch = await factory.create_batch(
-        manager, branch, **dispatch if status is Status.IN_TRANSIT else {}
-    )
+    batch_values = {}
+    if status is Status.IN_TRANSIT:
+        batch_values = {"state": BatchState.DISPATCHED, "dispatched_at": get_now()}
+    batch = await factory.create_batch(manager, branch, **batch_values)
     shipment = await factory.create_shipment(
         manager,
         branch,
@@ -79,7 +70,7 @@ async def create_route_values(
     """The records that only some routes read."""
     if "{expense_id}" in route:
         expense = await factory.create_expense(clients[Role.SUPERVISOR].user)
-        files = {"file": build_photo()}
+        files = {"file": build_image()}
         await clients[Role.MANAGER].put(f"/expenses/{expense.id}/receipt", files=files)
         return {"expense_id": str(expense.id)}
     if "{payout_id}" in route:
@@ -123,5 +114,5 @@ async def create_valid_values(
         "kind": "shipping",
         "method": "cash",
         "category": "fuel",
-        "file": build_photo(),
+        "file": build_image(),
     }

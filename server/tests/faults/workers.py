@@ -7,7 +7,7 @@ from contextlib import contextmanager
 from dataclasses import dataclass
 
 from karwan.settings import Settings
-from tests.smtp import HOST
+from tests.network import HOST
 
 COMMAND = [sys.executable, "-m", "uvicorn", "--factory", "karwan.main:create_app"]
 

@@ -1,9 +1,9 @@
 import asyncio
+import json
 import socket
 from collections.abc import Callable
 
-from tests.smtp import HOST
-
+HOST = "127.0.0.1"
 TIMEOUT_SECONDS = 90
 POLL_INTERVAL_SECONDS = 0.05
 
@@ -19,3 +19,7 @@ async def wait_until(is_done: Callable[[], bool]) -> None:
             if is_done():
                 return
             await asyncio.sleep(POLL_INTERVAL_SECONDS)
+
+
+async def receive_message_type(websocket, timeout_seconds=TIMEOUT_SECONDS):
+    return json.loads(await asyncio.wait_for(websocket.recv(), timeout_seconds))["type"]
