@@ -1,3 +1,4 @@
+import { waitForDelay } from '../../src/services/timing';
 import fillShipmentForm from '../support/fillShipmentForm';
 import { expect, test } from '../support/fixtures';
 import {
@@ -245,4 +246,40 @@ test("a run sheet lists only the driver's load, offline", async ({
   const [{ text }] = await waitForPrintouts(phone, 1);
   expect(text.match(/KBL-\d+/g)).toEqual([assigned.code]);
   expect(text).toMatch(/Total due 1,200 AFN .* Driver's signature/);
+});
+
+test('the first label of a session equals a reprint when its font loads slowly', async ({
+  company,
+  openPhone,
+}) => {
+  const shipment = await company.createShipment();
+  const phone = await openPhone('kabul.manager');
+  await pairPrinter(phone);
+  await phone.openShipment(shipment.code);
+  await phone.page.route('**/Vazirmatn-*', async route => {
+    await waitForDelay(500);
+    await route.continue();
+  });
+
+  await phone.tap('Quick print');
+  await waitForPrintouts(phone, 1);
+  await phone.tap('Quick print');
+
+  const [firstLabel, reprint] = await waitForPrintouts(phone, 2);
+  expect(firstLabel.file.equals(reprint.file)).toBe(true);
+});
+
+test("the customer's receipt is one tap after booking", async ({
+  openPhone,
+}) => {
+  const phone = await openPhone('kabul.manager');
+  await pairPrinter(phone);
+  await phone.tap('New shipment');
+  await fillShipmentForm(phone);
+  await phone.tap('Save');
+
+  await phone.tap('Print receipt');
+
+  const [{ text }] = await waitForPrintouts(phone, 1);
+  expect(text).toContain('Receipt KBL-000001');
 });

@@ -3,6 +3,7 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Printer from 'lucide-react-native/icons/printer';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 
@@ -18,7 +19,7 @@ import FadeIn from '../feedback/FadeIn';
 import DividedRows from '../layout/DividedRows';
 import Row from '../layout/Row';
 import { openCollectSheet } from '../payments/CollectSheet';
-import { printLabels } from '../printing/print';
+import { printLabels, printReceipt } from '../printing/print';
 
 /** Confirms a booking and offers what usually follows it. */
 export default function BookedCard({ shipment }) {
@@ -65,6 +66,11 @@ export default function BookedCard({ shipment }) {
                 }
               />
             )}
+            <ListRow
+              icon={ReceiptText}
+              title={t('shipmentDetail.actions.printReceipt')}
+              onPress={() => printReceipt(shipment.id)}
+            />
             <ListRow
               icon={PackagePlus}
               title={t('shipmentDetail.actions.newFromSender')}
