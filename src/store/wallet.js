@@ -18,21 +18,20 @@ export function useWallet() {
 }
 
 /**
- * Returns `{amount, updatedAt}` of the newest balance that a Dashboard `query` of any date range
- * has held on this phone, or nothing before the first.
+ * Stores `amount`, the balance that the server reported at `updatedAt`, unless a newer one is
+ * stored. Returns the stored `{amount, updatedAt}`, if any.
  */
-export function useLastWalletBalance({ data, dataUpdatedAt }) {
+export function useLastWalletBalance(amount, updatedAt) {
   const branchId = useSelectedBranchId();
   const [lastBalance, setLastBalance] = useStoredValue(
     `${CACHE_PREFIX}walletBalance:${branchId ?? 'default'}`,
   );
-  const isNewer =
-    lastBalance === null || dataUpdatedAt > lastBalance?.updatedAt;
+  const isNewer = lastBalance === null || updatedAt > lastBalance?.updatedAt;
   useEffect(() => {
-    if (data && isNewer) {
-      setLastBalance({ amount: data.walletBalance, updatedAt: dataUpdatedAt });
+    if (amount !== undefined && isNewer) {
+      setLastBalance({ amount, updatedAt });
     }
-  }, [data, dataUpdatedAt, isNewer, setLastBalance]);
+  }, [amount, updatedAt, isNewer, setLastBalance]);
   return lastBalance;
 }
 

@@ -190,7 +190,12 @@ test.describe('search', () => {
 test.describe('with a month of history', () => {
   test.use({ hasDemoHistory: true });
 
-  for (const label of ['Pending', 'In Transit', 'Delivered', 'Deliveries']) {
+  for (const label of [
+    'Pending',
+    'In Transit',
+    'Delivered',
+    'Delivered here',
+  ]) {
     test(`the ${label} tile opens a list with the same count`, async ({
       openPhone,
     }) => {

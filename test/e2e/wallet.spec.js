@@ -110,3 +110,17 @@ test('the wallet stays readable after an offline restart', async ({
   await expect(phone.getText('+1,000')).toBeVisible();
   await expect(phone.getText('Figures as of')).toBeVisible();
 });
+
+test("a wallet first opened offline shows the Dashboard's balance, with its time", async ({
+  openPhone,
+}) => {
+  const phone = await openPhone('kabul.manager');
+  await expect(phone.getControl('1,000 Wallet, AFN')).toBeVisible();
+  await phone.setAirplaneMode(true);
+
+  await phone.openRoute('Wallet');
+
+  await expect(
+    phone.getText(/^Wallet as of Today/).locator('..'),
+  ).toContainText('1,000');
+});

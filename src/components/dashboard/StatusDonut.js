@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G } from 'react-native-svg';
 import { STATUSES } from '../../domain/rules';
 import { useFormatters, useTranslation } from '../../i18n';
-import { useTheme } from '../../theme';
+import { spacing, useTheme } from '../../theme';
 import AppText from '../AppText';
 
 const SIZE = 92;
@@ -65,6 +65,14 @@ export default function StatusDonut({ counts }) {
         >
           {formatNumber(total)}
         </AppText>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          allowFontScaling={false}
+          style={styles.caption}
+        >
+          {t('dashboard.total')}
+        </AppText>
       </View>
     </View>
   );
@@ -77,4 +85,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  caption: { marginTop: -spacing.xs },
 });

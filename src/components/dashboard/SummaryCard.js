@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { getTileFilter } from '../../domain/shipmentFilter';
 import { useFormatters, useTranslation } from '../../i18n';
 import { canOpenRoute } from '../../navigation/routeAccess';
+import { useSelectedBranchId } from '../../store/branches';
 import {
   useCachedRevenue,
   useDeliveredCount,
@@ -22,11 +23,19 @@ export default function SummaryCard({ range, query }) {
   const { formatDateTime, formatMoney, formatNumber } = useFormatters();
   const navigation = useNavigation();
   const user = useUser();
+  const selectedBranchId = useSelectedBranchId();
+  const deliveredLabelKey =
+    user?.branchId || selectedBranchId
+      ? 'dashboard.delivered'
+      : 'dashboard.metrics.delivered';
   const deliveredCount = useDeliveredCount(range);
   const unsyncedRevenue = useUnsyncedRevenue(range);
   const isUnavailable = !query.data && query.errorUpdatedAt > 0;
   const cachedRevenue = useCachedRevenue(range, { enabled: isUnavailable });
-  const lastBalance = useLastWalletBalance(query);
+  const lastBalance = useLastWalletBalance(
+    query.data?.walletBalance,
+    query.dataUpdatedAt,
+  );
   const revenue = query.data?.revenue ?? cachedRevenue;
   const walletBalance = isUnavailable
     ? lastBalance?.amount
@@ -44,7 +53,7 @@ export default function SummaryCard({ range, query }) {
     <Card style={styles.card}>
       <StatRow
         stats={[
-          createStat('dashboard.delivered', deliveredCount, 'Shipments', {
+          createStat(deliveredLabelKey, deliveredCount, 'Shipments', {
             filter: {
               ...getTileFilter('delivered', range),
               direction: 'incoming',
@@ -68,7 +77,7 @@ export default function SummaryCard({ range, query }) {
       )}
       {isUnavailable && lastBalance && (
         <AppText variant="caption" color="textSecondary" isCentered>
-          {t('dashboard.walletAsOf', {
+          {t('wallet.balanceAsOf', {
             time: formatDateTime(lastBalance.updatedAt),
           })}
         </AppText>

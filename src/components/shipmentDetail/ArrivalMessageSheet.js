@@ -79,7 +79,7 @@ export function openArrivalMessageSheet(shipment, branch) {
   return showSheet(ArrivalMessageSheet, { shipment, branch });
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isRtl }) => ({
   bubble: {
     padding: spacing.md,
     borderRadius: radius.md,
@@ -88,5 +88,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.background,
   },
   ltr: { writingDirection: 'ltr' },
-  rtl: { writingDirection: 'rtl' },
+  rtl: { writingDirection: 'rtl', textAlign: isRtl ? 'auto' : 'right' },
 }));

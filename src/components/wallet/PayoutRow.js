@@ -6,12 +6,12 @@ import ListRow from '../ListRow';
 import PayoutBadge from './PayoutBadge';
 import PayoutSheet from './PayoutSheet';
 
-export default function PayoutRow({ payout, subtitle }) {
+export default function PayoutRow({ payout, title, subtitle }) {
   const { formatMoney } = useFormatters();
   return (
     <ListRow
       icon={Send}
-      title={formatMoney(payout.amount)}
+      title={title ?? formatMoney(payout.amount)}
       subtitle={subtitle}
       trailing={<PayoutBadge state={payout.state} />}
       onPress={() => showSheet(PayoutSheet, { payout })}

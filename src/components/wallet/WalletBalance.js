@@ -1,25 +1,43 @@
 import { useFormatters, useTranslation } from '../../i18n';
+import { useLastWalletBalance } from '../../store/wallet';
 import AppText from '../AppText';
 import Column from '../layout/Column';
 import HeaderAmount from '../layout/HeaderAmount';
 
-const UNKNOWN_AMOUNT = '–';
-
-/** The header's figures. `wallet` is undefined until it has loaded. */
-export default function WalletBalance({ wallet }) {
+/** The header's figures. Until the wallet's `query` has data, it shows the last known balance. */
+export default function WalletBalance({ query }) {
   const { t } = useTranslation();
-  const { joinParts } = useFormatters();
-  const requested = wallet ? wallet.balance - wallet.available : 0;
+  const { formatDateTime, joinParts } = useFormatters();
+  const wallet = query.data;
+  const lastBalance = useLastWalletBalance(
+    wallet?.balance,
+    query.dataUpdatedAt,
+  );
+
+  function getCaption() {
+    if (wallet) {
+      const requested = wallet.balance - wallet.available;
+      return joinParts(
+        t('wallet.available', { amount: wallet.available }),
+        requested > 0 && t('wallet.requested', { amount: requested }),
+      );
+    }
+    if (lastBalance) {
+      return t('wallet.balanceAsOf', {
+        time: formatDateTime(lastBalance.updatedAt),
+      });
+    }
+    return t(query.error ? 'common.loadFailed' : 'common.loading');
+  }
+
   return (
     <Column>
-      <HeaderAmount label={t('wallet.balance')} amount={wallet?.balance} />
+      <HeaderAmount
+        label={t('wallet.balance')}
+        amount={wallet?.balance ?? lastBalance?.amount}
+      />
       <AppText variant="small" color="onHeaderSecondary">
-        {joinParts(
-          t('wallet.available', {
-            amount: wallet?.available ?? UNKNOWN_AMOUNT,
-          }),
-          requested > 0 && t('wallet.requested', { amount: requested }),
-        )}
+        {getCaption()}
       </AppText>
     </Column>
   );

@@ -1,4 +1,5 @@
 import Users from 'lucide-react-native/icons/users';
+import AppText from '../../components/AppText';
 import BranchSwitcher from '../../components/BranchSwitcher';
 import Fab from '../../components/Fab';
 import DateRangeChips from '../../components/dates/DateRangeChips';
@@ -21,7 +22,7 @@ import {
   useOverseenEmployees,
 } from '../../store/employees';
 import { usePermission } from '../../store/sessionStore';
-import { syncNow } from '../../store/syncStore';
+import { syncNow, useSyncStore } from '../../store/syncStore';
 
 const INITIAL_DAY_COUNT = 7;
 
@@ -30,10 +31,16 @@ const getDriverId = ({ employee }) => employee.id;
 /** The names come from the cache, so the list stays when its figures cannot be read. */
 function FiguresNote({ query }) {
   const { t } = useTranslation();
-  return query.error && !query.data ? (
+  const isOnline = useSyncStore(state => state.isOnline);
+  if (query.data || !query.error) {
+    return <StaleDataNote query={query} />;
+  }
+  return isOnline ? (
     <Banner message={t('employees.figuresFailed')} onPress={query.refetch} />
   ) : (
-    <StaleDataNote query={query} />
+    <AppText variant="caption" color="textSecondary" isCentered>
+      {t('employees.figuresOffline')}
+    </AppText>
   );
 }
 

@@ -18,7 +18,7 @@ test('offline, the drivers are listed without their figures', async () => {
 
   expect(await screen.findByText(DRIVER.name)).toBeOnTheScreen();
   expect(
-    screen.getByText(/figures for this period could not be loaded/),
+    screen.getByText('Connect to see the figures for this period.'),
   ).toBeOnTheScreen();
 });
 

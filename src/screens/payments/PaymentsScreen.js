@@ -12,6 +12,7 @@ import SyncBanner from '../../components/feedback/SyncBanner';
 import SyncedPlaceholder from '../../components/feedback/SyncedPlaceholder';
 import DayGroupedList from '../../components/layout/DayGroupedList';
 import Divider from '../../components/layout/Divider';
+import Footer from '../../components/layout/Footer';
 import Header from '../../components/layout/Header';
 import Screen from '../../components/layout/Screen';
 import PaymentFilters from '../../components/payments/PaymentFilters';
@@ -61,11 +62,6 @@ export default function PaymentsScreen({ navigation, route }) {
         icon={Banknote}
         title={t('payments.empty')}
         message={t('payments.emptyHint')}
-        action={{
-          label: t('scan.title'),
-          icon: ScanLine,
-          onPress: () => navigation.navigate('Scan'),
-        }}
       />
     );
 
@@ -109,6 +105,13 @@ export default function PaymentsScreen({ navigation, route }) {
             <QueryPlaceholder query={payments}>{emptyState}</QueryPlaceholder>
           </SyncedPlaceholder>
         }
+      />
+      <Footer
+        primaryAction={{
+          label: t('payments.scanToCollect'),
+          icon: ScanLine,
+          onPress: () => navigation.navigate('Scan'),
+        }}
       />
     </Screen>
   );

@@ -67,3 +67,11 @@ test("an older range adds the server's subtotals to the cached payments", async 
 
   expect(await screen.findByText('Shipping 0 + items 900')).toBeOnTheScreen();
 });
+
+test('a list that has payments leads to the scanner to collect another', async () => {
+  await openPayments([{ amount: 200 }]);
+
+  await pressControl('Scan to collect');
+
+  expect(await screen.findByTestId('scanner')).toBeOnTheScreen();
+});

@@ -107,12 +107,15 @@ export default function SettingsScreen({ navigation }) {
               />
             )}
             <NotificationsSwitch />
-            <ListRow
-              icon={KeyRound}
-              title={t('settings.changePassword')}
-              onPress={() => navigation.navigate('ChangePassword')}
-            />
           </DividedRows>
+        </Card>
+        <SectionTitle>{t('dashboard.account')}</SectionTitle>
+        <Card padding="rows">
+          <ListRow
+            icon={KeyRound}
+            title={t('settings.changePassword')}
+            onPress={() => navigation.navigate('ChangePassword')}
+          />
         </Card>
         <SignOutButton />
         <AppText variant="caption" color="textSecondary" isCentered>

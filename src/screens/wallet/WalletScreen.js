@@ -38,6 +38,7 @@ const TABS = {
 };
 
 function OpenRequests() {
+  const { t } = useTranslation();
   const { formatTimeAgo, joinParts } = useFormatters();
   const { items } = usePayouts({ state: 'requested' });
   if (items.length === 0) {
@@ -50,6 +51,7 @@ function OpenRequests() {
           <PayoutRow
             key={payout.id}
             payout={payout}
+            title={t('wallet.payoutOf', { amount: payout.amount })}
             subtitle={joinParts(payout.note, formatTimeAgo(payout.requestedAt))}
           />
         ))}
@@ -107,7 +109,7 @@ export default function WalletScreen() {
   return (
     <Screen>
       <Header title={t('menu.routes.Wallet')}>
-        <WalletBalance wallet={walletQuery.data} />
+        <WalletBalance query={walletQuery} />
       </Header>
       <DayGroupedList
         paged={paged}
