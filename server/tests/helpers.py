@@ -8,7 +8,7 @@ from sqlalchemy import select
 
 from karwan.dates import get_today
 from karwan.notifications.models import Notification
-from tests.factories import PASSWORD, build_shipment_body
+from tests.factories import NEW_PASSWORD, PASSWORD, build_shipment_body
 
 
 def get_error(response) -> tuple[int, str]:
@@ -22,6 +22,13 @@ def list_ids(records) -> list[str]:
 
 async def post_sign_in(client, identifier, password=PASSWORD):
     return await client.post("/auth/login", json={"identifier": identifier, "password": password})
+
+
+async def post_password_change(
+    client, current_password=PASSWORD, new_password=NEW_PASSWORD, key="key"
+):
+    body = {"currentPassword": current_password, "newPassword": new_password}
+    return await client.post("/auth/password", json=body, headers={"Idempotency-Key": key})
 
 
 async def put_employee(client, user, **overrides):

@@ -101,6 +101,16 @@ async def test_one_address_is_limited_across_accounts(anonymous, user, settings,
     assert get_error(await post_sign_in(anonymous, USERNAME)) == (429, "rate_limited")
 
 
+async def test_sign_in_of_an_inactive_account_counts_as_a_failure(
+    anonymous, factory, user, settings, monkeypatch
+):
+    monkeypatch.setattr(settings, "sign_in_failures_per_account", 1)
+    await factory.execute(update(User).values(active=False))
+    await post_sign_in(anonymous, USERNAME)
+
+    assert get_error(await post_sign_in(anonymous, USERNAME)) == (429, "rate_limited")
+
+
 async def test_successful_sign_ins_are_not_limited(anonymous, user, settings, monkeypatch):
     monkeypatch.setattr(settings, "sign_in_failures_per_address", 1)
     monkeypatch.setattr(settings, "sign_in_failures_per_account", 1)

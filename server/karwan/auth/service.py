@@ -14,6 +14,7 @@ from karwan.auth.schemas import LoginRequest, PasswordChangeRequest, RefreshRequ
 from karwan.auth.tokens import decode_token, encode_token
 from karwan.dates import get_now
 from karwan.errors import AuthenticationError, ErrorCode, RuleError
+from karwan.idempotency.service import release_idempotency_key
 from karwan.settings import Settings
 from karwan.text import normalize_phone, normalize_username
 from karwan.users.models import User
@@ -59,12 +60,17 @@ async def sign_in(
     # The commit also frees the connection while the hash is computed.
     await session.commit()
 
-    password_hash = user.password_hash if user else None
-    if not await verify_password(request.password, password_hash, settings) or user is None:
+    checked_hash = user.password_hash if user else None
+    if not await verify_password(request.password, checked_hash, settings) or user is None:
         raise AuthenticationError(ErrorCode.INVALID_CREDENTIALS, "wrong identifier or password")
-    require_active(user)
     await rate_limit.clear_attempts(session, account_limit)
     await rate_limit.decrement_attempts(session, address_limit)
+    # A password reset or a deactivation either committed during the check and shows here, or waits
+    # for this lock and then revokes the new sign-in. A refusal rolls both counters back.
+    await session.refresh(user, with_for_update={"read": True})
+    if user.password_hash != checked_hash:
+        raise AuthenticationError(ErrorCode.INVALID_CREDENTIALS, "wrong identifier or password")
+    require_active(user)
     return await start_session(session, settings, user)
 
 
@@ -104,13 +110,12 @@ async def sign_out(session: AsyncSession, settings: Settings, refresh_token: str
 async def change_password(
     session: AsyncSession, settings: Settings, actor: Actor, request: PasswordChangeRequest
 ) -> None:
-    user = await session.get_one(User, actor.id)
     account_limit = rate_limit.build_account_limit(settings, str(actor.id))
     await rate_limit.count_attempt(session, account_limit)
+    # Without the lock, this change would overwrite a reset that commits during the check.
+    user = await session.get_one(User, actor.id, with_for_update={"key_share": True})
     if not await verify_password(request.current_password, user.password_hash, settings):
-        # Commit the failed attempt alone, without the request's idempotency claim.
-        await session.rollback()
-        await rate_limit.count_attempt(session, account_limit)
+        await release_idempotency_key(session, actor.id)
         await session.commit()
         raise RuleError(ErrorCode.WRONG_PASSWORD, "currentPassword is wrong")
     await rate_limit.clear_attempts(session, account_limit)

@@ -4,10 +4,11 @@ import hmac
 from collections.abc import Callable, Coroutine
 from dataclasses import dataclass
 from typing import Annotated, Any
+from uuid import UUID
 
 from fastapi import Depends, Header, Request, Response
 from fastapi.routing import APIRoute
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -95,6 +96,15 @@ async def claim_idempotency_key(
 
 
 IDEMPOTENT = Depends(claim_idempotency_key)
+
+
+async def release_idempotency_key(session: AsyncSession, user_id: UUID) -> None:
+    """Delete this transaction's claim, for a refusal that commits rather than rolls back."""
+    await session.execute(
+        delete(IdempotencyRecord).where(
+            IdempotencyRecord.user_id == user_id, IdempotencyRecord.status_code.is_(None)
+        )
+    )
 
 
 class IdempotentRoute(APIRoute):
