@@ -6,7 +6,7 @@ from clock import Clock
 from dataset import Dataset
 from finance import add_expenses, add_handovers, add_payouts
 from history import add_history
-from offices import PASSWORD, create_offices
+from offices import PASSWORD, add_administrator, add_offices
 from sqlalchemy import select
 
 from karwan.auth.passwords import hash_password
@@ -19,8 +19,9 @@ RANDOM_SEED = 1405
 
 
 def build_dataset(password_hash: str) -> Dataset:
-    dataset = Dataset(Clock(get_now()), RANDOM_SEED)
-    offices, administrator = create_offices(dataset, password_hash)
+    dataset = Dataset(Clock(get_now()), RANDOM_SEED, password_hash)
+    offices = add_offices(dataset)
+    administrator = add_administrator(dataset)
     add_history(dataset, offices)
     for office in offices.values():
         if office.branch.last_shipment_number > 0:
@@ -36,7 +37,7 @@ async def seed_database() -> None:
         if await session.scalar(select(Branch.id).limit(1)):
             return
         dataset = build_dataset(await hash_password(PASSWORD, settings))
-        await dataset.save(session)
+        await dataset.insert_rows(session)
     print("Demo data created.")
 
 

@@ -3,8 +3,8 @@
 from enum import Enum, auto
 
 from clock import add_working_hours, is_past
+from sample_values import FAILED_ATTEMPT_NOTES, RETURN_REASONS
 from timeline import Timeline
-from vocabulary import FAILED_ATTEMPT_NOTES, RETURN_REASONS
 
 from karwan.notifications.models import NotificationKind
 from karwan.rules import ReturnState, Status
@@ -33,11 +33,13 @@ def advance_time(timeline: Timeline, min_hours: float, max_hours: float) -> bool
 
 def pick_up_shipment(timeline: Timeline) -> None:
     clerk = timeline.destination.supervisor
-    name = timeline.shipment.recipient_name = timeline.shipment.receiver_name
+    timeline.shipment.recipient_name = timeline.shipment.receiver_name
     timeline.collect_from_receiver(clerk)
     for status in (Status.ASSIGNED, Status.OUT_FOR_DELIVERY):
         timeline.change_status(status, clerk, EventKind.PICKUP, assignee_id=clerk.id)
-    timeline.change_status(Status.DELIVERED, clerk, EventKind.PICKUP, note=name)
+    timeline.change_status(
+        Status.DELIVERED, clerk, EventKind.PICKUP, note=timeline.shipment.recipient_name
+    )
     timeline.notify_office(timeline.origin, NotificationKind.SHIPMENTS_DELIVERED, clerk)
 
 
@@ -48,7 +50,7 @@ def return_shipment(timeline: Timeline) -> None:
     reason = dataset.random.choice(RETURN_REASONS)
     timeline.change_status(Status.RETURNED, clerk, note=reason)
     timeline.notify_office(timeline.origin, NotificationKind.SHIPMENTS_RETURNED, clerk)
-    record = dataset.add(
+    record = dataset.add_row(
         ReturnRecord(
             id=dataset.create_id(),
             shipment_id=timeline.shipment.id,

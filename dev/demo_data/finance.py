@@ -36,19 +36,19 @@ EXPENSES = [
 
 
 def add_handovers(dataset: Dataset, office: Office) -> None:
-    """Drivers hand over each evening; they still hold today's cash, and the first yesterday's."""
-    cash: defaultdict[tuple[UUID, date], list[Payment]] = defaultdict(list)
+    """Drivers hand over each evening; all hold today's cash, and the first also yesterday's."""
+    cash_payments: defaultdict[tuple[UUID, date], list[Payment]] = defaultdict(list)
     for payment in dataset.list_rows(Payment):
         if payment.is_driver_cash and payment.branch_id == office.branch.id:
-            cash[payment.collected_by, get_kabul_date(payment.at)].append(payment)
-    for (driver_id, day), payments in cash.items():
+            cash_payments[payment.collected_by, get_kabul_date(payment.at)].append(payment)
+    for (driver_id, day), payments in cash_payments.items():
         days_ago = (dataset.clock.today - day).days
         if days_ago == 0 or (days_ago == 1 and driver_id == office.drivers[0].id):
             continue
         expected = sum(payment.amount for payment in payments)
         shortage = 50 if dataset.random.random() < 0.08 else 0
         hour = get_hour(days_ago, CLOSING_HOUR + dataset.random.random() / 2)
-        handover = dataset.add(
+        handover = dataset.add_row(
             Handover(
                 id=dataset.create_id(),
                 branch_id=office.branch.id,
@@ -74,7 +74,7 @@ def decide_payout(
     if payout.state is PayoutState.REJECTED:
         payout.decision_note = "Request it again with the supplier's quotation."
     else:
-        dataset.add(
+        dataset.add_row(
             WalletEntry(
                 id=dataset.create_id(),
                 branch_id=payout.branch_id,
@@ -91,7 +91,8 @@ def decide_payout(
         NotificationKind.PAYOUT_DECIDED,
         hour,
         actor=administrator,
-        target=("payout", payout.id),
+        target_type="payout",
+        target_id=payout.id,
         amount=payout.amount,
         state=payout.state.value,
     )
@@ -106,7 +107,7 @@ def add_payouts(dataset: Dataset, office: Office, administrator: User) -> None:
             for entry in dataset.list_rows(WalletEntry)
             if entry.branch_id == office.branch.id and entry.at <= requested_at
         )
-        payout = dataset.add(
+        payout = dataset.add_row(
             Payout(
                 id=dataset.create_id(),
                 branch_id=office.branch.id,
@@ -122,7 +123,8 @@ def add_payouts(dataset: Dataset, office: Office, administrator: User) -> None:
             NotificationKind.PAYOUT_REQUESTED,
             hour,
             actor=office.manager,
-            target=("payout", payout.id),
+            target_type="payout",
+            target_id=payout.id,
             amount=payout.amount,
             state=PayoutState.REQUESTED,
             branch_id=str(office.branch.id),
@@ -136,7 +138,7 @@ def add_expenses(dataset: Dataset, office: Office) -> None:
     for category, days, amount, notes in EXPENSES:
         for days_ago in days:
             timestamp = dataset.clock.get_timestamp(get_hour(days_ago, random.uniform(8.5, 13)))
-            dataset.add(
+            dataset.add_row(
                 Expense(
                     id=dataset.create_id(),
                     branch_id=office.branch.id,

@@ -2,13 +2,14 @@
 
 from calendar import FRIDAY
 from datetime import timedelta
+from typing import NamedTuple
 
 from clock import CURRENT_HOUR, OPENING_HOUR, get_hour, is_past
 from dataset import Dataset
 from delivery import Outcome, deliver_shipment
 from offices import Office
+from sample_values import CANCEL_NOTES, create_phone
 from timeline import Timeline
-from vocabulary import CANCEL_NOTES, create_phone
 
 from karwan.batches.models import Batch, BatchState
 from karwan.notifications.models import NotificationKind
@@ -56,15 +57,19 @@ SCRIPTED_OUTCOMES = {
     (12, "KBL", "HEA"): [Outcome.RETURNED],
 }
 
-Booking = tuple[Timeline, Outcome]
+
+class Booking(NamedTuple):
+    timeline: Timeline
+    outcome: Outcome
 
 
 def plan_outcomes(dataset: Dataset, days_ago: int, origin: str, destination: str) -> list[Outcome]:
     is_friday = (dataset.clock.today - timedelta(days=days_ago)).weekday() == FRIDAY
     demand = 0.3 if is_friday and days_ago > 0 else dataset.random.uniform(0.7, 1.3)
-    count = round(ROUTES[origin][destination][0] * demand)
+    daily_count, _ = ROUTES[origin][destination]
+    booking_count = round(daily_count * demand)
     outcomes = dataset.random.choices(
-        list(OUTCOME_WEIGHTS), list(OUTCOME_WEIGHTS.values()), k=count
+        list(OUTCOME_WEIGHTS), list(OUTCOME_WEIGHTS.values()), k=booking_count
     )
     return outcomes + SCRIPTED_OUTCOMES.get((days_ago, origin, destination), [])
 
@@ -73,7 +78,8 @@ def cancel_shipment(timeline: Timeline, *, is_refunded: bool) -> None:
     timeline.shipment.payer = Payer.SENDER
     payment = timeline.add_payment(PaymentKind.SHIPPING, timeline.clerk)
     timeline.hour += 0.1
-    note = timeline.shipment.cancel_note = timeline.dataset.random.choice(CANCEL_NOTES)
+    note = timeline.dataset.random.choice(CANCEL_NOTES)
+    timeline.shipment.cancel_note = note
     timeline.change_status(Status.CANCELLED, timeline.clerk, note=note)
     if is_refunded:
         timeline.void_payment(payment, "Refunded to the sender after the cancellation.")
@@ -98,25 +104,25 @@ def book_shipments(
         is_payment_deferred = days_ago == 0 and dataset.random.random() < 0.25
         if timeline.shipment.payer is Payer.SENDER and not is_payment_deferred:
             timeline.add_payment(PaymentKind.SHIPPING, timeline.clerk)
-        bookings.setdefault(destination, []).append((timeline, outcome))
+        bookings.setdefault(destination, []).append(Booking(timeline, outcome))
     return bookings
 
 
 def open_batch(dataset: Dataset, bookings: list[Booking], days_ago: int) -> Batch | None:
     """Add the morning's bookings when the batch opens, and the others before it leaves."""
-    origin, destination = bookings[0][0].origin, bookings[0][0].destination
+    origin, destination = bookings[0].timeline.origin, bookings[0].timeline.destination
     opening_hour = get_hour(days_ago, BATCH_OPENING_HOUR)
+    closing_hour = get_hour(days_ago, BATCH_CLOSING_HOUR)
     batch_id = dataset.create_id()
     for timeline, _ in bookings:
-        is_early = timeline.hour < opening_hour
-        timeline.hour = opening_hour if is_early else get_hour(days_ago, BATCH_CLOSING_HOUR)
+        timeline.hour = opening_hour if timeline.hour < opening_hour else closing_hour
         if is_past(timeline.hour):
             timeline.shipment.batch_id = batch_id
             timeline.change_status(Status.WAITING, origin.supervisor)
     if not any(timeline.shipment.batch_id for timeline, _ in bookings):
         return None
     origin.branch.last_batch_number += 1
-    return dataset.add(
+    return dataset.add_row(
         Batch(
             id=batch_id,
             code=format_batch_code(origin.branch.code, origin.branch.last_batch_number),
@@ -132,7 +138,7 @@ def open_batch(dataset: Dataset, bookings: list[Booking], days_ago: int) -> Batc
 
 
 def dispatch_batch(dataset: Dataset, batch: Batch, bookings: list[Booking], hour: float) -> None:
-    origin, destination = bookings[0][0].origin, bookings[0][0].destination
+    origin, destination = bookings[0].timeline.origin, bookings[0].timeline.destination
     batch.state = BatchState.DISPATCHED
     batch.dispatched_at = dataset.clock.get_timestamp(hour)
     for timeline, _ in bookings:
@@ -143,7 +149,8 @@ def dispatch_batch(dataset: Dataset, batch: Batch, bookings: list[Booking], hour
         NotificationKind.BATCH_DISPATCHED,
         hour,
         actor=origin.manager,
-        target=("batch", batch.id),
+        target_type="batch",
+        target_id=batch.id,
         count=len(bookings),
         code=batch.code,
         branch_id=str(origin.branch.id),
@@ -182,4 +189,5 @@ def add_history(dataset: Dataset, offices: dict[str, Office]) -> None:
     for days_ago in reversed(range(DAY_COUNT)):
         for origin, routes in ROUTES.items():
             for destination, bookings in book_shipments(dataset, offices, origin, days_ago).items():
-                ship_bookings(dataset, bookings, days_ago, transit_days=routes[destination][1])
+                _, transit_days = routes[destination]
+                ship_bookings(dataset, bookings, days_ago, transit_days)

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 from dataset import Dataset
-from vocabulary import Customer, create_customers
+from sample_values import Customer, create_customers
 
 from karwan.branches.models import Branch
 from karwan.rules import Role
@@ -12,14 +12,25 @@ from karwan.users.models import User
 
 PASSWORD = "karwan-demo"
 
-# Code, username prefix, then (name, city) in English, Dari and Pashto.
-BRANCHES = [
-    ("KBL", "kabul", ("Kabul Central", "Kabul"), ("کابل مرکزی", "کابل"), ("مرکزي کابل", "کابل")),
-    ("HEA", "herat", ("Herat", "Herat"), ("هرات", "هرات"), ("هرات", "هرات")),
-    ("MZR", "mazar", ("Mazar-i-Sharif",) * 2, ("مزار شریف",) * 2, ("مزار شریف",) * 2),
-    ("KDH", "kandahar", ("Kandahar",) * 2, ("قندهار",) * 2, ("کندهار",) * 2),
-    ("JAA", "jalalabad", ("Jalalabad",) * 2, ("جلال‌آباد",) * 2, ("جلال اباد",) * 2),
-]
+# (name, city) in English, Dari and Pashto.
+BRANCH_NAMES = {
+    "KBL": [("Kabul Central", "Kabul"), ("کابل مرکزی", "کابل"), ("مرکزي کابل", "کابل")],
+    "HEA": [("Herat", "Herat"), ("هرات", "هرات"), ("هرات", "هرات")],
+    "MZR": [
+        ("Mazar-i-Sharif", "Mazar-i-Sharif"),
+        ("مزار شریف", "مزار شریف"),
+        ("مزار شریف", "مزار شریف"),
+    ],
+    "KDH": [("Kandahar", "Kandahar"), ("قندهار", "قندهار"), ("کندهار", "کندهار")],
+    "JAA": [("Jalalabad", "Jalalabad"), ("جلال‌آباد", "جلال‌آباد"), ("جلال اباد", "جلال اباد")],
+}
+USERNAME_PREFIXES = {
+    "KBL": "kabul",
+    "HEA": "herat",
+    "MZR": "mazar",
+    "KDH": "kandahar",
+    "JAA": "jalalabad",
+}
 
 # The manager, the supervisor, then the drivers.
 STAFF_NAMES = {
@@ -52,6 +63,8 @@ STAFF_NAMES = {
 
 @dataclass(frozen=True)
 class Office:
+    """A branch with its staff and customers."""
+
     branch: Branch
     manager: User
     supervisor: User
@@ -63,55 +76,62 @@ class Office:
         return [self.manager, self.supervisor]
 
 
-def create_offices(dataset: Dataset, password_hash: str) -> tuple[dict[str, Office], User]:
-    """Return the offices by branch code, and the administrator."""
+def add_user(dataset: Dataset, name: str, username: str, role: Role, branch: Branch | None) -> User:
+    return dataset.add_row(
+        User(
+            id=dataset.create_id(),
+            name=name,
+            username=username,
+            role=role,
+            branch_id=branch.id if branch else None,
+            phone=f"+937001000{len(dataset.list_rows(User)) + 1:02d}",
+            email=None if role is Role.DRIVER else f"{username}@example.com",
+            active=True,
+            password_hash=dataset.password_hash,
+            created_at=dataset.clock.now - timedelta(days=90),
+        )
+    )
 
-    def add_user(name: str, username: str, role: Role, branch: Branch | None) -> User:
-        return dataset.add(
-            User(
-                id=dataset.create_id(),
-                name=name,
-                username=username,
-                role=role,
-                branch_id=branch.id if branch else None,
-                phone=f"+937001000{len(dataset.list_rows(User)) + 1:02d}",
-                email=None if role is Role.DRIVER else f"{username}@example.com",
-                active=True,
-                password_hash=password_hash,
-                created_at=dataset.clock.now - timedelta(days=90),
-            )
-        )
 
-    offices = {}
-    for index, (code, prefix, english, dari, pashto) in enumerate(BRANCHES, start=1):
-        branch = dataset.add(
-            Branch(
-                id=dataset.create_id(),
-                code=code,
-                name=english[0],
-                city=english[1],
-                phone=f"+9379920010{index}",
-                translations={
-                    "fa-AF": {"name": dari[0], "city": dari[1]},
-                    "ps": {"name": pashto[0], "city": pashto[1]},
-                },
-                last_shipment_number=0,
-                last_batch_number=0,
-            )
+def add_branch(dataset: Dataset, code: str) -> Branch:
+    (name, city), (dari_name, dari_city), (pashto_name, pashto_city) = BRANCH_NAMES[code]
+    return dataset.add_row(
+        Branch(
+            id=dataset.create_id(),
+            code=code,
+            name=name,
+            city=city,
+            phone=f"+9379920010{len(dataset.list_rows(Branch)) + 1}",
+            translations={
+                "fa-AF": {"name": dari_name, "city": dari_city},
+                "ps": {"name": pashto_name, "city": pashto_city},
+            },
+            last_shipment_number=0,
+            last_batch_number=0,
         )
-        manager_name, supervisor_name, *driver_names = STAFF_NAMES[code]
-        offices[code] = Office(
-            branch=branch,
-            manager=add_user(manager_name, f"{prefix}.manager", Role.MANAGER, branch),
-            supervisor=add_user(supervisor_name, f"{prefix}.supervisor", Role.SUPERVISOR, branch),
-            drivers=[
-                add_user(
-                    name, f"{prefix}.driver{number if number > 1 else ''}", Role.DRIVER, branch
-                )
-                for number, name in enumerate(driver_names, start=1)
-            ],
-            customers=create_customers(dataset.random),
-        )
-    inactive_user = add_user("Yama Noori", "kabul.inactive", Role.SUPERVISOR, offices["KBL"].branch)
+    )
+
+
+def add_office(dataset: Dataset, code: str) -> Office:
+    branch = add_branch(dataset, code)
+    prefix = USERNAME_PREFIXES[code]
+    manager_name, supervisor_name, *driver_names = STAFF_NAMES[code]
+    manager = add_user(dataset, manager_name, f"{prefix}.manager", Role.MANAGER, branch)
+    supervisor = add_user(dataset, supervisor_name, f"{prefix}.supervisor", Role.SUPERVISOR, branch)
+    drivers = []
+    for number, name in enumerate(driver_names, start=1):
+        username = f"{prefix}.driver" if number == 1 else f"{prefix}.driver{number}"
+        drivers.append(add_user(dataset, name, username, Role.DRIVER, branch))
+    return Office(branch, manager, supervisor, drivers, create_customers(dataset.random))
+
+
+def add_offices(dataset: Dataset) -> dict[str, Office]:
+    offices = {code: add_office(dataset, code) for code in BRANCH_NAMES}
+    kabul = offices["KBL"].branch
+    inactive_user = add_user(dataset, "Yama Noori", "kabul.inactive", Role.SUPERVISOR, kabul)
     inactive_user.active = False
-    return offices, add_user("Laila Hashimi", "admin", Role.ADMIN, None)
+    return offices
+
+
+def add_administrator(dataset: Dataset) -> User:
+    return add_user(dataset, "Laila Hashimi", "admin", Role.ADMIN, None)

@@ -1,10 +1,11 @@
 """The actions on one shipment. Each writes what the API writes for it."""
 
+from datetime import datetime
 from typing import Any
 
 from dataset import Dataset
 from offices import Office
-from vocabulary import BOOKING_NOTES, GOODS
+from sample_values import BOOKING_NOTES, GOODS
 
 from karwan.notifications.models import NotificationKind
 from karwan.payments.models import Payment, PaymentKind, PaymentMethod, PaymentState
@@ -25,8 +26,12 @@ class Timeline:
         self.destination = destination
         self.hour = hour
         self.clerk = dataset.random.choice(origin.clerks)
-        self.shipment = dataset.add(self.build_shipment())
+        self.shipment = dataset.add_row(self.build_shipment())
         self.add_event(EventKind.STATUS, self.clerk, to_status=Status.PENDING)
+
+    @property
+    def timestamp(self) -> datetime:
+        return self.dataset.clock.get_timestamp(self.hour)
 
     def build_shipment(self) -> Shipment:
         random = self.dataset.random
@@ -35,14 +40,16 @@ class Timeline:
         code = format_shipment_code(branch.code, branch.last_shipment_number)
         sender = random.choice(self.origin.customers)
         receiver = random.choice([other for other in self.destination.customers if other != sender])
-        description, piece_weight, value = random.choice(GOODS)
+        description, piece_weight, typical_value = random.choice(GOODS)
         pieces = random.choice((1, 1, 1, 2, 2, 3, 5))
         weight = round(piece_weight * pieces * random.uniform(0.7, 1.3), 1)
-        timestamp = self.dataset.clock.get_timestamp(self.hour)
+        shipment_id, tracking_token = self.dataset.create_id(), self.dataset.create_id()
+        item_value = round(int(typical_value * random.uniform(0.6, 1.2)), -2)
+        is_cash_on_delivery = random.random() < 0.4
         return Shipment(
-            id=self.dataset.create_id(),
+            id=shipment_id,
             code=code,
-            tracking_token=self.dataset.create_id(),
+            tracking_token=tracking_token,
             origin_branch_id=branch.id,
             dest_branch_id=self.destination.branch.id,
             sender_name=sender.name,
@@ -54,15 +61,15 @@ class Timeline:
             description=description,
             pieces=pieces,
             weight_kg=weight,
-            item_value=round(int(value * random.uniform(0.6, 1.2)), -2) * (random.random() < 0.4),
+            item_value=item_value if is_cash_on_delivery else 0,
             shipping_charge=150 + round(int(weight * 18), -1),
             payer=Payer.SENDER if random.random() < 0.6 else Payer.RECEIVER,
             notes=random.choice(BOOKING_NOTES) if random.random() < 0.2 else "",
             status=Status.PENDING,
-            status_at=timestamp,
+            status_at=self.timestamp,
             is_missing=False,
             created_by=self.clerk.id,
-            created_at=timestamp,
+            created_at=self.timestamp,
             version=1,
             search_key=build_shipment_search_key(
                 codes=[code],
@@ -72,16 +79,15 @@ class Timeline:
         )
 
     def add_event(self, kind: EventKind, actor: User, **values: Any) -> None:
-        timestamp = self.dataset.clock.get_timestamp(self.hour)
-        self.shipment.updated_at = timestamp
-        self.dataset.add(
+        self.shipment.updated_at = self.timestamp
+        self.dataset.add_row(
             StatusEvent(
                 **{"assignee_id": self.shipment.assignee_id, **values},
                 shipment_id=self.shipment.id,
                 kind=kind,
                 by_user_id=actor.id,
-                at=timestamp,
-                recorded_at=timestamp,
+                at=self.timestamp,
+                recorded_at=self.timestamp,
             )
         )
 
@@ -90,13 +96,12 @@ class Timeline:
     ) -> None:
         self.add_event(kind, actor, from_status=self.shipment.status, to_status=status, **values)
         self.shipment.status = status
-        self.shipment.status_at = self.shipment.updated_at
+        self.shipment.status_at = self.timestamp
         self.shipment.version += 1
 
     def add_payment(self, kind: PaymentKind, collector: User) -> Payment:
         random = self.dataset.random
         is_online = random.random() < 0.2
-        timestamp = self.dataset.clock.get_timestamp(self.hour)
         shipment = self.shipment
         payment = Payment(
             id=self.dataset.create_id(),
@@ -109,29 +114,29 @@ class Timeline:
             collected_by=collector.id,
             is_driver_cash=collector.role is Role.DRIVER and not is_online,
             state=PaymentState.RECORDED,
-            at=timestamp,
-            recorded_at=timestamp,
+            at=self.timestamp,
+            recorded_at=self.timestamp,
         )
         self.add_wallet_entry(payment, payment.amount, EntryReason.COLLECTION)
-        return self.dataset.add(payment)
+        return self.dataset.add_row(payment)
 
     def void_payment(self, payment: Payment, reason: str) -> None:
         payment.state = PaymentState.VOIDED
         payment.void_reason = reason
         payment.voided_by = self.origin.manager.id
-        payment.voided_at = self.dataset.clock.get_timestamp(self.hour)
+        payment.voided_at = self.timestamp
         self.add_wallet_entry(payment, -payment.amount, EntryReason.ADJUSTMENT)
 
     def add_wallet_entry(self, payment: Payment, amount: int, reason: EntryReason) -> None:
-        self.shipment.updated_at = self.dataset.clock.get_timestamp(self.hour)
-        self.dataset.add(
+        self.shipment.updated_at = self.timestamp
+        self.dataset.add_row(
             WalletEntry(
                 id=self.dataset.create_id(),
                 branch_id=payment.branch_id,
                 amount=amount,
                 reason=reason,
                 ref_id=payment.id,
-                at=self.shipment.updated_at,
+                at=self.timestamp,
             )
         )
 
@@ -147,7 +152,8 @@ class Timeline:
             kind,
             self.hour,
             actor=actor,
-            target=("shipment", self.shipment.id),
+            target_type="shipment",
+            target_id=self.shipment.id,
             count=1,
             code=self.shipment.code,
             status=self.shipment.status.value,
