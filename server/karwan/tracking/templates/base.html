@@ -9,7 +9,7 @@
   <meta name="theme-color" content="#233e55">
   <link rel="icon" href="data:,">
   <title>{{ text.tracking.title }} | {{ text.app_name }}</title>
-  <style>{% include "page.css" %}</style>
+  <style>{% include "colors.css" %}{% include "page.css" %}</style>
 </head>
 <body>
   <header>
