@@ -55,6 +55,18 @@ async def handover(factory, kabul_manager):
     )
 
 
+@pytest.mark.parametrize(("accepted", "expected"), [("gzip", "gzip"), ("identity", None)])
+async def test_large_page_is_compressed_on_request(
+    factory, kabul_manager, herat, accepted, expected
+):
+    await factory.create_shipments(kabul_manager.user, herat, 30)
+
+    response = await kabul_manager.get("/sync", headers={"Accept-Encoding": accepted})
+
+    assert response.headers.get("Content-Encoding") == expected
+    assert len(response.json()["shipments"]) == 30
+
+
 async def test_snapshot_holds_every_collection(
     factory, kabul_manager, herat, create_shipment, expense, handover
 ):

@@ -36,9 +36,16 @@ from karwan.shipments.queries import SHIPMENT_DETAIL_ROWS, match_branch
 from karwan.sync.models import Entity
 from karwan.users.models import User
 
-# A code starts with its origin, so this order keeps each route together. Neighbours then share
-# batches, staff and cities, which makes a compressed snapshot a fifth smaller.
-SHIPMENT_ORDER = (Shipment.dest_branch_id, Shipment.code)
+# A code starts with its origin, so this order of a snapshot's pages keeps each route together.
+# Neighbours then share batches, staff and cities, which makes it a fifth smaller when compressed.
+SNAPSHOT_ORDER = (Shipment.dest_branch_id, Shipment.code)
+# gzip finds repeats only about six shipments back, so a page also groups each driver's shipments.
+ORDER_IN_PAGE = (
+    Shipment.dest_branch_id,
+    Shipment.origin_branch_id,
+    Shipment.assignee_id,
+    Shipment.code,
+)
 ShipmentKey = tuple[UUID, str]
 
 
@@ -62,11 +69,12 @@ def get_collection(entity: Entity, actor: Actor) -> Collection | None:
             rows = select(*User.__table__.columns).where(User.branch_id == branch_id)
             return Collection("users", User.id, rows)
         case Entity.SHIPMENT if branch_id:
-            rows = SHIPMENT_DETAIL_ROWS.where(match_branch(branch_id)).order_by(*SHIPMENT_ORDER)
+            rows = SHIPMENT_DETAIL_ROWS.where(match_branch(branch_id)).order_by(*ORDER_IN_PAGE)
             return Collection("shipments", Shipment.id, rows)
         case Entity.BATCH if branch_id:
             is_own = or_(Batch.origin_branch_id == branch_id, Batch.dest_branch_id == branch_id)
-            return Collection("batches", Batch.id, BATCH_ROWS.where(is_own))
+            rows = BATCH_ROWS.where(is_own).order_by(Batch.dest_branch_id, Batch.code)
+            return Collection("batches", Batch.id, rows)
         case Entity.EXPENSE if branch_id:
             rows = EXPENSE_ROWS.where(Expense.branch_id == branch_id)
             return Collection("expenses", Expense.id, rows)
@@ -93,9 +101,9 @@ def select_snapshot_shipment_keys(
     branch_id: UUID, since: datetime, after: ShipmentKey | None
 ) -> CompoundSelect[UUID, str, UUID]:
     """Shipments that are open, recently updated, being returned, or paid to a driver."""
-    keys = select(*SHIPMENT_ORDER, Shipment.id)
+    keys = select(*SNAPSHOT_ORDER, Shipment.id)
     if after:
-        keys = keys.where(tuple_(*SHIPMENT_ORDER) > after)
+        keys = keys.where(tuple_(*SNAPSHOT_ORDER) > after)
     sides = (Shipment.origin_branch_id == branch_id, Shipment.dest_branch_id == branch_id)
     windows = (Shipment.status.in_(OPEN_STATUSES), Shipment.updated_at >= since)
     returning_ids = select(ReturnRecord.shipment_id).where(ReturnRecord.state != ReturnState.CLOSED)
@@ -110,4 +118,4 @@ def select_snapshot_shipment_keys(
     return union(
         *(keys.where(side, window) for side in sides for window in windows),
         keys.where(Shipment.id == any_(unsettled_ids), match_branch(branch_id)),
-    ).order_by(*SHIPMENT_ORDER)
+    ).order_by(*SNAPSHOT_ORDER)

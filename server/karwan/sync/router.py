@@ -1,6 +1,6 @@
 from typing import Annotated
 
-from fastapi import Query
+from fastapi import Query, Request, Response
 
 from karwan.auth.actor import Actor
 from karwan.auth.dependencies import require_permission
@@ -8,16 +8,18 @@ from karwan.database import Session
 from karwan.routing import create_router
 from karwan.sync import service
 from karwan.sync.changes import FEED_PERMISSIONS
+from karwan.sync.compression import build_compressed_response
 from karwan.sync.schemas import SyncPage
 
 router = create_router("sync")
 
 
-@router.get("/sync")
+@router.get("/sync", response_model=SyncPage)
 async def pull_changes(
+    request: Request,
     session: Session,
     actor: Annotated[Actor, require_permission(*FEED_PERMISSIONS)],
     cursor: Annotated[str, Query(pattern=service.CURSOR_PATTERN)] = "",
-) -> SyncPage:
+) -> Response:
     """Without a cursor, start a snapshot. Repeat with the returned cursor while `hasMore`."""
-    return await service.read_page(session, actor, cursor)
+    return await build_compressed_response(request, await service.read_page(session, actor, cursor))
