@@ -30,6 +30,9 @@ from karwan.sync.router import router as sync_router
 from karwan.tracking.router import router as tracking_router
 from karwan.wallet.router import router as wallet_router
 
+# The default of 9 takes half as long again to make a list page 3% smaller.
+GZIP_LEVEL = 6
+
 # A request is matched against each router in turn, so the busiest come first.
 ROUTERS = [
     shipments_router,
@@ -83,7 +86,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.admission = create_admission(settings)
     app.state.live_hub = LiveHub(settings)
     app.add_middleware(BodyLimitMiddleware)
-    app.add_middleware(GZipMiddleware)
+    app.add_middleware(GZipMiddleware, compresslevel=GZIP_LEVEL)
     if settings.cors_origins:
         app.add_middleware(
             CORSMiddleware,

@@ -1,14 +1,12 @@
 """Keyset pagination over (timestamp, id), newest first."""
 
-from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from typing import Annotated, Any, Generic, TypeVar
 from uuid import UUID
 
 from fastapi import Depends, Query
-from pydantic_core import to_json
-from sqlalchemy import Row, Select, SQLColumnExpression, tuple_
+from sqlalchemy import Select, SQLColumnExpression, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from karwan.schemas import ResponseSchema
@@ -53,28 +51,6 @@ async def get_page_request(
 PageQuery = Annotated[PageRequest, Depends(get_page_request)]
 
 
-def limit_to_page(
-    statement: Select[*tuple[Any, ...]],
-    page: PageRequest,
-    time_column: SQLColumnExpression[datetime],
-    id_column: SQLColumnExpression[UUID],
-) -> Select[*tuple[Any, ...]]:
-    """Select the page and one more row, which shows whether a next page exists."""
-    if page.after:
-        statement = statement.where(tuple_(time_column, id_column) < page.after)
-    return statement.order_by(time_column.desc(), id_column.desc()).limit(page.limit + 1)
-
-
-def format_page(rows: Sequence[Row[datetime, UUID, bytes]], page: PageRequest) -> bytes:
-    """Write a `Page` as JSON from rows of a timestamp, an id and an item that is already JSON."""
-    next_cursor = None
-    if len(rows) > page.limit:
-        timestamp, record_id, _ = rows[page.limit - 1]
-        next_cursor = encode_cursor(timestamp, record_id)
-    items = b",".join(item for _, _, item in rows[: page.limit])
-    return b'{"items":[%b],"nextCursor":%b}' % (items, to_json(next_cursor))
-
-
 async def fetch_page(
     session: AsyncSession,
     statement: Select[*tuple[Any, ...]],
@@ -86,7 +62,11 @@ async def fetch_page(
 ) -> Page[Item]:
     """Run `statement`, whose columns are the fields of `schema`, for one page."""
     statement = statement.add_columns(time_column.label("page_time"), id_column.label("page_id"))
-    rows = read_dicts(await session.execute(limit_to_page(statement, page, time_column, id_column)))
+    if page.after:
+        statement = statement.where(tuple_(time_column, id_column) < page.after)
+    # One more row than the limit shows whether a next page exists.
+    statement = statement.order_by(time_column.desc(), id_column.desc()).limit(page.limit + 1)
+    rows = read_dicts(await session.execute(statement))
     next_cursor = None
     if len(rows) > page.limit:
         last_row = rows[page.limit - 1]

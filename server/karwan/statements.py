@@ -20,6 +20,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.types import TypeEngine
 
 from karwan.errors import ErrorCode, RuleError
 from karwan.orm import Base
@@ -32,6 +33,11 @@ def inline_value(value: Any) -> ColumnElement[Any]:
     which index is best, such as a search term or the condition of a partial index.
     """
     return literal(value, literal_execute=True)
+
+
+def inline_parameter(name: str, value_type: TypeEngine[Any]) -> ColumnElement[Any]:
+    """Like `inline_value` for a statement that is built once and given the value when it runs."""
+    return bindparam(name, type_=value_type, literal_execute=True)
 
 
 def inline_constant(text: str) -> ColumnElement[str]:

@@ -11,6 +11,7 @@ from karwan.notifications.models import Notification
 from karwan.rules import LIMITS, Status
 from karwan.shipments.models import Shipment
 from karwan.sync.models import Change, Entity
+from tests.helpers import list_ids
 
 
 @pytest.fixture
@@ -65,6 +66,30 @@ async def test_list_filters_by_direction(herat_manager, batch, direction, expect
     response = await herat_manager.get("/batches", params={"direction": direction})
 
     assert len(response.json()["items"]) == expected_count
+
+
+async def test_list_item_equals_the_batch(factory, kabul_manager, herat, batch, create_shipment):
+    other_batch = await factory.create_batch(kabul_manager.user, herat)
+    for batch_id in (batch.id, batch.id, other_batch.id):
+        await create_shipment(status=Status.WAITING, batch_id=batch_id)
+
+    items = (await kabul_manager.get("/batches")).json()["items"]
+
+    assert items == [
+        (await kabul_manager.get(f"/batches/{record.id}")).json() for record in (other_batch, batch)
+    ]
+
+
+async def test_list_continues_after_its_cursor(factory, kabul, kabul_manager, herat_manager, batch):
+    incoming_batch = await factory.create_batch(herat_manager.user, kabul)
+    local_batch = await factory.create_batch(kabul_manager.user, kabul)
+
+    first_page = (await kabul_manager.get("/batches", params={"limit": 2})).json()
+    cursor = first_page["nextCursor"]
+    last_page = (await kabul_manager.get("/batches", params={"cursor": cursor})).json()
+
+    assert list_ids(first_page["items"]) == list_ids([local_batch, incoming_batch])
+    assert (list_ids(last_page["items"]), last_page["nextCursor"]) == (list_ids([batch]), None)
 
 
 async def test_list_omits_other_branches(mazar_manager, batch):

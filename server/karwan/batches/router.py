@@ -1,5 +1,7 @@
 from uuid import UUID
 
+from fastapi import Response
+
 from karwan.auth.dependencies import Operator
 from karwan.batches import actions, service
 from karwan.batches.schemas import (
@@ -20,11 +22,12 @@ from karwan.shipments.schemas import Direction
 router = create_router("batches")
 
 
-@router.get("/batches")
+@router.get("/batches", response_model=Page[BatchResponse])
 async def list_batches(
     session: Session, actor: Operator, page: PageQuery, direction: Direction | None = None
-) -> Page[BatchResponse]:
-    return await service.list_batches(session, actor, direction, page)
+) -> Response:
+    content = await service.list_batches(session, actor, direction, page)
+    return Response(content, media_type="application/json")
 
 
 @router.post("/batches", status_code=201, dependencies=[IDEMPOTENT])

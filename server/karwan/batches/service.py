@@ -1,18 +1,21 @@
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_, select, union_all, update
+from sqlalchemy import ColumnElement, or_, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from karwan.auth.actor import Actor
 from karwan.batches.models import Batch, BatchState
-from karwan.batches.queries import BATCH_ROWS
+from karwan.batches.queries import BATCH_DOCUMENT, BATCH_ROWS
 from karwan.batches.schemas import BatchCreate, BatchResponse, BatchUpdate
 from karwan.branches.models import Branch
 from karwan.branches.service import require_destination
 from karwan.errors import ErrorCode, NotFoundError, RuleError
-from karwan.pagination import Page, PageRequest, fetch_page, limit_to_page
+from karwan.json_pages import PageStatement, fetch_json_page, select_json_page
+from karwan.pagination import PageRequest
 from karwan.rules import Side
+from karwan.shipments.filters import split_by_side
 from karwan.shipments.locking import LockedShipment, lock_shipments
 from karwan.shipments.models import Shipment
 from karwan.shipments.schemas import Direction
@@ -22,34 +25,23 @@ from karwan.sync.models import Entity
 from karwan.text import format_batch_code
 
 
-def match_batches(actor: Actor, direction: Direction | None = None) -> ColumnElement[bool]:
-    sides = {
-        Direction.OUTGOING: Batch.origin_branch_id == actor.get_branch_id(),
-        Direction.INCOMING: Batch.dest_branch_id == actor.get_branch_id(),
-    }
-    return sides[direction] if direction else or_(*sides.values())
+def match_batches(actor: Actor) -> ColumnElement[bool]:
+    branch_id = actor.get_branch_id()
+    return or_(Batch.origin_branch_id == branch_id, Batch.dest_branch_id == branch_id)
+
+
+@cache
+def select_page(direction: Direction | None) -> PageStatement:
+    scans = split_by_side(Batch.__table__, direction)
+    return select_json_page(Batch.__table__, BATCH_DOCUMENT, scans)
 
 
 async def list_batches(
     session: AsyncSession, actor: Actor, direction: Direction | None, page: PageRequest
-) -> Page[BatchResponse]:
-    # One index yields one direction in list order.
-    newest_ids = union_all(
-        *(
-            limit_to_page(
-                select(Batch.id).where(match_batches(actor, side)), page, Batch.created_at, Batch.id
-            )
-            for side in ([direction] if direction else Direction)
-        )
-    )
-    return await fetch_page(
-        session,
-        BATCH_ROWS.where(Batch.id.in_(newest_ids)),
-        page,
-        schema=BatchResponse,
-        time_column=Batch.created_at,
-        id_column=Batch.id,
-    )
+) -> bytes:
+    """Return a `Page[BatchResponse]` as JSON."""
+    parameters = {"branch_id": actor.get_branch_id()}
+    return await fetch_json_page(session, select_page(direction), parameters, page)
 
 
 async def load_batch(session: AsyncSession, actor: Actor, batch_id: UUID) -> BatchResponse:

@@ -47,7 +47,7 @@ SHIPMENT_ROWS = select(
 )
 # Rows with the fields of ShipmentDetailResponse.
 SHIPMENT_DETAIL_ROWS = SHIPMENT_ROWS.add_columns(select_json_array(EVENTS).label("events"))
-# The enclosing shipment as a list item, so that a page needs no Python object per field.
+# The enclosing shipment as a list item.
 SHIPMENT_DOCUMENT = (
     select_response_fields(
         SHIPMENT_ROWS,

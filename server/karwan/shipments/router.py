@@ -12,6 +12,7 @@ from karwan.pagination import Page, PageQuery
 from karwan.routing import create_router, describe_errors
 from karwan.rules import LIMITS, Permission, Status
 from karwan.shipments import booking, search, status, timeline
+from karwan.shipments.filters import ShipmentFilter
 from karwan.shipments.models import Shipment
 from karwan.shipments.queries import load_shipment_detail
 from karwan.shipments.schemas import (
@@ -46,13 +47,11 @@ async def get_shipment_filter(
     search_text: Annotated[str, Query(alias="search", max_length=LIMITS.name_length)] = "",
     statuses: Annotated[list[Status] | None, Query(alias="status")] = None,
     direction: Direction | None = None,
-) -> search.ShipmentFilter:
-    return search.ShipmentFilter(
-        search_text.strip(), frozenset(statuses or ()), date_range, direction
-    )
+) -> ShipmentFilter:
+    return ShipmentFilter(search_text.strip(), frozenset(statuses or ()), date_range, direction)
 
 
-FilterQuery = Annotated[search.ShipmentFilter, Depends(get_shipment_filter)]
+FilterQuery = Annotated[ShipmentFilter, Depends(get_shipment_filter)]
 
 
 @router.get("/shipments", response_model=Page[ShipmentListItem])
