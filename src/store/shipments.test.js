@@ -61,6 +61,26 @@ test('useShipmentTimeline ends with a queued note', async () => {
   );
 });
 
+test('useShipmentTimeline shows a note once when it is pulled before its retry succeeds', async () => {
+  const { api } = await startTestSession();
+  const { id } = await createShipment(buildShipmentValues());
+  await syncNow();
+  api.loseNextResponse('POST /shipments/:id/notes');
+  api.failNext('POST /shipments/:id/notes', 504);
+  api.failNext('POST /shipments/:id/notes', 504);
+  await addNote(id, 'Box is torn');
+  await syncNow();
+
+  const { result } = renderStoreHook(() => {
+    const { shipment } = useShipment(id);
+    return { shipment, rows: useShipmentTimeline(shipment) };
+  });
+
+  await waitFor(() => expect(result.current.rows).toHaveLength(2));
+  expect(result.current.shipment.queuedEvents).toHaveLength(1);
+  expect(result.current.rows[1].isQueued).toBeUndefined();
+});
+
 test('useTotalMatchCount counts the pages that are not loaded', async () => {
   const shipments = [
     buildShipment({
