@@ -3,8 +3,9 @@ from typing import Any
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
-from fastapi.responses import JSONResponse
+from fastapi.responses import JSONResponse, PlainTextResponse
 from starlette.exceptions import HTTPException
+from structlog.contextvars import get_contextvars
 
 from karwan.errors import ApiError, ErrorCode, FieldCode, FieldError, RuleError
 from karwan.schemas import ResponseSchema
@@ -76,3 +77,9 @@ def add_error_handlers(app: FastAPI) -> None:
             return build_error_response(RuleError(ErrorCode.VALIDATION_FAILED, error.detail))
         body = ErrorResponse(code=ErrorCode.NOT_FOUND, message=error.detail)
         return JSONResponse(body.model_dump(mode="json"), error.status_code, error.headers)
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(request: Request, error: Exception) -> PlainTextResponse:
+        # Starlette sends this response outside RequestLogMiddleware, then raises `error` again.
+        headers = {"X-Request-Id": get_contextvars()["request_id"]}
+        return PlainTextResponse("Internal Server Error", 500, headers)

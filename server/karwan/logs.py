@@ -11,14 +11,16 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from structlog.typing import EventDict, Processor, WrappedLogger
 
 PHONE_PATTERN = re.compile(r"\+?\b[0-9]{7,17}\b")
+FAILING_ROW_PATTERN = re.compile(r"Failing row contains \(.*?\)\.$", re.DOTALL | re.MULTILINE)
 
 logger = structlog.get_logger()
 
 
-def redact_phones(wrapped: WrappedLogger, method_name: str, event: EventDict) -> EventDict:
+def redact_exception(wrapped: WrappedLogger, method_name: str, event: EventDict) -> EventDict:
     """PostgreSQL quotes the failing row in a constraint error, and SQL can hold a search term."""
     if "exception" in event:
-        event["exception"] = PHONE_PATTERN.sub("[phone]", event["exception"])
+        text = FAILING_ROW_PATTERN.sub("Failing row contains [row].", event["exception"])
+        event["exception"] = PHONE_PATTERN.sub("[phone]", text)
     return event
 
 
@@ -28,7 +30,7 @@ def configure_logging(level: str) -> None:
         structlog.processors.add_log_level,
         structlog.processors.TimeStamper(fmt="iso"),
         structlog.processors.format_exc_info,
-        redact_phones,
+        redact_exception,
     ]
     renderer = structlog.processors.JSONRenderer()
     structlog.configure(
