@@ -50,13 +50,16 @@ async def lock_expense(session: AsyncSession, actor: Actor, expense_id: UUID) ->
     return expense
 
 
-def record_revision(
-    session: AsyncSession, actor: Actor, expense: Expense, action: AuditAction, at: datetime
-) -> None:
-    """Keep the current values in an audit row. Refuse an `at` after the creation day."""
+def require_creation_day(expense: Expense, at: datetime) -> None:
     creation_day = get_kabul_date(expense.created_at)
     if get_kabul_date(at) > creation_day:
         raise RuleError(ErrorCode.EXPENSE_LOCKED, f"the expense is locked after {creation_day}")
+
+
+def add_audit_row(
+    session: AsyncSession, actor: Actor, expense: Expense, action: AuditAction
+) -> None:
+    """Call it before the change, because it stores the expense's current values."""
     values = {column.name: getattr(expense, column.name) for column in Expense.__table__.columns}
     session.add(
         ExpenseAudit(
@@ -97,7 +100,8 @@ async def update_expense(
 ) -> ExpenseResponse:
     expense = await lock_expense(session, actor, expense_id)
     check_date(request.date)
-    record_revision(session, actor, expense, AuditAction.EDITED, request.at)
+    require_creation_day(expense, request.at)
+    add_audit_row(session, actor, expense, AuditAction.EDITED)
     expense.category = request.category
     expense.amount = request.amount
     expense.date = request.date
@@ -109,7 +113,8 @@ async def delete_expense(
     session: AsyncSession, actor: Actor, expense_id: UUID, at: datetime
 ) -> None:
     expense = await lock_expense(session, actor, expense_id)
-    record_revision(session, actor, expense, AuditAction.DELETED, at)
+    require_creation_day(expense, at)
+    add_audit_row(session, actor, expense, AuditAction.DELETED)
     await session.delete(expense)
     record_change(session, Entity.EXPENSE, expense_id, [actor.branch_id])
 
@@ -124,7 +129,8 @@ async def attach_receipt(
     expense = await lock_expense(session, actor, expense_id)
     # A first photo alters no record, so it is accepted on any day.
     if expense.receipt_file_name:
-        record_revision(session, actor, expense, AuditAction.EDITED, upload.at)
+        require_creation_day(expense, upload.at)
+        add_audit_row(session, actor, expense, AuditAction.EDITED)
     expense.receipt_file_name = await save_receipt(upload_directory, upload.file)
     return await publish_expense(session, actor, expense_id)
 
@@ -134,7 +140,8 @@ async def detach_receipt(
 ) -> ExpenseResponse:
     expense = await lock_expense(session, actor, expense_id)
     if expense.receipt_file_name:
-        record_revision(session, actor, expense, AuditAction.EDITED, at)
+        require_creation_day(expense, at)
+        add_audit_row(session, actor, expense, AuditAction.EDITED)
         expense.receipt_file_name = None
     return await publish_expense(session, actor, expense_id)
 
