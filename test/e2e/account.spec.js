@@ -44,14 +44,13 @@ test('sign-in without a network says so', async ({ openPhone }) => {
 });
 
 test('a changed password signs in after sign-out', async ({ openPhone }) => {
-  const phone = await openPhone('kabul.manager');
-  await phone.openRoute('Settings');
+  const phone = await openPhone('kabul.manager', 'Settings');
   await phone.tap('Change password');
   await phone.fill('Current password', PASSWORD);
   await phone.fill('New password', 'a-new-password');
   await phone.tap('Save');
   await phone.tap('Sign out');
-  await phone.tap(phone.sheet.getByRole('button', { name: 'Sign out' }));
+  await phone.tapInSheet('Sign out');
 
   await phone.submitSignIn('kabul.manager', 'a-new-password');
 
@@ -59,8 +58,7 @@ test('a changed password signs in after sign-out', async ({ openPhone }) => {
 });
 
 test('closing a form with unsaved input asks first', async ({ openPhone }) => {
-  const phone = await openPhone('kabul.manager');
-  await phone.openRoute('Settings');
+  const phone = await openPhone('kabul.manager', 'Settings');
   await phone.tap('Change password');
   await phone.fill('New password', 'half-typed');
 

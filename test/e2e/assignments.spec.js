@@ -2,8 +2,7 @@ import { expect, test } from '../support/fixtures';
 
 async function openDriverLoad(company, openPhone) {
   const driver = await company.getUser('herat.driver');
-  const phone = await openPhone('herat.supervisor');
-  await phone.openRoute('Assignments');
+  const phone = await openPhone('herat.supervisor', 'Assignments');
   await phone.tap('Drivers', 'radio');
   await phone.tap(phone.getRow(driver.name));
   return phone;

@@ -1,8 +1,9 @@
 import { dispatchAllToHerat, openBatch } from '../support/batchSteps';
 import { expect, test } from '../support/fixtures';
 
-const readBatch = (company, { id }) =>
-  company.send('kabul.manager', `GET /batches/${id}`);
+function getBatch(company, { id }) {
+  return company.send('kabul.manager', `GET /batches/${id}`);
+}
 
 test('receiving by scan names a parcel that does not belong and where it goes', async ({
   company,
@@ -79,7 +80,7 @@ test('a missing parcel is received later', async ({ company, openPhone }) => {
     .toMatchObject({ status: 'arrived', isMissing: false });
 });
 
-test('the scans of an unfinished receipt survive a restart', async ({
+test('the scans of a batch that is being received survive a restart', async ({
   company,
   openPhone,
 }) => {
@@ -91,7 +92,7 @@ test('the scans of an unfinished receipt survive a restart', async ({
   await phone.scan(shipments[0].code);
   await expect(phone.getText('1 of 2 scanned')).toBeVisible();
 
-  await phone.page.reload();
+  await phone.restartApp();
   await openBatch(phone, batch.code, 'Incoming');
   await phone.tap('Receive by scan');
 
@@ -114,7 +115,7 @@ test('a label that the camera reports 20 times is added once', async ({
 
   await expect(phone.getText('3 in this batch')).toBeVisible();
   await expect
-    .poll(async () => (await readBatch(company, batch)).shipmentIds)
+    .poll(async () => (await getBatch(company, batch)).shipmentIds)
     .toHaveLength(3);
   expect((await phone.getDeviceState()).vibrations).toEqual([
     'success',
@@ -128,8 +129,7 @@ test('a batch made and dispatched offline reaches its destination after reconnec
 }) => {
   await company.createShipments(2);
   const kabul = await openPhone('kabul.manager');
-  const herat = await openPhone('herat.manager');
-  await herat.openRoute('Batches');
+  const herat = await openPhone('herat.manager', 'Batches');
   await herat.tap('Incoming', 'radio');
   await kabul.setAirplaneMode(true);
   await dispatchAllToHerat(kabul);
@@ -158,7 +158,7 @@ test('a removed shipment leaves the batch on the server', async ({
   await phone.tap('Remove 1 from the batch');
 
   await expect
-    .poll(() => readBatch(company, batch))
+    .poll(() => getBatch(company, batch))
     .toMatchObject({ shipmentIds: [kept.id] });
 });
 
@@ -176,9 +176,7 @@ test('an edited driver phone is the one that is called', async ({
   await phone.tap('Save');
   await phone.tap('Call the driver');
 
-  expect((await phone.getDeviceState()).openedUrls).toEqual([
-    'tel:+93701234567',
-  ]);
+  await expect.poll(() => phone.listOpenedUrls()).toEqual(['tel:+93701234567']);
 });
 
 test('a batch that a colleague deletes says so on the phone that shows it', async ({

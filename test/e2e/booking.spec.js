@@ -133,7 +133,7 @@ test("the sender's shipping is collected right after booking", async ({
   await phone.tap('Collect 250 AFN');
 
   await expect
-    .poll(() => company.send('kabul.manager', 'GET /wallet'))
+    .poll(() => company.getWallet('kabul.manager'))
     .toMatchObject({ balance: 250 });
 });
 

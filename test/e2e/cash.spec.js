@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-import { getKabulDay } from '../../src/domain/calendar';
 import { expect, test } from '../support/fixtures';
 import { pairPrinter, waitForPrintouts } from '../support/printouts';
 
@@ -25,8 +23,7 @@ test('a driver card lists the payments that the driver holds', async ({
   openPhone,
 }) => {
   const { code } = await collectItemValue(company, 'herat.driver', 1500);
-  const phone = await openPhone('herat.manager');
-  await phone.openRoute('DriverCash');
+  const phone = await openPhone('herat.manager', 'DriverCash');
 
   await phone.tap('1 payment');
 
@@ -53,9 +50,7 @@ test('an offline handover reaches the server with expected, counted and differen
   await phone.setAirplaneMode(false);
 
   await expect
-    .poll(
-      async () => (await company.send('herat.manager', 'GET /handovers')).items,
-    )
+    .poll(() => company.listRecords('herat.manager', '/handovers'))
     .toMatchObject([{ expected: 2000, counted: 1900, difference: -100 }]);
 });
 
@@ -69,12 +64,7 @@ test.describe('day close', () => {
     await collectItemValue(company, 'herat.driver', 1500);
     await company.createShipment({ status: 'delivered' });
     await company.createShipment({ origin: 'herat', destination: 'kabul' });
-    await company.send('herat.manager', 'POST /expenses', {
-      id: randomUUID(),
-      category: 'fuel',
-      amount: 400,
-      date: getKabulDay(Date.now()),
-    });
+    await company.createExpense('herat.manager', 400);
   });
 
   test('prints the figures of the day and the count, offline', async ({
@@ -109,7 +99,7 @@ test.describe('day close', () => {
     await phone.fill('Counted in the drawer', '2650');
     await phone.goBack();
 
-    await phone.page.reload();
+    await phone.restartApp();
     await phone.openRoute('DayClose');
 
     await expect(phone.getField('Counted in the drawer')).toHaveValue('2650');
@@ -127,8 +117,7 @@ test.describe('day close', () => {
   });
 
   test('leaves today out of yesterday', async ({ openPhone }) => {
-    const phone = await openPhone('herat.manager');
-    await phone.openRoute('DayClose');
+    const phone = await openPhone('herat.manager', 'DayClose');
     const expectedRow = getValueRow(phone, 'Expected in the drawer');
     await expect(expectedRow).toContainText('2,600 AFN');
 

@@ -22,16 +22,12 @@ test('the last figures stay readable after an offline restart, with their time',
   company,
   openPhone,
 }) => {
-  const shipment = await company.createShipment();
-  await company.createPayment('kabul.manager', shipment, {
-    kind: 'shipping',
-    amount: 200,
-  });
+  await collectShipping(company, 200);
   const phone = await openPhone('kabul.manager');
   await expect(phone.getControl('200 Wallet, AFN')).toBeVisible();
   await phone.setAirplaneMode(true);
 
-  await phone.page.reload();
+  await phone.restartApp();
 
   await expect(phone.getControl('200 Wallet, AFN')).toBeVisible();
   await expect(phone.getText(/Figures as of Today \d\d:\d\d/)).toBeVisible();
@@ -62,7 +58,7 @@ test('a day that starts offline shows the last balance, with its time', async ({
   await phone.setAirplaneMode(true);
   await phone.page.clock.setSystemTime(moment().add(24, 'hours').toDate());
 
-  await phone.page.reload();
+  await phone.restartApp();
 
   await expect(phone.getControl('200 Wallet, AFN')).toBeVisible();
   await expect(phone.getText(/Wallet as of Yesterday \d\d:\d\d/)).toBeVisible();

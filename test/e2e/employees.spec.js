@@ -33,7 +33,7 @@ async function sendSignIn({ serverUrl }, identifier, password) {
 
 async function confirmDeactivation(phone) {
   await phone.tap('Deactivate');
-  await phone.tap(phone.sheet.getByRole('button', { name: 'Deactivate' }));
+  await phone.tapInSheet('Deactivate');
 }
 
 test('an added driver is listed and can sign in', async ({

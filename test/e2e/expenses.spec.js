@@ -5,8 +5,8 @@ import { pickPhoto } from '../support/receiptPhoto';
 
 const getToday = () => getKabulDay(Date.now());
 
-async function listExpenses(company) {
-  return (await company.send('kabul.manager', 'GET /expenses')).items;
+function listExpenses(company) {
+  return company.listRecords('kabul.manager', '/expenses');
 }
 
 async function fillFuelExpense(phone, amount) {
@@ -68,15 +68,14 @@ test('a receipt photo queued offline reaches another phone', async ({
   await expect(phone.getControl('View the receipt photo')).toBeVisible();
   await phone.tap('Save');
   await expect(phone.getRow('250')).toContainText('Waiting to sync');
-  await phone.page.reload();
+  await phone.restartApp();
 
   await phone.setAirplaneMode(false);
 
   await expect
     .poll(() => listExpenses(company))
     .toMatchObject([{ hasReceipt: true }]);
-  const manager = await openPhone('kabul.manager');
-  await manager.openRoute('Expenses');
+  const manager = await openPhone('kabul.manager', 'Expenses');
   await manager.tap(manager.getRow('250'));
   await expect(
     manager.getControl('View the receipt photo').locator('img'),

@@ -21,7 +21,7 @@ async function moveShipmentToHerat(kabul, herat) {
 
 async function advanceReturn(phone, action) {
   await phone.tap(action);
-  await phone.tap(phone.sheet.getByRole('button', { name: action }));
+  await phone.tapInSheet(action);
 }
 
 test('two branches take a shipment from booking to Delivered', async ({

@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { runSql } from '../../dev/stack/database';
 import { expect, test } from '../support/fixtures';
+import { collectShipping } from '../support/money';
 
 async function listTrayTitles(phone) {
   const { displayedNotifications } = await phone.getDeviceState();
@@ -8,16 +8,8 @@ async function listTrayTitles(phone) {
 }
 
 async function requestPayout(company) {
-  const shipment = await company.createShipment();
-  await company.createPayment('kabul.manager', shipment, {
-    kind: 'shipping',
-    amount: 200,
-  });
-  return company.send('kabul.manager', 'POST /payouts', {
-    id: randomUUID(),
-    amount: 150,
-    note: '',
-  });
+  await collectShipping(company, 200);
+  return company.requestPayout('kabul.manager', 150);
 }
 
 test('a dispatch notifies the destination and opens the batch', async ({
@@ -55,16 +47,16 @@ test('the switch in Settings keeps the tray empty, also after a restart', async 
   company,
   openPhone,
 }) => {
-  const phone = await openPhone('herat.manager');
-  await phone.openRoute('Settings');
+  const phone = await openPhone('herat.manager', 'Settings');
   await phone.tap(/Notifications/, 'switch');
   await expect(phone.getControl(/Notifications/, 'switch')).not.toBeChecked();
-  await phone.page.reload();
+  await phone.restartApp();
   await company.createShipment({ status: 'in_transit' });
   await expect(phone.getControl('Notifications · 1 unread')).toBeVisible();
 
   await phone.openRoute('Settings');
   await phone.tap(/Notifications/, 'switch');
+  await expect(phone.getControl(/Notifications/, 'switch')).toBeChecked();
   await company.createShipment({ origin: 'mazar', status: 'in_transit' });
 
   await expect

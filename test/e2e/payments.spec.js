@@ -2,26 +2,31 @@ import { expect, test } from '../support/fixtures';
 import {
   collectShipping,
   createDelivery,
-  getKabulWallet,
   selectLongRange,
 } from '../support/money';
+
+/** Opens a shipment that is out for delivery, on which the receiver owes 500. */
+async function openDelivery(company, openPhone) {
+  const shipment = await createDelivery(company);
+  const phone = await openPhone('kabul.manager');
+  await phone.openShipment(shipment.code);
+  return { phone, shipment };
+}
 
 test('acceptance 6: Delivered is blocked until the receiver has paid in full', async ({
   company,
   openPhone,
 }) => {
-  const shipment = await createDelivery(company);
-  const phone = await openPhone('kabul.manager');
-  await phone.openShipment(shipment.code);
+  const { phone, shipment } = await openDelivery(company, openPhone);
 
   await phone.tap('Collect 500');
   await phone.fill('Amount', '300');
   await phone.tap('Collect 300 AFN');
   await phone.tap('Change status');
-  await phone.tap(phone.sheet.getByRole('button', { name: /^Delivered/ }));
+  await phone.tapInSheet(/^Delivered/);
   await expect(phone.getText('The receiver still owes 200 AFN')).toBeVisible();
   await expect
-    .poll(() => getKabulWallet(company))
+    .poll(() => company.getWallet('kabul.manager'))
     .toMatchObject({ balance: 300 });
   expect((await company.getShipment(shipment)).status).toBe('out_for_delivery');
 
@@ -42,9 +47,7 @@ test('acceptance 7: an online payment needs a reference', async ({
   company,
   openPhone,
 }) => {
-  const shipment = await createDelivery(company);
-  const phone = await openPhone('kabul.manager');
-  await phone.openShipment(shipment.code);
+  const { phone, shipment } = await openDelivery(company, openPhone);
 
   await phone.tap('Collect 500');
   await phone.tap('Online', 'radio');
@@ -59,16 +62,14 @@ test('a payment and delivery made offline reach the server once', async ({
   company,
   openPhone,
 }) => {
-  const shipment = await createDelivery(company);
-  const phone = await openPhone('kabul.manager');
+  const { phone, shipment } = await openDelivery(company, openPhone);
   await phone.setAirplaneMode(true);
-  await phone.openShipment(shipment.code);
 
   await phone.tap('Collect 500');
   await phone.tap('Also mark as Delivered', 'checkbox');
   await phone.tap('Collect 500 AFN');
   await expect(phone.getText('3 changes waiting to sync')).toBeVisible();
-  await phone.page.reload();
+  await phone.restartApp();
   await phone.openRoute('Payments');
   await expect(phone.getText('500 AFN more is waiting to sync')).toBeVisible();
 
@@ -77,7 +78,7 @@ test('a payment and delivery made offline reach the server once', async ({
   await expect(phone.getText('Shipping 100 + items 400')).toBeVisible();
   await expect(phone.getText('waiting to sync')).toHaveCount(0);
   expect((await company.getShipment(shipment)).status).toBe('delivered');
-  expect((await getKabulWallet(company)).balance).toBe(500);
+  expect((await company.getWallet('kabul.manager')).balance).toBe(500);
 });
 
 test('voiding the payment of a cancelled shipment settles its refund', async ({
@@ -85,14 +86,13 @@ test('voiding the payment of a cancelled shipment settles its refund', async ({
   openPhone,
 }) => {
   const shipment = await collectShipping(company, 200);
-  const { version } = await company.getShipment(shipment);
-  await company.send('kabul.manager', `POST /shipments/${shipment.id}/status`, {
-    to: 'cancelled',
-    note: 'Booked by mistake',
-    version,
-  });
-  const phone = await openPhone('kabul.manager');
-  await phone.openRoute('Payments');
+  await company.changeStatus(
+    'kabul.manager',
+    await company.getShipment(shipment),
+    'cancelled',
+    { note: 'Booked by mistake' },
+  );
+  const phone = await openPhone('kabul.manager', 'Payments');
   await phone.tap(phone.getRow(shipment.code));
   await phone.tap('Payments', 'tab');
   await expect(phone.getText('Refund due: 200 AFN')).toBeVisible();
@@ -104,7 +104,7 @@ test('voiding the payment of a cancelled shipment settles its refund', async ({
 
   await expect(phone.getRow('Voided')).toBeVisible();
   await expect(phone.getText('Refund due')).toHaveCount(0);
-  expect((await getKabulWallet(company)).balance).toBe(0);
+  expect((await company.getWallet('kabul.manager')).balance).toBe(0);
 });
 
 test('a range older than the cache is read from the server', async ({
@@ -112,8 +112,7 @@ test('a range older than the cache is read from the server', async ({
   openPhone,
 }) => {
   const shipment = await collectShipping(company, 200);
-  const phone = await openPhone('kabul.manager');
-  await phone.openRoute('Payments');
+  const phone = await openPhone('kabul.manager', 'Payments');
   const response = phone.page.waitForResponse('**/payments?*');
 
   await selectLongRange(phone);
@@ -127,13 +126,11 @@ test('a double tap on Collect opens the sheet and records nothing', async ({
   company,
   openPhone,
 }) => {
-  const shipment = await createDelivery(company);
-  const phone = await openPhone('kabul.manager');
-  await phone.openShipment(shipment.code);
+  const { phone } = await openDelivery(company, openPhone);
 
   await phone.getControl('Collect 500').dblclick();
 
   await phone.tap('Online', 'radio');
   await expect(phone.getControl('Collect 500 AFN')).toBeVisible();
-  expect((await getKabulWallet(company)).balance).toBe(0);
+  expect((await company.getWallet('kabul.manager')).balance).toBe(0);
 });

@@ -3,13 +3,15 @@ import fillShipmentForm from '../support/fillShipmentForm';
 import { expect, test } from '../support/fixtures';
 import {
   chooseShipmentAction,
-  decodeOneBitQrCode,
-  listPixels,
   openShipment,
   pairPrinter,
-  thresholdToRows,
   waitForPrintouts,
 } from '../support/printouts';
+import {
+  decodeOneBitQrCode,
+  listPixels,
+  thresholdToRows,
+} from '../support/raster';
 
 const CASH_ON_DELIVERY = {
   itemValue: 1000,

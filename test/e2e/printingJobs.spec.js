@@ -103,9 +103,7 @@ for (const [status, title] of [
     await expect(phone.getText(title, { exact: true })).toBeVisible();
 
     await phone.tap('Open Settings');
-    expect((await phone.getDeviceState()).openedUrls).toEqual([
-      'app-settings:',
-    ]);
+    await expect.poll(() => phone.listOpenedUrls()).toEqual(['app-settings:']);
     await phone.callDevice('setPermission', 'bluetooth', 'granted');
 
     await waitForPrintouts(phone, 1);
@@ -118,7 +116,7 @@ test('a forgotten printer leaves none paired', async ({ openPhone }) => {
   await phone.openRoute('PrinterSettings');
 
   await phone.tap('Forget printer');
-  await phone.tap(phone.sheet.getByRole('button', { name: 'Forget printer' }));
+  await phone.tapInSheet('Forget printer');
 
   await expect(phone.getControl('Find a printer')).toBeVisible();
 });

@@ -1,12 +1,10 @@
-import { randomUUID } from 'node:crypto';
-import { getKabulDay } from '../../src/domain/calendar';
 import { expect, test } from '../support/fixtures';
 import { collectShipping } from '../support/money';
 
 async function shareCsv(phone, fileLabel) {
   await phone.openRoute('Reports');
   await phone.tap('Share CSV');
-  await phone.tap(phone.sheet.getByRole('button', { name: fileLabel }));
+  await phone.tapInSheet(fileLabel);
   const listFiles = async () => (await phone.getDeviceState()).sharedFiles;
   await expect.poll(listFiles).toHaveLength(1);
   return (await listFiles())[0];
@@ -34,12 +32,7 @@ test('the summary holds the net that the screen shows', async ({
   openPhone,
 }) => {
   await collectShipping(company, 200);
-  await company.send('kabul.manager', 'POST /expenses', {
-    id: randomUUID(),
-    category: 'fuel',
-    amount: 450,
-    date: getKabulDay(Date.now()),
-  });
+  await company.createExpense('kabul.manager', 450);
   const phone = await openPhone('kabul.manager');
 
   const { text } = await shareCsv(phone, /^Summary/);
@@ -57,8 +50,7 @@ test('an administrator narrows the report to one branch', async ({
     kind: 'item',
     amount: 1500,
   });
-  const phone = await openPhone('admin');
-  await phone.openRoute('Reports');
+  const phone = await openPhone('admin', 'Reports');
   await expect(phone.getText('1,700', { exact: true }).first()).toBeVisible();
 
   await phone.tap('All branches');

@@ -7,8 +7,7 @@ test('acceptance 2: scanning the QR code of a Pending shipment opens its detail'
 }) => {
   const { code } = await company.createShipment();
   await company.createShipment();
-  const phone = await openPhone('kabul.manager');
-  await phone.openRoute('Shipments');
+  const phone = await openPhone('kabul.manager', 'Shipments');
   await phone.tap(phone.getRow(code));
   const qrImage = await phone.getControl('QR code', 'img').screenshot();
   await phone.goBack();

@@ -6,8 +6,10 @@ const ARRIVED_WITH_AMOUNT_DUE = {
   payer: 'receiver',
 };
 
-async function getLastOpenedUrl(phone) {
-  return new URL((await phone.getDeviceState()).openedUrls.at(-1));
+async function waitForOpenedUrl(phone) {
+  await expect.poll(() => phone.listOpenedUrls()).toHaveLength(1);
+  const [url] = await phone.listOpenedUrls();
+  return new URL(url);
 }
 
 /** Resolves with the text that the SMS app receives. */
@@ -15,7 +17,7 @@ async function sendArrivalSms(phone, shipment) {
   await phone.openShipment(shipment.code);
   await phone.tap(/Tell the receiver/);
   await phone.tap('SMS');
-  return (await getLastOpenedUrl(phone)).searchParams.get('body');
+  return (await waitForOpenedUrl(phone)).searchParams.get('body');
 }
 
 test('acceptance 5: cancelling needs a note, which the timeline then shows', async ({
@@ -64,7 +66,7 @@ test('a counter pickup takes at most three taps after the scan, offline too', as
   await expect
     .poll(() => company.getShipment(shipment))
     .toMatchObject({ status: 'delivered', recipientName: 'Zahra Ahmadi' });
-  expect(await company.send('herat.manager', 'GET /wallet')).toMatchObject({
+  expect(await company.getWallet('herat.manager')).toMatchObject({
     balance: 1200,
   });
 });
@@ -101,7 +103,7 @@ test('the SMS to the receiver has the branch, the amount due and the tracking li
 
   const text = await sendArrivalSms(phone, shipment);
 
-  expect((await getLastOpenedUrl(phone)).pathname).toBe('+93701234567');
+  expect((await waitForOpenedUrl(phone)).pathname).toBe('+93701234567');
   expect(text).toContain(`${shipment.code} has arrived at our Herat`);
   expect(text).toContain('1,200 AFN');
   expect(text).toContain(`/track/${shipment.trackingToken}`);
@@ -119,7 +121,7 @@ test('WhatsApp opens with the message in the chosen language', async ({
   await phone.tap('پښتو', 'radio');
   await phone.tap('WhatsApp');
 
-  const url = await getLastOpenedUrl(phone);
+  const url = await waitForOpenedUrl(phone);
   expect(url.host + url.pathname).toBe('wa.me/93701234567');
   expect(url.searchParams.get('text')).toMatch(/۱٬۲۰۰ افغانۍ.*lang=ps$/s);
 });

@@ -39,13 +39,10 @@ test('acceptance 3: assigning 3 Arrived and 1 Pending changes 3 and lists 1 as s
   company,
   openPhone,
 }) => {
-  const createArrived = () =>
-    company.createShipment({ ...INCOMING, status: 'arrived' });
-  const arrived = [
-    await createArrived(),
-    await createArrived(),
-    await createArrived(),
-  ];
+  const arrived = await company.createShipments(3, {
+    ...INCOMING,
+    status: 'arrived',
+  });
   const pending = await company.createShipment();
   const driver = await company.getUser('kabul.driver');
   const phone = await openPhone('kabul.manager', 'Shipments');

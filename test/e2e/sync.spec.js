@@ -21,11 +21,11 @@ async function reconnectOnSyncScreen(phone) {
 }
 
 async function getBalance(company) {
-  return (await company.send('herat.manager', 'GET /wallet')).balance;
+  return (await company.getWallet('herat.manager')).balance;
 }
 
-async function listShipments(company) {
-  return (await company.send('kabul.manager', 'GET /shipments')).items;
+function listShipments(company) {
+  return company.listRecords('kabul.manager', '/shipments');
 }
 
 /** The manager collects 500 offline, while the driver collects `driverAmount` of it. */
@@ -92,7 +92,7 @@ test('a bulk change names the shipment that the server skipped', async ({
   await expect(phone.getText('Cancelled', { exact: true })).toBeVisible();
 });
 
-test('regression 4: a duplicate payment stays, also after a restart, until it is dismissed', async ({
+test(' a duplicate payment stays, also after a restart, until it is dismissed', async ({
   company,
   openPhone,
 }) => {
@@ -102,7 +102,7 @@ test('regression 4: a duplicate payment stays, also after a restart, until it is
   );
   await expect(advice).toBeVisible();
 
-  await phone.page.reload();
+  await phone.restartApp();
   await phone.tap('1 change needs your decision');
   await expect(advice).toBeVisible();
 
@@ -128,7 +128,7 @@ test('a refused payment is corrected to what is still due, and syncs', async ({
   await expect.poll(() => getBalance(company)).toBe(500);
 });
 
-/** The app applies the server's rules first, so the next request to `url` is damaged on its way. */
+/** The app applies the server's rules first, so a refusal needs `fields` changed in the next request to `url`. */
 function overrideNextRequest(phone, url, fields) {
   return phone.page.route(
     url,
@@ -140,14 +140,19 @@ function overrideNextRequest(phone, url, fields) {
   );
 }
 
-test('a refused booking is corrected in its form, and syncs', async ({
-  company,
-  openPhone,
-}) => {
+async function queueInvalidBooking(company, openPhone) {
   const phone = await bookOffline(openPhone);
   await overrideNextRequest(phone, `${company.serverUrl}/shipments`, {
     weightKg: 0,
   });
+  return phone;
+}
+
+test('a refused booking is corrected in its form, and syncs', async ({
+  company,
+  openPhone,
+}) => {
+  const phone = await queueInvalidBooking(company, openPhone);
   await reconnectOnSyncScreen(phone);
 
   await phone.tap('Correct');
@@ -164,10 +169,7 @@ test("the form's refusal banner replaces the toast", async ({
   company,
   openPhone,
 }) => {
-  const phone = await bookOffline(openPhone);
-  await overrideNextRequest(phone, `${company.serverUrl}/shipments`, {
-    weightKg: 0,
-  });
+  const phone = await queueInvalidBooking(company, openPhone);
   await phone.setAirplaneMode(false);
   const toast = phone.screen.getByRole('status');
   await expect(toast).toBeVisible();
@@ -176,6 +178,7 @@ test("the form's refusal banner replaces the toast", async ({
   await phone.tap('Correct');
 
   await expect(phone.getField('Weight')).toBeVisible();
+  // A longer timeout would also pass when the toast expires by itself.
   await expect(toast).toBeHidden({ timeout: 1000 });
 });
 
@@ -183,8 +186,7 @@ test('a refused expense is corrected in its form, and syncs', async ({
   company,
   openPhone,
 }) => {
-  const phone = await openPhone('kabul.supervisor');
-  await phone.setAirplaneMode(true);
+  const phone = await openOfflinePhone(openPhone, 'kabul.supervisor');
   await phone.openRoute('Expenses');
   await phone.tap('New expense');
   await phone.tap('Fuel');

@@ -1,13 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { expect, test } from '../support/fixtures';
-import { collectShipping, getKabulWallet } from '../support/money';
-
-function createPayout(company, amount) {
-  return company.send('kabul.manager', 'POST /payouts', {
-    id: randomUUID(),
-    amount,
-  });
-}
+import { collectShipping } from '../support/money';
 
 test.beforeEach(({ company }) => collectShipping(company, 1000));
 
@@ -28,7 +20,7 @@ test('acceptance 8: a payout is limited to the wallet', async ({
   await phone.tap('Send request');
   await expect(phone.getRow('800 AFN')).toContainText('Requested');
   await expect(phone.getText('200 available · 800 requested')).toBeVisible();
-  expect(await getKabulWallet(company)).toEqual({
+  expect(await company.getWallet('kabul.manager')).toEqual({
     balance: 1000,
     available: 200,
   });
@@ -41,7 +33,7 @@ test("the server's limit is shown when another request came first", async ({
   const phone = await openPhone('kabul.manager', 'Wallet');
   await phone.tap('Request payout');
   await phone.fill('Amount', '800');
-  await createPayout(company, 700);
+  await company.requestPayout('kabul.manager', 700);
 
   await phone.tap('Send request');
 
@@ -58,17 +50,13 @@ test("an approval and its payment appear live on the manager's phone", async ({
   await manager.tap('Send request');
 
   await administrator.tap('Approve');
-  await administrator.tap(
-    administrator.sheet.getByRole('button', { name: 'Approve' }),
-  );
+  await administrator.tapInSheet('Approve');
   await expect(manager.getText('−800')).toBeVisible();
   await expect(manager.getText('200 available', { exact: true })).toBeVisible();
 
   await administrator.tap('To pay', 'radio');
   await administrator.tap('Mark as paid');
-  await administrator.tap(
-    administrator.sheet.getByRole('button', { name: 'Mark as paid' }),
-  );
+  await administrator.tapInSheet('Mark as paid');
   await manager.tap('Payouts', 'tab');
   await expect(manager.getRow('800 AFN')).toContainText('Paid');
 });
@@ -77,7 +65,7 @@ test('a rejection shows its reason and releases the amount', async ({
   company,
   openPhone,
 }) => {
-  await createPayout(company, 800);
+  await company.requestPayout('kabul.manager', 800);
   const administrator = await openPhone('admin', 'Payouts');
 
   await administrator.tap('Reject');
@@ -103,7 +91,7 @@ test('the wallet stays readable after an offline restart', async ({
   await expect(phone.getText('1,000 available')).toBeVisible();
 
   await phone.setAirplaneMode(true);
-  await phone.page.reload();
+  await phone.restartApp();
   await phone.openRoute('Wallet');
 
   await expect(phone.getText('1,000 available')).toBeVisible();

@@ -49,19 +49,6 @@ export default class Server {
     return `${header}.${expiredPayload}.${signature}`;
   }
 
-  /** Reads every page of a list route. */
-  async listRecords(username, url) {
-    const records = [];
-    let cursor = null;
-    do {
-      const query = cursor ? `?cursor=${encodeURIComponent(cursor)}` : '';
-      const page = await this.company.send(username, `GET ${url}${query}`);
-      records.push(...page.items);
-      cursor = page.nextCursor;
-    } while (cursor);
-    return records;
-  }
-
   /** Returns the idempotency keys of the committed writes. */
   async listAppliedKeys() {
     const { rows } = await runSql(

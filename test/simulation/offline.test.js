@@ -91,7 +91,7 @@ describe('after three days offline with an expired token and a wrong clock', () 
   });
 
   test('the shipments have codes and times in the order of their booking', async () => {
-    const shipments = await server.listRecords(USERNAME, '/shipments');
+    const shipments = await server.company.listRecords(USERNAME, '/shipments');
 
     const bookings = shipments.reverse().map(({ code, createdAt }) => ({
       code,

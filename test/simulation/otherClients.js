@@ -15,7 +15,7 @@ export async function advanceDelivery({ server, random }, city) {
   const driver = `${city}.driver`;
   const { company } = server;
   const shipment = random.pickItem(
-    sortById(await server.listRecords(driver, '/driver/assignments')),
+    sortById(await company.listRecords(driver, '/driver/assignments')),
   );
   if (!shipment) {
     return null;
@@ -25,10 +25,8 @@ export async function advanceDelivery({ server, random }, city) {
     const id = random.createId();
     return company.createPayment(driver, shipment, { id, ...duePart });
   }
-  await company.send(driver, `POST /shipments/${shipment.id}/status`, {
-    to: shipment.status === 'assigned' ? 'out_for_delivery' : 'delivered',
-    version: shipment.version,
-  });
+  const to = shipment.status === 'assigned' ? 'out_for_delivery' : 'delivered';
+  await company.changeStatus(driver, shipment, to);
   return null;
 }
 

@@ -52,7 +52,7 @@ function describePayments(payments) {
 
 /** A list row of a shipment is a summary, so its whole record takes its place. */
 async function listWholeRecords(username, name) {
-  const records = await server.listRecords(username, `/${name}`);
+  const records = await server.company.listRecords(username, `/${name}`);
   return name === 'shipments'
     ? records.map(({ id }) => ({
         ...shipmentDetails.get(id),
@@ -115,7 +115,10 @@ beforeAll(async () => {
   appliedOperations = operations.filter(({ id }) => appliedKeys.has(id));
   printSummary(Date.now() - startTime);
   for (const manager of MANAGERS) {
-    for (const { id } of await server.listRecords(manager, '/shipments')) {
+    for (const { id } of await server.company.listRecords(
+      manager,
+      '/shipments',
+    )) {
       const route = `GET /shipments/${id}`;
       shipmentDetails.set(id, await server.company.send(manager, route));
     }
@@ -198,7 +201,7 @@ describe.each(MANAGERS)('the branch of %s', manager => {
   test('has each payment once', async () => {
     const expected = await listExpectedPayments(manager);
 
-    const payments = await server.listRecords(manager, '/payments');
+    const payments = await server.company.listRecords(manager, '/payments');
 
     expect(describePayments(payments)).toEqual(describePayments(expected));
   });
@@ -208,7 +211,7 @@ describe.each(MANAGERS)('the branch of %s', manager => {
       ({ id }) => !simulation.voidedPaymentIds.has(id),
     );
 
-    const { balance } = await server.company.send(manager, 'GET /wallet');
+    const { balance } = await server.company.getWallet(manager);
 
     expect(balance).toBe(sumAmounts(payments));
   });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import axios from 'axios';
 import logins from '../../dev/logins.json';
+import { getKabulDay } from '../../src/domain/calendar';
 
 const DELIVERY_PATH = [
   'pending',
@@ -155,5 +156,36 @@ export default class Company {
       method: 'cash',
       ...fields,
     });
+  }
+
+  /** Records a fuel expense of today. */
+  createExpense(username, amount) {
+    return this.send(username, 'POST /expenses', {
+      id: randomUUID(),
+      category: 'fuel',
+      amount,
+      date: getKabulDay(Date.now()),
+    });
+  }
+
+  requestPayout(username, amount) {
+    return this.send(username, 'POST /payouts', { id: randomUUID(), amount });
+  }
+
+  getWallet(username) {
+    return this.send(username, 'GET /wallet');
+  }
+
+  /** Reads every page of a list route, such as '/shipments'. */
+  async listRecords(username, url) {
+    const records = [];
+    let cursor = null;
+    do {
+      const query = cursor ? `?cursor=${encodeURIComponent(cursor)}` : '';
+      const page = await this.send(username, `GET ${url}${query}`);
+      records.push(...page.items);
+      cursor = page.nextCursor;
+    } while (cursor);
+    return records;
   }
 }

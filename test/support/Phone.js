@@ -78,8 +78,17 @@ export default class Phone {
     await (target.click ? target : this.getControl(target, role)).click();
   }
 
-  async longPress(locator) {
-    await locator.click({ delay: 800 });
+  /** Taps a button of the open sheet, whose name the control that opened it may share. */
+  async tapInSheet(name) {
+    await this.tap(this.sheet.getByRole('button', { name }));
+  }
+
+  /** Holds a row until the selection starts. */
+  async longPress(row) {
+    await row.hover();
+    await this.page.mouse.down();
+    await expect(this.screen.getByRole('checkbox').first()).toBeVisible();
+    await this.page.mouse.up();
   }
 
   async fill(label, text) {
@@ -97,6 +106,12 @@ export default class Phone {
     await this.tap(this.t('common.back'));
   }
 
+  async restartApp() {
+    // A reload aborts pending IndexedDB writes. This empty one completes after them.
+    await this.callDevice('writeStorage', {});
+    await this.page.reload();
+  }
+
   /** Calls a function of `window.device` (see dev/index.js). */
   callDevice(name, ...parameters) {
     return this.page.evaluate(
@@ -107,6 +122,10 @@ export default class Phone {
 
   getDeviceState() {
     return this.callDevice('getState');
+  }
+
+  async listOpenedUrls() {
+    return (await this.getDeviceState()).openedUrls;
   }
 
   setAirplaneMode(isAirplaneMode) {

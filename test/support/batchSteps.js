@@ -17,6 +17,6 @@ export async function dispatchAllToHerat(phone) {
   await phone.tap('Select all', 'checkbox');
   await phone.tap(/^Add \d+ to the batch$/);
   await phone.tap('Dispatch');
-  await phone.tap(phone.sheet.getByRole('button', { name: 'Dispatch' }));
+  await phone.tapInSheet('Dispatch');
   await expect(phone.getControl('Print manifest')).toBeVisible();
 }

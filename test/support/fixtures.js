@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { startTestApi } from '../../dev/stack/api';
 import { dropDatabase } from '../../dev/stack/database';
+import avoidKabulMidnight from '../avoidKabulMidnight';
 import Company from './Company';
 import Phone from './Phone';
 import {
@@ -38,10 +39,15 @@ export const test = base.extend({
   ],
 
   /** Prepares and reads records through the API. */
-  company: async ({ server, hasDemoHistory }, provide) => {
-    await resetDatabase(server.database, { hasDemoHistory });
-    await provide(new Company(server.url));
-  },
+  company: [
+    async ({ server, hasDemoHistory }, provide, { timeout }) => {
+      await avoidKabulMidnight(timeout);
+      await resetDatabase(server.database, { hasDemoHistory });
+      await provide(new Company(server.url));
+    },
+    // A timeout of its own keeps the wait out of the test's time.
+    { timeout: 240_000 },
+  ],
 
   /** `openPhone(username?, route?)` opens the app in its own browser context, signs in and opens a menu route. A page error fails the test. */
   openPhone: async ({ browser, company, language }, provide) => {

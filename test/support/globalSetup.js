@@ -1,9 +1,9 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { createTemplateDatabase } from './testDatabase';
 import { dropDatabase } from '../../dev/stack/database';
 import { startBuiltPreview } from '../../dev/stack/preview';
+import { createTemplateDatabase } from './testDatabase';
 
 /** Builds and serves the preview, and seeds the database that each worker copies. */
 export default async function setUpTestRun() {

@@ -24,10 +24,6 @@ export async function collectShipping(company, amount, fields) {
   return shipment;
 }
 
-export function getKabulWallet(company) {
-  return company.send('kabul.manager', 'GET /wallet');
-}
-
 /** Selects from today back to the first day of the month two months ago. */
 export async function selectLongRange(phone) {
   const days = phone.sheet.getByRole('button', {

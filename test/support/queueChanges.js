@@ -38,7 +38,7 @@ export async function changeStatuses(phone, [first, ...others], status) {
 }
 
 async function returnToDashboard(phone) {
-  await phone.page.reload();
+  await phone.restartApp();
   await expect(
     phone.getControl(phone.t('shipments.newShipment')),
   ).toBeVisible();
