@@ -2,7 +2,10 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import {
+  SafeAreaProvider,
+  initialWindowMetrics,
+} from 'react-native-safe-area-context';
 import ErrorBoundary from './components/feedback/ErrorBoundary';
 import LaunchView from './components/feedback/LaunchView';
 import Toaster from './components/feedback/Toaster';
@@ -51,12 +54,10 @@ function Startup() {
   const [{ isReady, error }, setStartup] = useState({ isReady: false });
 
   useEffect(() => {
-    loadPreferences(services.storage)
-      .then(() => startApp(services))
-      .then(
-        () => setStartup({ isReady: true }),
-        startupError => setStartup({ error: startupError }),
-      );
+    Promise.all([loadPreferences(services.storage), startApp(services)]).then(
+      () => setStartup({ isReady: true }),
+      startupError => setStartup({ error: startupError }),
+    );
   }, [services]);
 
   useEffect(() => {
@@ -77,7 +78,7 @@ function Startup() {
 export default function App({ services }) {
   return (
     <GestureHandlerRootView style={styles.root}>
-      <SafeAreaProvider>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesProvider services={services}>
           <QueryClientProvider client={queryClient}>
             <Appearance>
