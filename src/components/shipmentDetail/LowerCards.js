@@ -1,5 +1,3 @@
-import { memo, useDeferredValue } from 'react';
-
 import { getPickupBlocker } from '../../domain/transitions';
 import { useTranslation } from '../../i18n';
 import Card from '../Card';
@@ -12,7 +10,8 @@ import PartiesCard from './PartiesCard';
 import ShipmentFacts from './ShipmentFacts';
 import Timeline from './Timeline';
 
-function Cards({ shipment, user }) {
+/** The cards under a shipment's summary and balance. */
+export default function LowerCards({ shipment, user }) {
   const { t } = useTranslation();
   const tabs = [
     { value: 'timeline', content: <Timeline shipmentId={shipment.id} /> },
@@ -31,17 +30,5 @@ function Cards({ shipment, user }) {
       <BatchLink batchId={shipment.batchId} />
       <TabbedCard tabs={tabs} />
     </>
-  );
-}
-
-const MemoizedCards = memo(Cards);
-
-/** The cards under a shipment's summary and balance. They render after those, which show a write's result. */
-export default function LowerCards({ shipment, user }) {
-  const deferredShipment = useDeferredValue(shipment, null);
-  return (
-    deferredShipment && (
-      <MemoizedCards shipment={deferredShipment} user={user} />
-    )
   );
 }

@@ -1,7 +1,9 @@
 import StickyNote from 'lucide-react-native/icons/sticky-note';
+import { useDeferredValue } from 'react';
 
 import Banner from '../../components/feedback/Banner';
 import SyncBanner from '../../components/feedback/SyncBanner';
+import Deferred from '../../components/layout/Deferred';
 import Header from '../../components/layout/Header';
 import Screen from '../../components/layout/Screen';
 import ScrollContent from '../../components/layout/ScrollContent';
@@ -27,6 +29,8 @@ export default function ShipmentDetailScreen({ route }) {
   const user = useUser();
   const query = useShipment(shipmentId);
   const { shipment } = query;
+  // A booking shows its confirmation first, and the cards under it in the next render.
+  const hasCards = useDeferredValue(true, isNew ? false : undefined);
 
   if (!shipment) {
     return (
@@ -50,16 +54,22 @@ export default function ShipmentDetailScreen({ route }) {
       <ScrollContent key={shipment.id} onRefresh={syncNow}>
         <SyncBanner />
         {isJustBooked && <BookedCard shipment={shipment} />}
-        <SummaryCard shipment={shipment} />
-        {shipment.notes !== '' && (
-          <Banner
-            icon={StickyNote}
-            tone="neutral"
-            message={isolateText(shipment.notes, isRtl)}
-          />
+        {hasCards && (
+          <>
+            <SummaryCard shipment={shipment} />
+            {shipment.notes !== '' && (
+              <Banner
+                icon={StickyNote}
+                tone="neutral"
+                message={isolateText(shipment.notes, isRtl)}
+              />
+            )}
+            <BalanceCard shipment={shipment} />
+            <Deferred>
+              <LowerCards shipment={shipment} user={user} />
+            </Deferred>
+          </>
         )}
-        <BalanceCard shipment={shipment} />
-        <LowerCards shipment={shipment} user={user} />
       </ScrollContent>
       <DetailFooter shipment={shipment} user={user} />
     </Screen>
