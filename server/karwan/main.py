@@ -30,7 +30,7 @@ from karwan.sync.router import router as sync_router
 from karwan.tracking.router import router as tracking_router
 from karwan.wallet.router import router as wallet_router
 
-# The default of 9 takes half as long again to make a list page 3% smaller.
+# Starlette's default of 9 takes 50% more time to make a list page 3% smaller.
 GZIP_LEVEL = 6
 
 # A request is matched against each router in turn, so the busiest come first.

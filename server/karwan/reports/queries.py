@@ -39,7 +39,8 @@ def sum_integers(column: SQLColumnExpression[Any]) -> ColumnElement[int]:
 
 
 def list_status_metrics(statuses: Iterable[Status]) -> list[str]:
-    return [side[status] for status in statuses for side in (OUTGOING_METRICS, INCOMING_METRICS)]
+    sides = (OUTGOING_METRICS, INCOMING_METRICS)
+    return [side[status] for status in statuses for side in sides]
 
 
 def match_metrics(metrics: Iterable[str]) -> ColumnElement[bool]:
@@ -68,6 +69,7 @@ def select_expenses_by(key: SQLColumnExpression[Any]) -> ColumnElement[Any]:
 
 
 def select_range_totals(statuses: Iterable[Status]) -> ColumnElement[Any]:
+    """Select a JSON object by metric, with the range's revenue and its counts of `statuses`."""
     metrics = [*REVENUE_METRICS, *list_status_metrics(statuses)]
     return select_totals_by(DailyTotal.metric, metrics, IS_TOTAL_IN_RANGE)
 

@@ -3,13 +3,7 @@
 from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import (
-    ColumnElement,
-    false,
-    func,
-    select,
-    union_all,
-)
+from sqlalchemy import ColumnElement, false, func, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from karwan.auth.actor import Actor
@@ -26,11 +20,7 @@ from karwan.shipments.queries import (
     load_shipment_detail,
     match_visible,
 )
-from karwan.shipments.schemas import (
-    ShipmentCount,
-    ShipmentDetailResponse,
-    ShipmentResponse,
-)
+from karwan.shipments.schemas import ShipmentCount, ShipmentDetailResponse, ShipmentResponse
 from karwan.text import normalize_characters, normalize_code
 
 

@@ -9,7 +9,8 @@ from pydantic_core import to_json
 from karwan.sync.schemas import SyncPage
 
 # Smaller pages, such as an empty pull, are left to the middleware.
-MIN_BYTES = 16 * 1024
+MIN_PAGE_BYTES = 16 * 1024
+# Adding 16 selects the gzip container.
 GZIP_WINDOW_BITS = 16 + zlib.MAX_WBITS
 
 
@@ -24,7 +25,7 @@ def compress_json(content: bytes) -> bytes:
 async def build_compressed_response(request: Request, page: SyncPage) -> Response:
     content = to_json(page)
     headers = {}
-    if len(content) >= MIN_BYTES and "gzip" in request.headers.get("Accept-Encoding", ""):
+    if len(content) >= MIN_PAGE_BYTES and "gzip" in request.headers.get("Accept-Encoding", ""):
         content = await asyncio.to_thread(compress_json, content)
         headers = {"Content-Encoding": "gzip", "Vary": "Accept-Encoding"}
     return Response(content, headers=headers, media_type="application/json")

@@ -1,7 +1,8 @@
 """The read side of sync: a paged snapshot that continues into the change log.
 
 A cursor is a feed position, followed during a snapshot by the key of the last shipment. The
-position is always read before the records, so no record is older than its cursor.
+position is always read before the records, so no record is older than its cursor. `head` is
+the feed's latest position.
 """
 
 from collections import defaultdict
@@ -30,6 +31,21 @@ PAGE_SIZE = 250
 CURSOR_PATTERN = r"^([0-9]{1,18}(_[0-9a-f]{32}_[A-Z0-9-]{1,20})?)?$"
 
 FEED_POSITION = select(Feed.position).where(Feed.id == bindparam("feed_id"))
+
+
+def format_cursor(position: int, after: ShipmentKey | None = None) -> str:
+    if after is None:
+        return str(position)
+    dest_branch_id, code = after
+    return f"{position}_{dest_branch_id.hex}_{code}"
+
+
+def parse_cursor(cursor: str) -> tuple[int, ShipmentKey | None]:
+    position, _, key = cursor.partition("_")
+    if not key:
+        return int(position), None
+    dest_branch_id, code = key.split("_")
+    return int(position), (UUID(dest_branch_id), code)
 
 
 async def load_records(
@@ -67,10 +83,9 @@ async def read_snapshot(
                 records[collection.name] = result.all()
 
     is_full = len(keys) == PAGE_SIZE
+    last_key = (keys[-1].dest_branch_id, keys[-1].code) if is_full else None
     return SyncPage(
-        cursor=f"{position}_{keys[-1].dest_branch_id.hex}_{keys[-1].code}"
-        if is_full
-        else str(position),
+        cursor=format_cursor(position, last_key),
         has_more=is_full or position < head,
         reset=after is None,
         **records,
@@ -81,7 +96,7 @@ async def read_changes(
     session: AsyncSession, actor: Actor, *, position: int, head: int
 ) -> SyncPage:
     if position == head:
-        return SyncPage(cursor=str(position), has_more=False)
+        return SyncPage(cursor=format_cursor(position), has_more=False)
     last_position = min(position + PAGE_SIZE, head)
     result = await session.execute(
         select(Change.entity, Change.entity_id).where(
@@ -98,17 +113,17 @@ async def read_changes(
     for entity, entity_id in changes:
         ids_by_entity[entity].add(entity_id)
     records = await load_records(session, actor, ids_by_entity)
-    return SyncPage(cursor=str(last_position), has_more=last_position < head, **records)
+    return SyncPage(cursor=format_cursor(last_position), has_more=last_position < head, **records)
 
 
 async def read_page(session: AsyncSession, actor: Actor, cursor: str) -> SyncPage:
     head = await session.scalar(FEED_POSITION, {"feed_id": get_feed_id(actor.branch_id)}) or 0
-    position, _, last_key = cursor.partition("_")
-    # A cursor beyond the head means that the database was restored from a backup.
-    if not cursor or int(position) > head:
+    if not cursor:
         return await read_snapshot(session, actor, position=head, head=head)
-    if last_key:
-        dest_branch_id, code = last_key.split("_")
-        after = (UUID(dest_branch_id), code)
-        return await read_snapshot(session, actor, position=int(position), head=head, after=after)
-    return await read_changes(session, actor, position=int(position), head=head)
+    position, after = parse_cursor(cursor)
+    # A cursor beyond the head means that the database was restored from a backup.
+    if position > head:
+        return await read_snapshot(session, actor, position=head, head=head)
+    if after:
+        return await read_snapshot(session, actor, position=position, head=head, after=after)
+    return await read_changes(session, actor, position=position, head=head)
