@@ -3,7 +3,12 @@ import { radius, spacing, useTheme } from '../theme';
 import AppText from './AppText';
 import Icon from './Icon';
 
-export default function Badge({ label, icon, tone = 'neutral' }) {
+export default function Badge({
+  label,
+  icon,
+  tone = 'neutral',
+  numberOfLines = 1,
+}) {
   const { tones } = useTheme();
   return (
     <View style={[styles.badge, { backgroundColor: tones[tone].fill }]}>
@@ -11,7 +16,7 @@ export default function Badge({ label, icon, tone = 'neutral' }) {
       <AppText
         variant="label"
         tone={tone}
-        numberOfLines={1}
+        numberOfLines={numberOfLines}
         style={styles.label}
       >
         {label}

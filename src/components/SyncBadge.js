@@ -13,12 +13,18 @@ export default function SyncBadge({ record }) {
   return (
     <Row>
       {record.hasSyncFailure ? (
-        <Badge label={t('common.notSaved')} icon={CloudAlert} tone="danger" />
+        <Badge
+          label={t('common.notSaved')}
+          icon={CloudAlert}
+          tone="danger"
+          numberOfLines={2}
+        />
       ) : (
         <Badge
           label={t('common.waitingToSync')}
           icon={CloudUpload}
           tone="warning"
+          numberOfLines={2}
         />
       )}
     </Row>

@@ -50,7 +50,9 @@ export default function BatchSummary({ batch, totals }) {
     <>
       <Card>
         <Row isSpread>
-          <RouteLabel record={batch} variant="title" color="text" />
+          <Column isFlexible>
+            <RouteLabel record={batch} variant="title" color="text" />
+          </Column>
           <BatchStateBadge state={batch.state} />
         </Row>
         <SyncBadge record={batch} />

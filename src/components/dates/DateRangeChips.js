@@ -19,9 +19,9 @@ export default function DateRangeChips({ dateRange }) {
       onPress={async () => setPeriod((await pickDateRange(range)) ?? period)}
     />
   );
-  // A chosen range leads the row, where its long label is not cut off.
+  // A chosen range leads the row, where its long label is not cut off. The key resets the scroll offset.
   return (
-    <ChipRow>
+    <ChipRow key={isCustom}>
       {isCustom && customChip}
       {PRESET_DAY_COUNTS.map(count => (
         <Chip

@@ -1,8 +1,11 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import StateIllustration from '../illustrations/StateIllustration';
 import { spacing } from '../../theme';
 import AppText from '../AppText';
 import Button from '../Button';
+
+// Below this window height, the large illustration pushes the action out of view.
+const MIN_HEIGHT_FOR_LARGE_STATE = 700;
 
 /** An illustration, one sentence and the `action` (`Button` props) that fills the screen. */
 export default function EmptyState({
@@ -12,9 +15,11 @@ export default function EmptyState({
   action,
   isCompact = false,
 }) {
+  const { height } = useWindowDimensions();
+  const isSmall = isCompact || height < MIN_HEIGHT_FOR_LARGE_STATE;
   return (
-    <View style={[styles.state, isCompact && styles.compact]}>
-      <StateIllustration icon={icon} size={isCompact ? 88 : 160} />
+    <View style={[styles.state, isSmall && styles.compact]}>
+      <StateIllustration icon={icon} size={isSmall ? 88 : 160} />
       <View style={styles.texts}>
         <AppText variant={isCompact ? 'strong' : 'title'} isCentered>
           {title}

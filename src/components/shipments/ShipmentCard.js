@@ -74,7 +74,7 @@ function ShipmentCard({
             <CheckMark isChecked={isSelected} />
           </View>
         )}
-        <View style={styles.body}>
+        <View style={[styles.body, isSelectable && styles.selectableBody]}>
           <Row isSpread>
             <AppText variant="code">{formatCode(shipment.code)}</AppText>
             <StatusBadge status={shipment.status} />
@@ -123,7 +123,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   selectedCard: { borderColor: colors.primary },
   row: { flexDirection: 'row' },
   selectionStrip: {
-    width: 40,
+    width: 36,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.tint,
@@ -134,6 +134,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: 14,
     paddingVertical: spacing.md,
   },
+  selectableBody: { paddingHorizontal: 10 },
   extra: {
     gap: spacing.sm,
     marginHorizontal: 14,

@@ -56,14 +56,25 @@ export default function SignInScreen() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const scrollRef = useRef(null);
+  const hasFocusedRef = useRef(false);
   const hasExpired = useSessionStore(state => state.hasExpired);
   const form = useValidatedForm(SIGN_IN_FIELDS, {
     identifier: '',
     password: '',
   });
   const submit = form.createSubmitHandler(signIn);
+
+  function markFocused() {
+    hasFocusedRef.current = true;
+  }
+
   // The keyboard or an error message would otherwise push the button out of view.
-  const showFormEnd = () => scrollRef.current?.scrollToEnd();
+  // Before any input, a short screen shows its top, where the language is chosen.
+  function showFormEnd() {
+    if (hasFocusedRef.current) {
+      scrollRef.current?.scrollToEnd();
+    }
+  }
 
   return (
     <Screen style={styles.screen}>
@@ -104,6 +115,7 @@ export default function SignInScreen() {
             kind="username"
             icon={User}
             autoComplete="username"
+            onFocus={markFocused}
           />
           <FormField
             form={form}
@@ -113,6 +125,7 @@ export default function SignInScreen() {
             icon={Lock}
             autoComplete="current-password"
             enterKeyHint="go"
+            onFocus={markFocused}
             onSubmitEditing={submit}
           />
           <FormError form={form} />
@@ -136,7 +149,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   header: { backgroundColor: colors.header },
   brand: {
     gap: spacing.xs,
-    paddingTop: spacing.xl,
+    paddingTop: spacing.lg,
     paddingHorizontal: spacing.xl,
   },
   name: { flex: 1 },
@@ -153,10 +166,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
   hero: {
     width: '100%',
     aspectRatio: 390 / 220,
-    marginTop: spacing.md,
     marginBottom: -1,
   },
-  form: { gap: spacing.lg, padding: spacing.xl },
+  form: { gap: spacing.lg, padding: spacing.xl, paddingTop: spacing.md },
   submitButton: {
     minHeight: 54,
     marginTop: spacing.sm,
