@@ -127,6 +127,8 @@ export function createTextFormatters({ t, language }) {
     branch?.translations[language]?.[field] ?? branch?.[field] ?? '';
   return {
     formatCode: code => isolateText(code, isRtl),
+    /** Keeps the punctuation of a note in place when its script differs from the language's. */
+    formatNote: note => isolateText(note, isRtl),
     formatPhone: phone => isolateText(formatPhoneDigits(phone), isRtl),
     formatBranchName: formatBranchField('name'),
     formatBranchCity: formatBranchField('city'),

@@ -88,6 +88,12 @@ test('a Pashto line of isolated parts starts with a right-to-left mark', () => {
   );
 });
 
+test('an English note keeps its full stop at its end in Pashto', () => {
+  expect(getFormatters('ps').formatNote('Call first.')).toBe(
+    '\u2066Call first.\u2069',
+  );
+});
+
 test('an unknown error code has the general message', () => {
   expect(getFormatters('en').formatError({ code: 'teapot' })).toBe(
     'Something went wrong. Try again.',

@@ -8,8 +8,13 @@ import describeDifference from './describeDifference';
 
 export default function HandoverCard({ handover }) {
   const { t } = useTranslation();
-  const { formatDateTime, formatNumber, formatSignedNumber, joinParts } =
-    useFormatters();
+  const {
+    formatDateTime,
+    formatNote,
+    formatNumber,
+    formatSignedNumber,
+    joinParts,
+  } = useFormatters();
   const { driverName, expected, counted, difference, note } = handover;
   return (
     <Card>
@@ -34,7 +39,7 @@ export default function HandoverCard({ handover }) {
       />
       {note ? (
         <AppText variant="small" color="textSecondary">
-          {note}
+          {formatNote(note)}
         </AppText>
       ) : null}
       <SyncBadge record={handover} />

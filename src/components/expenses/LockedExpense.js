@@ -18,7 +18,7 @@ import { CATEGORY_ICONS } from './categoryIcons';
 /** An expense that the user cannot change, with the `blocker` that says why. */
 export default function LockedExpense({ expense, blocker }) {
   const { t } = useTranslation();
-  const { formatDateTime, formatDay, joinParts } = useFormatters();
+  const { formatDateTime, formatDay, formatNote, joinParts } = useFormatters();
   const receipt = useReceiptUri(expense);
   return (
     <ScrollContent>
@@ -40,7 +40,7 @@ export default function LockedExpense({ expense, blocker }) {
           </Column>
         </Row>
         <SyncBadge record={expense} />
-        {expense.note ? <AppText>{expense.note}</AppText> : null}
+        {expense.note ? <AppText>{formatNote(expense.note)}</AppText> : null}
         <Divider />
         <ValueRow label={t('common.date')} value={formatDay(expense.date)} />
         <ValueRow

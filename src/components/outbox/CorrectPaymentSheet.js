@@ -2,7 +2,7 @@ import {
   PAYMENT_METHOD_FIELDS,
   createAmountRule,
 } from '../../domain/validation';
-import { useTranslation } from '../../i18n';
+import { useFormatters, useTranslation } from '../../i18n';
 import { correctItem } from '../../store/syncStore';
 import FormError from '../forms/FormError';
 import FormField from '../forms/FormField';
@@ -13,11 +13,12 @@ import Sheet from '../sheets/Sheet';
 /** Edits the refused payment of outbox `item`, up to `amountDue`, and sends it again. */
 export default function CorrectPaymentSheet({ item, amountDue, onClose }) {
   const { t } = useTranslation();
+  const { formatInputNumber } = useFormatters();
   const { amount, method, reference } = item.payload;
   const form = useValidatedForm(
     { amount: createAmountRule(amountDue), ...PAYMENT_METHOD_FIELDS },
     {
-      amount: String(Math.min(amount, amountDue)),
+      amount: formatInputNumber(Math.min(amount, amountDue)),
       method,
       reference: reference ?? '',
     },

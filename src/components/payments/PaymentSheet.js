@@ -38,6 +38,7 @@ export default function PaymentSheet({ payment: openedPayment, onClose }) {
     formatCode,
     formatDateTime,
     formatMoney,
+    formatNote,
     joinParts,
   } = useFormatters();
   const user = useUser();
@@ -107,7 +108,7 @@ export default function PaymentSheet({ payment: openedPayment, onClose }) {
       {payment.state === 'voided' && (
         <ValueRow
           label={t('payments.voided')}
-          value={payment.voidReason}
+          value={formatNote(payment.voidReason)}
           tone="danger"
         />
       )}

@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useFormatters, useTranslation } from '../../i18n';
-import { isolateText } from '../../i18n/bidi';
 import { useBranch } from '../../store/branches';
 import { useShipment, useShipmentTimeline } from '../../store/shipments';
 import { createThemedStyles, radius, spacing, useTheme } from '../../theme';
@@ -30,8 +29,8 @@ function getEventKey({ kind, from, to, returnState }) {
 function TimelineRow({ event, origin, destination, isLatest, isOldest }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { tones, isRtl } = useTheme();
-  const { formatDateTime, joinParts } = useFormatters();
+  const { tones } = useTheme();
+  const { formatDateTime, formatNote, joinParts } = useFormatters();
   const isPickup = event.kind === 'pickup';
   const tone =
     tones[EVENT_TONES[event.kind] ?? (isLatest ? event.to : 'neutral')];
@@ -52,7 +51,7 @@ function TimelineRow({ event, origin, destination, isLatest, isOldest }) {
           })}
         </AppText>
         {event.note && !isPickup ? (
-          <AppText variant="small">{isolateText(event.note, isRtl)}</AppText>
+          <AppText variant="small">{formatNote(event.note)}</AppText>
         ) : null}
         <AppText variant="caption" color="textSecondary">
           {joinParts(formatDateTime(event.at), event.byUserName)}

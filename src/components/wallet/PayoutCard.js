@@ -14,8 +14,13 @@ import usePayoutDecisions from './usePayoutDecisions';
 /** A requested or approved payout with the administrator's next step. `balance` is its branch's. */
 export default function PayoutCard({ payout, balance }) {
   const { t } = useTranslation();
-  const { formatBranchName, formatDateTime, formatMoney, joinParts } =
-    useFormatters();
+  const {
+    formatBranchName,
+    formatDateTime,
+    formatMoney,
+    formatNote,
+    joinParts,
+  } = useFormatters();
   const isOnline = useSyncStore(state => state.isOnline);
   const branchName = formatBranchName(useBranch(payout.branchId));
   const { confirmState, requestRejection, isRunning } = usePayoutDecisions(
@@ -43,7 +48,9 @@ export default function PayoutCard({ payout, balance }) {
           )}
         </AppText>
       </Column>
-      {payout.note ? <AppText variant="small">{payout.note}</AppText> : null}
+      {payout.note ? (
+        <AppText variant="small">{formatNote(payout.note)}</AppText>
+      ) : null}
       {isRequested && balance !== undefined && (
         <ValueRow
           label={t('payouts.walletBalance')}

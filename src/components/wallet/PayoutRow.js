@@ -7,7 +7,7 @@ import PayoutBadge from './PayoutBadge';
 import PayoutSheet from './PayoutSheet';
 
 export default function PayoutRow({ payout, title, subtitle }) {
-  const { formatMoney } = useFormatters();
+  const { formatMoney, formatNote } = useFormatters();
   return (
     <ListRow
       icon={Send}
@@ -18,7 +18,7 @@ export default function PayoutRow({ payout, title, subtitle }) {
     >
       {payout.state === 'rejected' && payout.decisionNote ? (
         <AppText variant="caption" color="danger" numberOfLines={2}>
-          {payout.decisionNote}
+          {formatNote(payout.decisionNote)}
         </AppText>
       ) : null}
     </ListRow>

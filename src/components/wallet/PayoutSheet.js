@@ -11,7 +11,8 @@ import PayoutBadge from './PayoutBadge';
 /** One payout with its notes and the time of each step. */
 export default function PayoutSheet({ payout }) {
   const { t } = useTranslation();
-  const { formatBranchName, formatDateTime, joinParts } = useFormatters();
+  const { formatBranchName, formatDateTime, formatNote, joinParts } =
+    useFormatters();
   const branch = useBranch(payout.branchId);
   const isRejected = payout.state === 'rejected';
   const steps = [
@@ -28,7 +29,7 @@ export default function PayoutSheet({ payout }) {
         <Amount amount={payout.amount} />
         <PayoutBadge state={payout.state} />
       </Row>
-      {payout.note ? <AppText>{payout.note}</AppText> : null}
+      {payout.note ? <AppText>{formatNote(payout.note)}</AppText> : null}
       {steps.map(({ state, at }) => (
         <ValueRow
           key={state}
@@ -39,7 +40,7 @@ export default function PayoutSheet({ payout }) {
       {payout.decisionNote ? (
         <Banner
           tone={isRejected ? 'danger' : 'neutral'}
-          message={payout.decisionNote}
+          message={formatNote(payout.decisionNote)}
         />
       ) : null}
     </Sheet>

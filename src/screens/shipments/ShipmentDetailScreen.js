@@ -15,17 +15,14 @@ import LowerCards from '../../components/shipmentDetail/LowerCards';
 import ShipmentPlaceholder from '../../components/shipmentDetail/ShipmentPlaceholder';
 import SummaryCard from '../../components/shipmentDetail/SummaryCard';
 import { useFormatters, useTranslation } from '../../i18n';
-import { isolateText } from '../../i18n/bidi';
 import { useUser } from '../../store/sessionStore';
 import { useShipment } from '../../store/shipments';
 import { syncNow } from '../../store/syncStore';
-import { useTheme } from '../../theme';
 
 export default function ShipmentDetailScreen({ route }) {
   const { shipmentId, isNew } = route.params;
   const { t } = useTranslation();
-  const { formatCode } = useFormatters();
-  const { isRtl } = useTheme();
+  const { formatCode, formatNote } = useFormatters();
   const user = useUser();
   const query = useShipment(shipmentId);
   const { shipment } = query;
@@ -61,7 +58,7 @@ export default function ShipmentDetailScreen({ route }) {
               <Banner
                 icon={StickyNote}
                 tone="neutral"
-                message={isolateText(shipment.notes, isRtl)}
+                message={formatNote(shipment.notes)}
               />
             )}
             <BalanceCard shipment={shipment} />
