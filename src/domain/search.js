@@ -59,7 +59,7 @@ function getCodeKey(code) {
 }
 
 /** Cached shipments carry `searchKey`, so a keystroke only scans strings. */
-export function filterBySearchKey(shipments, key) {
+function filterBySearchKey(shipments, key) {
   return shipments.filter(shipment =>
     (shipment.searchKey ?? buildShipmentSearchKey(shipment)).includes(key),
   );

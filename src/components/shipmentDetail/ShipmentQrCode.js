@@ -1,9 +1,10 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { useTranslation } from '../../i18n';
 import { createThemedStyles, radius, spacing, useTheme } from '../../theme';
+import Deferred from '../layout/Deferred';
 
 const SIZE = 105;
 // Four modules of the 21 that a shipment code needs.
@@ -14,20 +15,19 @@ function ShipmentQrCode({ code }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   // Encoding scores eight mask patterns, so it runs after the screen's first frame.
-  const deferredCode = useDeferredValue(code, null);
   return (
     <View style={styles.frame}>
-      {deferredCode && (
+      <Deferred>
         <View accessible role="img" aria-label={t('shipmentDetail.qrCode')}>
           <QRCode
-            value={deferredCode}
+            value={code}
             size={SIZE}
             quietZone={QUIET_ZONE}
             color={colors.ink}
             backgroundColor={colors.paper}
           />
         </View>
-      )}
+      </Deferred>
     </View>
   );
 }
