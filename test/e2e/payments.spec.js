@@ -1,9 +1,6 @@
 import { expect, test } from '../support/fixtures';
-import {
-  collectShipping,
-  createDelivery,
-  selectLongRange,
-} from '../support/money';
+import { collectShipping, createDelivery } from '../support/money';
+import selectLongRange from '../support/selectLongRange';
 
 /** Opens a shipment that is out for delivery, on which the receiver owes 500. */
 async function openDelivery(company, openPhone) {

@@ -1,12 +1,8 @@
 import { waitForDelay } from '../../src/services/timing';
+import { openBatch } from '../support/batchSteps';
 import fillShipmentForm from '../support/fillShipmentForm';
 import { expect, test } from '../support/fixtures';
-import {
-  chooseShipmentAction,
-  openShipment,
-  pairPrinter,
-  waitForPrintouts,
-} from '../support/printouts';
+import { pairPrinter, waitForPrintouts } from '../support/printouts';
 import {
   decodeOneBitQrCode,
   listPixels,
@@ -26,7 +22,7 @@ async function openPairedPhone(openPhone, username, paperMm) {
 }
 
 async function printLabels(phone, shipment) {
-  await openShipment(phone, shipment);
+  await phone.openListedShipment(shipment.code);
   await phone.tap(phone.t('shipmentDetail.quickPrint'));
   return waitForPrintouts(phone, shipment.pieces);
 }
@@ -168,9 +164,9 @@ test("the receipt's QR is the tracking link", async ({
 }) => {
   const shipment = await company.createShipment();
   const phone = await openPairedPhone(openPhone, 'kabul.manager');
-  await openShipment(phone, shipment);
+  await phone.openListedShipment(shipment.code);
 
-  await chooseShipmentAction(phone, 'printReceipt');
+  await phone.chooseShipmentAction('printReceipt');
 
   const [{ png }] = await waitForPrintouts(phone, 1);
   const expectedUrl = `${company.serverUrl}/track/${shipment.trackingToken}?lang=en`;
@@ -190,9 +186,9 @@ test('a receipt printed from the preview shows what is paid and what is due', as
     amount: 200,
   });
   const phone = await openPairedPhone(openPhone, 'kabul.manager');
-  await openShipment(phone, shipment);
+  await phone.openListedShipment(shipment.code);
 
-  await chooseShipmentAction(phone, 'preview');
+  await phone.chooseShipmentAction('preview');
   await phone.tap('Receipt', 'radio');
   await phone.tap('Print');
 
@@ -212,8 +208,7 @@ test('a long manifest lists each shipment once and ends with totals and signatur
   });
   const batch = await company.createBatch(shipments);
   const phone = await openPairedPhone(openPhone, 'kabul.manager');
-  await phone.openRoute('Batches');
-  await phone.tap(phone.getRow(batch.code));
+  await openBatch(phone, batch.code);
 
   await phone.tap('Manifest');
 

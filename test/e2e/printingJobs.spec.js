@@ -2,7 +2,6 @@ import { expect, test } from '../support/fixtures';
 import {
   PRINTER_NAME,
   countPrintouts,
-  openShipment,
   pairPrinter,
   turnPrinterOffAfter,
   waitForPrintouts,
@@ -18,7 +17,7 @@ async function openNewShipment(
   if (isPaired) {
     await pairPrinter(phone);
   }
-  await openShipment(phone, shipment);
+  await phone.openListedShipment(shipment.code);
   return phone;
 }
 

@@ -4,7 +4,7 @@ import { addDays, getKabulDay } from '../../src/domain/calendar';
 import { createFormatters } from '../../src/i18n/formatters';
 import i18n from '../../src/i18n/i18n';
 import { expect, test } from '../support/fixtures';
-import { selectLongRange } from '../support/money';
+import selectLongRange from '../support/selectLongRange';
 
 const SHIPMENT_CODE = /[A-Z]{3}-\d{6}/;
 const INCOMING = { origin: 'herat', destination: 'kabul' };

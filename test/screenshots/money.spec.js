@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { addDays, getKabulDay } from '../../src/domain/calendar';
 import captureScreen from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { createDelivery, selectLongRange } from '../support/money';
+import { createDelivery } from '../support/money';
+import selectLongRange from '../support/selectLongRange';
 import { pickPhoto } from '../support/receiptPhoto';
 
 const LONG_NOTE =

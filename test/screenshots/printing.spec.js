@@ -4,8 +4,6 @@ import captureScreen, { getScreenshotPath } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import {
   PRINTER_NAME,
-  chooseShipmentAction,
-  openShipment,
   pairPrinter,
   turnPrinterOffAfter,
   waitForPrintouts,
@@ -56,8 +54,8 @@ test('a label job', async ({ company, openPhone }) => {
   const shipment = await company.createShipment({ pieces: 3, itemValue: 500 });
   const phone = await openPhone('kabul.manager');
   const { t } = phone;
-  await openShipment(phone, shipment);
-  await chooseShipmentAction(phone, 'preview');
+  await phone.openListedShipment(shipment.code);
+  await phone.chooseShipmentAction('preview');
   await expect(phone.getControl(t('printing.preview'), 'img')).toBeVisible();
   await captureScreen(phone, 'print-preview');
 
@@ -105,12 +103,12 @@ for (const paperMm of [58, 80]) {
         await phone.goBack();
       }
 
-      await openShipment(phone, shipments[0]);
+      await phone.openListedShipment(shipments[0].code);
       await phone.tap(t('shipmentDetail.quickPrint'));
       await savePrintout('label', 3);
 
       await phone.tap(phone.getRow(shipments[0].code));
-      await chooseShipmentAction(phone, 'printReceipt');
+      await phone.chooseShipmentAction('printReceipt');
       await savePrintout('receipt');
 
       await phone.openRoute('Batches');

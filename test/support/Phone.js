@@ -146,10 +146,21 @@ export default class Phone {
     ).toBeVisible();
   }
 
+  /** Opens the detail of the shipment with `code` from the Shipments screen. */
+  async openListedShipment(code) {
+    await this.openRoute('Shipments');
+    await this.tap(this.getRow(code));
+  }
+
+  /** Chooses an item of the shipment detail's menu, such as 'printReceipt'. */
+  async chooseShipmentAction(name) {
+    await this.tap(this.t('common.more'));
+    await this.tap(this.t(`shipmentDetail.actions.${name}`));
+  }
+
   /** From the Dashboard, opens the form that edits the shipment with `code`. */
   async openEditForm(code) {
     await this.openShipment(code);
-    await this.tap(this.t('common.more'));
-    await this.tap(this.t('shipmentDetail.actions.edit'));
+    await this.chooseShipmentAction('edit');
   }
 }

@@ -61,14 +61,3 @@ export async function waitForPrintouts(phone, expectedCount) {
     return { file, png: PNG.sync.read(file), text };
   });
 }
-
-export async function openShipment(phone, { code }) {
-  await phone.openRoute('Shipments');
-  await phone.tap(phone.getRow(code));
-}
-
-/** Chooses an item of the shipment detail's menu, such as 'printReceipt'. */
-export async function chooseShipmentAction(phone, name) {
-  await phone.tap(phone.t('common.more'));
-  await phone.tap(phone.t(`shipmentDetail.actions.${name}`));
-}
