@@ -26,6 +26,7 @@ function Icon({ icon: Glyph, size = 20, color = 'text', tone }) {
   const { colors, tones, isRtl } = useTheme();
   const glyph = (
     <Glyph
+      aria-hidden
       size={size}
       color={tone ? tones[tone].text : colors[color]}
       style={styles.glyph}
