@@ -14,6 +14,11 @@ test('manager', async ({ openPhone }) => {
   await captureScreen(phone, 'date-range');
   await phone.callDevice('pressBack');
 
+  await phone
+    .getText(t('dashboard.attentionHints.unassigned'))
+    .scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'dashboard-attention');
+
   await phone.tap(t('dashboard.lastDays'), 'tab');
   await phone.tap(t('dashboard.recentActivity'), 'tab');
   await captureScreen(phone, 'dashboard-chart');
@@ -22,6 +27,12 @@ test('manager', async ({ openPhone }) => {
   await phone.page.reload();
   await expect(phone.getControl(t('common.status'), 'tab')).toBeVisible();
   await captureScreen(phone, 'dashboard-offline');
+
+  await phone.tap(t('calendar.dayCount', { count: 7 }));
+  await captureScreen(phone, 'dashboard-last-balance');
+
+  await phone.openRoute('Wallet');
+  await captureScreen(phone, 'wallet-last-balance');
 });
 
 test('supervisor', async ({ openPhone }) => {

@@ -16,6 +16,9 @@ test('list and detail', async ({ openPhone }) => {
 
   await phone.tap(phone.getRow('Jawad Karimi'));
   await captureScreen(phone, 'employee-driver');
+  await phone.tap(t('common.edit'));
+  await captureScreen(phone, 'employee-edit');
+  await phone.tap(t('common.close'));
   await phone.tap(t('employees.resetPassword'));
   await captureScreen(phone, 'employee-reset-password');
   await phone.callDevice('pressBack');

@@ -150,6 +150,12 @@ test('expenses', async ({ openPhone }) => {
 
   await phone.tap(phone.getRow(LONG_NOTE));
   await captureScreen(phone, 'expense-edit');
+
+  await phone.tap(new RegExp(t('common.date')));
+  await captureAndDismiss(phone, 'expense-date');
+
+  await phone.tap(t('common.delete'));
+  await captureScreen(phone, 'expense-delete');
 });
 
 test('locked expense', async ({ openPhone }) => {

@@ -152,3 +152,25 @@ test('outside the cache', async ({ company, openPhone }) => {
   await expect(phone.getText(t('common.shipmentNotFound'))).toBeVisible();
   await captureScreen(phone, 'shipment-not-found');
 });
+
+test('waiting, then cancelled', async ({ company, openPhone }) => {
+  const shipment = await company.createShipment({ status: 'waiting' });
+  const phone = await openPhone('kabul.supervisor');
+  const { t } = phone;
+  await phone.openShipment(shipment.code);
+  await phone.tap(t('bulk.changeStatus'));
+  await phone.tap(t('status.in_transit'));
+  await captureScreen(phone, 'shipment-dispatch');
+  await phone.tap(t('common.notNow'));
+
+  await phone.tap(t('common.more'));
+  await phone.tap(t('shipmentDetail.actions.addNote'));
+  await captureScreen(phone, 'shipment-note');
+  await phone.callDevice('pressBack');
+
+  await phone.tap(t('common.more'));
+  await phone.tap(t('shipmentDetail.actions.cancel'));
+  await phone.tap(t('bulk.reasons.senderRequest'));
+  await phone.tap(t('bulk.cancelled.confirm', { count: 1 }));
+  await captureScreen(phone, 'shipment-cancelled');
+});

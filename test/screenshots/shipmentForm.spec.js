@@ -92,3 +92,20 @@ test('locked charges', async ({ company, openPhone }) => {
     .scrollIntoViewIfNeeded();
   await captureScreen(phone, 'shipment-form-charges-locked');
 });
+
+test('long name', async ({ company, openPhone }) => {
+  await company.createShipment({
+    senderName: 'Haji Abdul Rahman Mohammadzai and Brothers Trading Company',
+  });
+  const phone = await openPhone('kabul.manager');
+  const { t } = phone;
+  await phone.tap(t('shipments.newShipment'));
+  await phone.fill(t('shipmentForm.fields.senderPhone'), '079');
+  await captureScreen(phone, 'shipment-form-long-suggestion');
+
+  await phone.tap(/Haji/);
+  await captureScreen(phone, 'shipment-form-long-sender');
+
+  await phone.tap(t('common.close'));
+  await captureScreen(phone, 'shipment-form-discard');
+});

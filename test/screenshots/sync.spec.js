@@ -60,6 +60,9 @@ test('refused payments', async ({ company, openPhone }) => {
   await captureScreen(phone, 'sync-payments');
 
   await phone.tap(phone.t('common.correct'));
+  await expect(phone.getField(phone.t('common.amount'))).toHaveValue(
+    phone.language === 'en' ? '700' : '۷۰۰',
+  );
   await captureScreen(phone, 'sync-correct-payment');
   await phone.callDevice('pressBack');
   await phone.tap(phone.getControl(phone.t('common.dismiss')).first());

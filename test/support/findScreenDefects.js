@@ -1,6 +1,7 @@
 /**
  * Runs in the page, so it cannot use imports. Lists controls with no role, no name or a small
- * target, text beyond the screen's sides, words broken across lines, and untranslated keys.
+ * target, text beyond the screen's sides, words broken across lines, Latin text that loses its
+ * start, and untranslated keys.
  */
 export default function findScreenDefects(root, minTargetSize) {
   const CALENDAR_COLUMN_COUNT = 7;
@@ -37,6 +38,16 @@ export default function findScreenDefects(root, minTargetSize) {
           );
         }),
       );
+  const isStartClipped = element => {
+    const range = new Range();
+    range.selectNodeContents(element);
+    return (
+      getComputedStyle(element).whiteSpace === 'nowrap' &&
+      /^[\u2066\u200F]*[A-Za-z]/.test(element.textContent) &&
+      range.getBoundingClientRect().left <
+        element.getBoundingClientRect().left - 1
+    );
+  };
   const defects = [];
 
   for (const control of findVisible(
@@ -66,6 +77,9 @@ export default function findScreenDefects(root, minTargetSize) {
     }
     for (const [word] of findBrokenWords(element)) {
       defects.push(`word broken across lines: ${word}`);
+    }
+    if (isStartClipped(element)) {
+      defects.push(`start of Latin text clipped: ${text}`);
     }
     if (TRANSLATION_KEY.test(text)) {
       defects.push(`untranslated or missing value: ${text}`);
