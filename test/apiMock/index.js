@@ -56,7 +56,6 @@ export function createApiMock(records = {}) {
   const auth = createAuth(database);
   const routes = Object.entries({
     ...auth.publicRoutes,
-    ...auth.routes,
     ...SHIPMENT_ROUTES,
     ...BRANCH_ROUTES,
   });
