@@ -7,10 +7,19 @@ import {
 import {
   MAX_FONT_SCALE,
   arabicScriptTextStyles,
-  createThemedStyles,
   latinTextStyles,
   useTheme,
 } from '../theme';
+
+const stylesByColor = new Map();
+
+/** All texts of one `color` share a style. */
+function getColorStyle(color) {
+  if (!stylesByColor.has(color)) {
+    stylesByColor.set(color, StyleSheet.create({ text: { color } }).text);
+  }
+  return stylesByColor.get(color);
+}
 
 /** Mulish has no Arabic letters, so a Dari name in an English line is set in Vazirmatn. */
 function applyScriptFonts(text, variant) {
@@ -43,9 +52,7 @@ export default function AppText({
   children,
   ...textProps
 }) {
-  const { isRtl } = useTheme();
-  const colorStyles = useColorStyles();
-  const toneStyles = useToneStyles();
+  const { colors, tones, isRtl } = useTheme();
   const textStyles = isRtl ? arabicScriptTextStyles : latinTextStyles;
   const isMixed =
     !isRtl && typeof children === 'string' && hasArabicScript(children);
@@ -56,7 +63,7 @@ export default function AppText({
       style={[
         textStyles[variant],
         isMixed && { lineHeight: arabicScriptTextStyles[variant].lineHeight },
-        tone ? toneStyles[tone] : colorStyles[color],
+        getColorStyle(tone ? tones[tone].text : colors[color]),
         isRtl ? styles.rtl : styles.ltr,
         isMixed && startsWithArabicScript(children) && styles.rtlInLtrLayout,
         isCentered && styles.centered,
@@ -67,23 +74,6 @@ export default function AppText({
     </Text>
   );
 }
-
-function createColorStyles(entries, getColor) {
-  return Object.fromEntries(
-    Object.entries(entries).map(([name, entry]) => [
-      name,
-      { color: getColor(entry) },
-    ]),
-  );
-}
-
-const useColorStyles = createThemedStyles(({ colors }) =>
-  createColorStyles(colors, color => color),
-);
-
-const useToneStyles = createThemedStyles(({ tones }) =>
-  createColorStyles(tones, tone => tone.text),
-);
 
 const styles = StyleSheet.create({
   // The layout's direction aligns the text, whatever script a name is written in.
