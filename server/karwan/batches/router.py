@@ -18,6 +18,7 @@ from karwan.pagination import Page, PageQuery
 from karwan.routing import create_router
 from karwan.schemas import QueuedRequest
 from karwan.shipments.schemas import Direction
+from karwan.shipments.search_index import MERGES_SEARCH_INDEX
 
 router = create_router("batches")
 
@@ -53,7 +54,7 @@ async def delete_batch(session: Session, actor: Operator, batch_id: UUID) -> Non
     await service.delete_batch(session, actor, batch_id)
 
 
-@router.post("/batches/{batch_id}/add", dependencies=[IDEMPOTENT])
+@router.post("/batches/{batch_id}/add", dependencies=[IDEMPOTENT, MERGES_SEARCH_INDEX])
 async def add_batch_shipments(
     session: Session, actor: Operator, batch_id: UUID, body: BatchShipmentsRequest
 ) -> BatchResult:
@@ -68,14 +69,14 @@ async def remove_batch_shipments(
     return await actions.remove_shipments(session, actor, batch_id, body)
 
 
-@router.post("/batches/{batch_id}/dispatch", dependencies=[IDEMPOTENT])
+@router.post("/batches/{batch_id}/dispatch", dependencies=[IDEMPOTENT, MERGES_SEARCH_INDEX])
 async def dispatch_batch(
     session: Session, actor: Operator, batch_id: UUID, body: QueuedRequest
 ) -> BatchResult:
     return await actions.dispatch_batch(session, actor, batch_id, body)
 
 
-@router.post("/batches/{batch_id}/receive", dependencies=[IDEMPOTENT])
+@router.post("/batches/{batch_id}/receive", dependencies=[IDEMPOTENT, MERGES_SEARCH_INDEX])
 async def receive_batch(
     session: Session, actor: Operator, batch_id: UUID, body: BatchReceiveRequest
 ) -> BatchResult:

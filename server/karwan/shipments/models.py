@@ -86,9 +86,8 @@ class Shipment(Base):
             "search_key",
             postgresql_using="gin",
             postgresql_ops={"search_key": "gin_trgm_ops"},
-            # In kB. Every update adds to the pending list, and the write that fills it merges it
-            # into the index. The default of 4 MB doubles the time of every sixth bulk change.
-            postgresql_with={"gin_pending_list_limit": 1024},
+            # In kB. Half the default, to shorten a merge inside a write (see search_index.py).
+            postgresql_with={"gin_pending_list_limit": 2048},
         ),
     )
 

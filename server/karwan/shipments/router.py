@@ -31,6 +31,7 @@ from karwan.shipments.schemas import (
     ShipmentUpdate,
     StatusRequest,
 )
+from karwan.shipments.search_index import MERGES_SEARCH_INDEX
 
 router = create_router("shipments")
 
@@ -112,7 +113,7 @@ async def edit_shipment(
     return await load_shipment_detail(session, shipment_id)
 
 
-@router.post("/shipments/bulk-status", dependencies=[IDEMPOTENT])
+@router.post("/shipments/bulk-status", dependencies=[IDEMPOTENT, MERGES_SEARCH_INDEX])
 async def change_statuses(session: Session, actor: Operator, body: BulkStatusRequest) -> BulkResult:
     """Change the shipments that allow it, and list each other one with its reason."""
     return await status.change_statuses(session, actor, body)

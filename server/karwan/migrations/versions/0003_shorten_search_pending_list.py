@@ -7,7 +7,7 @@ down_revision = "0002"
 
 
 def upgrade() -> None:
-    op.execute("ALTER INDEX ix_shipments_search_key SET (gin_pending_list_limit = 1024)")
+    op.execute("ALTER INDEX ix_shipments_search_key SET (gin_pending_list_limit = 2048)")
 
 
 def downgrade() -> None:
