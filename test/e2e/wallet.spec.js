@@ -18,7 +18,7 @@ test('acceptance 8: a payout is limited to the wallet', async ({
 
   await phone.fill('Amount', '800');
   await phone.tap('Send request');
-  await expect(phone.getRow('800 AFN')).toContainText('Requested');
+  await expect(phone.getRow('Payout of 800')).toContainText('Requested');
   await expect(phone.getText('200 available · 800 requested')).toBeVisible();
   expect(await company.getWallet('kabul.manager')).toEqual({
     balance: 1000,
