@@ -1,5 +1,6 @@
 import { getAmountsDue, getCollectBlocker } from './money';
 import { getSideBlocker } from './permissions';
+import { getReturnStep } from './returns';
 import { STATUSES } from './rules';
 import { getPickupBlocker, getTransitionBlocker } from './transitions';
 
@@ -23,11 +24,15 @@ function getPayingSideAtBranch(shipment, user) {
 /**
  * Returns the most likely next action of `user`'s branch, or null when it has none.
  *
- * @returns {{type: 'correct'|'pickup'|'printReceipt'}|{type: 'collect', side: string}|{type: 'changeStatus', to: string}|null}
+ * @returns {{type: 'correct'|'pickup'|'printReceipt'}|{type: 'collect', side: string}|{type: 'changeStatus'|'advanceReturn', to: string}|null}
  */
 export function getPrimaryAction(shipment, user) {
   if (shipment.isCorrectable) {
     return { type: 'correct' };
+  }
+  const returnStep = getReturnStep(shipment, user);
+  if (returnStep?.blocker === null) {
+    return { type: 'advanceReturn', to: returnStep.to };
   }
   if (getCollectBlocker(shipment)) {
     return null;

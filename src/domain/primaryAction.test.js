@@ -6,6 +6,10 @@ import {
 import { getPrimaryAction } from './primaryAction';
 
 const RECEIVER_OWES = { payer: 'receiver' };
+const RETURN_REQUESTED = {
+  status: 'returned',
+  returnRecord: { state: 'requested' },
+};
 
 describe('at the origin', () => {
   test.each([
@@ -21,6 +25,7 @@ describe('at the origin', () => {
     [{ status: 'in_transit', ...RECEIVER_OWES }, null],
     [{ status: 'arrived', ...RECEIVER_OWES }, null],
     [{ status: 'cancelled' }, null],
+    [RETURN_REQUESTED, null],
     [{ status: 'pending', isCorrectable: true }, { type: 'correct' }],
   ])('%j leads to %j', (fields, expectedAction) => {
     expect(getPrimaryAction(buildShipment(fields), MANAGER)).toEqual(
@@ -42,6 +47,7 @@ describe('at the destination', () => {
     [{ status: 'out_for_delivery' }, { type: 'changeStatus', to: 'delivered' }],
     [{ status: 'delivered' }, { type: 'printReceipt' }],
     [{ status: 'returned', ...RECEIVER_OWES }, null],
+    [RETURN_REQUESTED, { type: 'advanceReturn', to: 'in_transit_back' }],
   ])('%j leads to %j', (fields, expectedAction) => {
     expect(getPrimaryAction(buildIncomingShipment(fields), MANAGER)).toEqual(
       expectedAction,

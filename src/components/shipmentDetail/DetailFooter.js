@@ -11,6 +11,7 @@ import { STATUS_ICONS } from '../StatusBadge';
 import Footer from '../layout/Footer';
 import { openCollectSheet } from '../payments/CollectSheet';
 import { printReceipt } from '../printing/print';
+import useAdvanceReturn from '../returns/useAdvanceReturn';
 import useStatusChange from '../shipments/useStatusChange';
 import { openPickupSheet } from './PickupSheet';
 import useActionPicker from './useActionPicker';
@@ -19,6 +20,7 @@ export default function DetailFooter({ shipment, user }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestStatusChange = useStatusChange();
+  const advanceReturn = useAdvanceReturn();
   const pickAction = useActionPicker(shipment);
   const statusOptions = getStatusOptions(shipment, user);
   const primaryAction = getPrimaryAction(shipment, user);
@@ -60,6 +62,11 @@ export default function DetailFooter({ shipment, user }) {
           }),
           icon: Banknote,
           onPress: () => openCollectSheet(shipment.id, { side }),
+        };
+      case 'advanceReturn':
+        return {
+          label: t(`returns.next.${to}.action`),
+          onPress: () => advanceReturn(shipment, to),
         };
       case 'printReceipt':
         return {

@@ -9,6 +9,7 @@ import Header from '../../components/layout/Header';
 import List from '../../components/layout/List';
 import Screen from '../../components/layout/Screen';
 import ReturnProgress from '../../components/returns/ReturnProgress';
+import useAdvanceReturn from '../../components/returns/useAdvanceReturn';
 import ShipmentCard from '../../components/shipments/ShipmentCard';
 import useOpenShipment from '../../components/shipments/useOpenShipment';
 import { groupReturns } from '../../domain/returns';
@@ -19,9 +20,10 @@ import { syncNow } from '../../store/syncStore';
 
 const ReturnCard = memo(function ReturnCard({ shipment }) {
   const openShipment = useOpenShipment();
+  const advanceReturn = useAdvanceReturn();
   return (
     <ShipmentCard shipment={shipment} onPress={openShipment}>
-      <ReturnProgress shipment={shipment} />
+      <ReturnProgress shipment={shipment} onAdvance={advanceReturn} />
     </ShipmentCard>
   );
 });

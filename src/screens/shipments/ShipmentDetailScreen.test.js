@@ -136,3 +136,20 @@ describe('dispatch without a batch', () => {
     await waitFor(() => expect(getServerStatus()).toBe('in_transit'));
   });
 });
+
+test("the footer of a returned shipment takes its return's next step", async () => {
+  const shipment = buildIncomingShipment({
+    status: 'returned',
+    returnRecord: { id: 'return-1', reason: 'Refused', state: 'requested' },
+  });
+  const { api } = await renderShipmentDetail(shipment);
+
+  await pressControl('Send back');
+  await pressControl('Send back');
+
+  await waitFor(() =>
+    expect(api.get('shipments', shipment.id).returnRecord.state).toBe(
+      'in_transit_back',
+    ),
+  );
+});
