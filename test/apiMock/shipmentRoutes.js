@@ -165,5 +165,15 @@ export const SHIPMENT_ROUTES = {
   },
   'POST /shipments/:id/notes': request =>
     saveEvent(request, request.id, { kind: 'note' }),
+  'POST /shipments/:id/return-state': request => {
+    const { database, id, body } = request;
+    const { returnRecord } = database.require('shipments', id);
+    return saveEvent(
+      request,
+      id,
+      { kind: 'return', returnState: body.to },
+      { returnRecord: { ...returnRecord, state: body.to } },
+    );
+  },
   'POST /payments': recordPayment,
 };
