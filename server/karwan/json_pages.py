@@ -14,6 +14,7 @@ from sqlalchemy import (
     Select,
     Uuid,
     bindparam,
+    literal_column,
     select,
     true,
     tuple_,
@@ -25,24 +26,26 @@ from sqlalchemy.sql.selectable import LateralFromClause
 from karwan.dates import MAX_DATE, get_day_start
 from karwan.json_rows import encode_json
 from karwan.pagination import PageRequest, encode_cursor
-from karwan.statements import fetch_rows, inline_parameter
+from karwan.statements import fetch_rows
 
 AFTER_KEY = tuple_(
     bindparam("after_time", type_=DateTime(timezone=True)), bindparam("after_id", type_=Uuid)
 )
-ROW_COUNT = inline_parameter("row_count", Integer())
 MAX_CREATED_AT = get_day_start(MAX_DATE)
 
 PageStatement = Select[datetime, UUID, bytes]
 
 
-def limit_to_newest(keys: Select[*tuple[Any, ...]]) -> Select[*tuple[Any, ...]]:
+def limit_to_newest(keys: Select[*tuple[Any, ...]], limit: int) -> Select[*tuple[Any, ...]]:
+    """One more row than `limit` shows whether a next page exists."""
     created_at, record_id = keys.selected_columns
-    return keys.order_by(created_at.desc(), record_id.desc()).limit(ROW_COUNT)
+    # With a parameter as the row count, PostgreSQL would plan the statement on every run.
+    row_count = literal_column(f"{limit + 1:d}", Integer)
+    return keys.order_by(created_at.desc(), record_id.desc()).limit(row_count)
 
 
 def select_json_page(
-    table: FromClause, document: LateralFromClause, scans: Iterable[ColumnElement[bool]]
+    table: FromClause, document: LateralFromClause, scans: Iterable[ColumnElement[bool]], limit: int
 ) -> PageStatement:
     """Merge the newest keys of several index scans, then load only the rows that remain.
 
@@ -51,8 +54,8 @@ def select_json_page(
     """
     key_columns = (table.c.created_at, table.c.id)
     keys = select(*key_columns).where(tuple_(*key_columns) < AFTER_KEY)
-    scanned_keys = union_all(*(limit_to_newest(keys.where(scan)) for scan in scans)).subquery()
-    page_keys = limit_to_newest(select(scanned_keys)).subquery()
+    scanned_keys = union_all(*(limit_to_newest(keys.where(scan), limit) for scan in scans))
+    page_keys = limit_to_newest(select(scanned_keys.subquery()), limit).subquery()
     return (
         select(page_keys.c.created_at, page_keys.c.id, encode_json(document.table_valued()))
         .join_from(page_keys, table, page_keys.c.id == table.c.id)
@@ -71,9 +74,8 @@ async def fetch_json_page(
 ) -> bytes:
     """Return a `Page` as JSON. Without a cursor, the scans start at `created_before`."""
     after_time, after_id = page.after or (created_before, UUID(int=0))
-    # One more row than the limit shows whether a next page exists.
-    bounds = {"after_time": after_time, "after_id": after_id, "row_count": page.limit + 1}
-    rows = await fetch_rows(session, statement, {**parameters, **bounds})
+    after_key = {"after_time": after_time, "after_id": after_id}
+    rows = await fetch_rows(session, statement, {**parameters, **after_key})
     next_cursor = None
     if len(rows) > page.limit:
         created_at, record_id, _ = rows[page.limit - 1]

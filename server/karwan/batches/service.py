@@ -1,4 +1,4 @@
-from functools import cache
+from functools import lru_cache
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, or_, select, update
@@ -30,10 +30,10 @@ def match_batches(actor: Actor) -> ColumnElement[bool]:
     return or_(Batch.origin_branch_id == branch_id, Batch.dest_branch_id == branch_id)
 
 
-@cache
-def select_page(direction: Direction | None) -> PageStatement:
+@lru_cache
+def select_page(direction: Direction | None, limit: int) -> PageStatement:
     scans = split_by_side(Batch.__table__, direction)
-    return select_json_page(Batch.__table__, BATCH_DOCUMENT, scans)
+    return select_json_page(Batch.__table__, BATCH_DOCUMENT, scans, limit)
 
 
 async def list_batches(
@@ -41,7 +41,7 @@ async def list_batches(
 ) -> bytes:
     """Return a `Page[BatchResponse]` as JSON."""
     parameters = {"branch_id": actor.get_branch_id()}
-    return await fetch_json_page(session, select_page(direction), parameters, page)
+    return await fetch_json_page(session, select_page(direction, page.limit), parameters, page)
 
 
 async def load_batch(session: AsyncSession, actor: Actor, batch_id: UUID) -> BatchResponse:

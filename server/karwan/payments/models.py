@@ -29,7 +29,8 @@ class Payment(Base):
         CheckConstraint("amount > 0", name="amount"),
         CheckConstraint("method = 'cash' OR reference IS NOT NULL", name="online_reference"),
         CheckConstraint("(state = 'voided') = (void_reason IS NOT NULL)", name="void_reason"),
-        Index(None, "shipment_id"),
+        # A shipment list reads its payments from this index alone, without a sort.
+        Index(None, "shipment_id", "at", "id", postgresql_include=["kind", "amount", "state"]),
         Index(None, "branch_id", "at", "id"),
         Index(
             "ix_payments_driver_cash",

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, FromClause, Uuid, and_, false, or_, true
+from sqlalchemy import ColumnElement, FromClause, Uuid, and_, bindparam, false, or_, true
 
 from karwan.dates import DateRange
 from karwan.rules import Status
@@ -14,7 +14,9 @@ from karwan.shipments.search_key import SHORT_QUERY_LENGTH
 from karwan.statements import inline_constant, inline_parameter, inline_value
 from karwan.text import build_search_key, normalize_code
 
-BRANCH_ID = inline_parameter("branch_id", Uuid())
+BRANCH_ID = bindparam("branch_id", type_=Uuid)
+# With a search or a date range, the best index depends on the size of the branch.
+INLINE_BRANCH_ID = inline_parameter("branch_id", Uuid())
 IS_IN_RANGE = and_(
     Shipment.range_at >= inline_parameter("range_start", Shipment.range_at.type),
     Shipment.range_at < inline_parameter("range_end", Shipment.range_at.type),
@@ -72,10 +74,12 @@ def match_search(search: str) -> ColumnElement[bool]:
     return match_code(code) if is_complete_code else or_(match_code(code), match_key(key))
 
 
-def split_by_side(table: FromClause, direction: Direction | None) -> list[ColumnElement[bool]]:
+def split_by_side(
+    table: FromClause, direction: Direction | None, branch_id: ColumnElement[Any] = BRANCH_ID
+) -> list[ColumnElement[bool]]:
     """Return disjoint conditions on shipments or batches. They take the parameter `branch_id`."""
-    is_outgoing = table.c.origin_branch_id == BRANCH_ID
-    is_incoming = table.c.dest_branch_id == BRANCH_ID
+    is_outgoing = table.c.origin_branch_id == branch_id
+    is_incoming = table.c.dest_branch_id == branch_id
     match direction:
         case Direction.OUTGOING:
             return [is_outgoing]
@@ -103,8 +107,9 @@ def build_scans(shape: FilterShape) -> list[ColumnElement[bool]]:
         shared_conditions.append(match_search(shape.search))
     if shape.has_date_range:
         shared_conditions.append(IS_IN_RANGE)
+    branch_id = INLINE_BRANCH_ID if shared_conditions else BRANCH_ID
     return [
         and_(side, status, *shared_conditions)
-        for side in split_by_side(Shipment.__table__, shape.direction)
+        for side in split_by_side(Shipment.__table__, shape.direction, branch_id)
         for status in split_by_status(shape)
     ]

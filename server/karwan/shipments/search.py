@@ -25,8 +25,8 @@ from karwan.text import normalize_characters, normalize_code
 
 
 @lru_cache
-def select_page(shape: FilterShape) -> PageStatement:
-    return select_json_page(Shipment.__table__, SHIPMENT_DOCUMENT, build_scans(shape))
+def select_page(shape: FilterShape, limit: int) -> PageStatement:
+    return select_json_page(Shipment.__table__, SHIPMENT_DOCUMENT, build_scans(shape), limit)
 
 
 async def list_shipments(
@@ -36,7 +36,7 @@ async def list_shipments(
     date_range = shipment_filter.date_range
     return await fetch_json_page(
         session,
-        select_page(shipment_filter.shape),
+        select_page(shipment_filter.shape, page.limit),
         shipment_filter.build_parameters(actor.get_branch_id()),
         page,
         # A closing is backdated by MAX_ACTION_AGE at most, so no later booking is in the range.
