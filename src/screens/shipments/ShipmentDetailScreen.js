@@ -26,8 +26,8 @@ export default function ShipmentDetailScreen({ route }) {
   const user = useUser();
   const query = useShipment(shipmentId);
   const { shipment } = query;
-  // A booking shows its confirmation first, and the cards under it in the next render.
-  const hasCards = useDeferredValue(true, isNew ? false : undefined);
+  // A booking shows its confirmation first, and the rest of the screen in the next render.
+  const isComplete = useDeferredValue(true, isNew ? false : undefined);
 
   if (!shipment) {
     return (
@@ -46,12 +46,14 @@ export default function ShipmentDetailScreen({ route }) {
       <Header
         title={formatCode(shipment.code)}
         titleVariant={shipment.code === shipment.tempCode ? 'code' : 'title'}
-        actions={<HeaderActions shipment={shipment} user={user} />}
+        actions={
+          isComplete && <HeaderActions shipment={shipment} user={user} />
+        }
       />
       <ScrollContent key={shipment.id} onRefresh={syncNow}>
         <SyncBanner />
         {isJustBooked && <BookedCard shipment={shipment} />}
-        {hasCards && (
+        {isComplete && (
           <>
             <SummaryCard shipment={shipment} />
             {shipment.notes !== '' && (
@@ -68,7 +70,7 @@ export default function ShipmentDetailScreen({ route }) {
           </>
         )}
       </ScrollContent>
-      <DetailFooter shipment={shipment} user={user} />
+      {isComplete && <DetailFooter shipment={shipment} user={user} />}
     </Screen>
   );
 }
