@@ -67,8 +67,11 @@ async def test_search_treats_special_characters_as_text(kabul_manager, shipment,
     assert await find_ids(kabul_manager, search=search) == []
 
 
-async def test_foreign_branch_finds_nothing(mazar_manager, shipment):
+async def test_foreign_branch_lists_nothing(mazar_manager, shipment):
     assert await find_ids(mazar_manager) == []
+
+
+async def test_foreign_branch_cannot_look_up_a_code(mazar_manager, shipment):
     assert (await mazar_manager.get("/shipments/lookup?code=KBL-000123")).status_code == 404
 
 

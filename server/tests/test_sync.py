@@ -5,7 +5,7 @@ import pytest
 from sqlalchemy import delete
 
 from karwan.database import open_transaction
-from karwan.dates import get_now, get_today
+from karwan.dates import get_now
 from karwan.expenses.models import Expense
 from karwan.handovers.models import Handover
 from karwan.rules import Status
@@ -41,9 +41,7 @@ def small_pages(monkeypatch):
 
 @pytest.fixture
 async def expense(factory, kabul_manager):
-    user = kabul_manager.user
-    values = {"category": "fuel", "amount": 250, "date": get_today(), "created_at": get_now()}
-    return await factory.save(Expense(branch_id=user.branch_id, created_by=user.id, **values))
+    return await factory.create_expense(kabul_manager.user)
 
 
 @pytest.fixture

@@ -22,5 +22,5 @@ async def pull_changes(
     cursor: Annotated[str, Query(pattern=service.CURSOR_PATTERN)] = "",
 ) -> Response:
     """Without a cursor, start a snapshot. Repeat with the returned cursor while `hasMore`."""
-    page = await service.read_page(session, actor, cursor)
+    page = await service.load_page(session, actor, cursor)
     return await build_compressed_response(request, page)

@@ -62,7 +62,7 @@ async def load_records(
     return records
 
 
-async def read_snapshot(
+async def load_snapshot(
     session: AsyncSession,
     actor: Actor,
     *,
@@ -92,7 +92,7 @@ async def read_snapshot(
     )
 
 
-async def read_changes(
+async def load_changes(
     session: AsyncSession, actor: Actor, *, position: int, head: int
 ) -> SyncPage:
     if position == head:
@@ -107,7 +107,7 @@ async def read_changes(
     changes = result.all()
     is_pruned = len(changes) < last_position - position
     if is_pruned:
-        return await read_snapshot(session, actor, position=head, head=head)
+        return await load_snapshot(session, actor, position=head, head=head)
 
     ids_by_entity: defaultdict[Entity, set[UUID]] = defaultdict(set)
     for entity, entity_id in changes:
@@ -116,14 +116,14 @@ async def read_changes(
     return SyncPage(cursor=format_cursor(last_position), has_more=last_position < head, **records)
 
 
-async def read_page(session: AsyncSession, actor: Actor, cursor: str) -> SyncPage:
+async def load_page(session: AsyncSession, actor: Actor, cursor: str) -> SyncPage:
     head = await session.scalar(FEED_POSITION, {"feed_id": get_feed_id(actor.branch_id)}) or 0
     if not cursor:
-        return await read_snapshot(session, actor, position=head, head=head)
+        return await load_snapshot(session, actor, position=head, head=head)
     position, after = parse_cursor(cursor)
     # A cursor beyond the head means that the database was restored from a backup.
     if position > head:
-        return await read_snapshot(session, actor, position=head, head=head)
+        return await load_snapshot(session, actor, position=head, head=head)
     if after:
-        return await read_snapshot(session, actor, position=position, head=head, after=after)
-    return await read_changes(session, actor, position=position, head=head)
+        return await load_snapshot(session, actor, position=position, head=head, after=after)
+    return await load_changes(session, actor, position=position, head=head)
