@@ -1,5 +1,9 @@
 /** Fills the New shipment form for a sender and a receiver who are not known yet. */
-export default async function fillShipmentForm(phone, texts) {
+export default async function fillShipmentForm(
+  phone,
+  texts,
+  destination = /Herat|هرات/,
+) {
   const getLabel = name => phone.t(`shipmentForm.fields.${name}`);
   const fieldTexts = {
     senderPhone: '0798765432',
@@ -15,5 +19,5 @@ export default async function fillShipmentForm(phone, texts) {
     await phone.fill(getLabel(name), text);
   }
   await phone.tap(new RegExp(getLabel('destBranchId')));
-  await phone.tap(/Herat|هرات/, 'radio');
+  await phone.tap(destination, 'radio');
 }
