@@ -9,6 +9,8 @@ const SERVER_DIRECTORY = path.join(__dirname, '../../server');
 const STARTUP_TIMEOUT_MS = 90_000;
 const POLL_INTERVAL_MS = 200;
 
+// Node and uvicorn both close an idle connection after 5 s, which resets a request sent just then.
+const KEEP_ALIVE_OPTION = ['--timeout-keep-alive', '600'];
 const API_COMMAND = ['uvicorn', '--factory', 'karwan.main:create_app'];
 
 /** Runs `command` in the server's Poetry environment, with `environment` added. */
@@ -53,7 +55,14 @@ async function startTestApi(environment) {
   const options = ['--port', String(port), '--log-level', 'warning'];
   const api = spawn(
     'poetry',
-    ['-C', SERVER_DIRECTORY, 'run', ...API_COMMAND, ...options],
+    [
+      '-C',
+      SERVER_DIRECTORY,
+      'run',
+      ...API_COMMAND,
+      ...KEEP_ALIVE_OPTION,
+      ...options,
+    ],
     {
       env: {
         ...process.env,
