@@ -161,7 +161,7 @@ def run_command(app, settings):
 
 
 @pytest.fixture
-def smtp_server():
+async def smtp_server():
     server = SmtpServer()
     yield server
     server.stop()

@@ -8,9 +8,11 @@ TIMEOUT_SECONDS = 90
 POLL_INTERVAL_SECONDS = 0.05
 
 
-def find_free_port() -> int:
-    with socket.create_server((HOST, 0)) as listener:
-        return listener.getsockname()[1]
+def reserve_port() -> socket.socket:
+    """Return a socket that is bound but not listening, so its port refuses every connection."""
+    reservation = socket.socket()
+    reservation.bind((HOST, 0))
+    return reservation
 
 
 async def wait_until(is_done: Callable[[], bool]) -> None:

@@ -1,33 +1,32 @@
-import socket
+import asyncio
 from email import message_from_bytes, policy
 
-from aiosmtpd.controller import Controller
+from aiosmtpd.smtp import SMTP
 
-from tests.network import HOST
+from tests.network import HOST, reserve_port
 
 REFUSED_ADDRESS = "refused@karwan.test"
 
 
 class SmtpServer:
-    """A loopback SMTP server. Its port refuses connections until `start`."""
+    """A loopback SMTP server in the test's event loop. It refuses connections until `start`."""
 
     def __init__(self):
         self.messages = []
         self.recipients = []
-        self.controller = None
-        self.port_reservation = socket.socket()
-        self.port_reservation.bind((HOST, 0))
-        self.port = self.port_reservation.getsockname()[1]
+        self.server = None
+        self.socket = reserve_port()
+        self.port = self.socket.getsockname()[1]
 
-    def start(self):
-        self.port_reservation.close()
-        self.controller = Controller(self, hostname=HOST, port=self.port)
-        self.controller.start()
+    async def start(self):
+        self.server = await asyncio.get_running_loop().create_server(
+            lambda: SMTP(self, hostname=HOST), sock=self.socket
+        )
 
     def stop(self):
-        self.port_reservation.close()
-        if self.controller:
-            self.controller.stop()
+        if self.server:
+            self.server.close()
+        self.socket.close()
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802 (aiosmtpd's hook name)
         if REFUSED_ADDRESS in envelope.rcpt_tos:

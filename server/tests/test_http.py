@@ -1,7 +1,6 @@
 """Behavior common to all routes: settings, availability, body limit, compression, CORS."""
 
 import asyncio
-import socket
 
 import pytest
 from pydantic import ValidationError
@@ -12,6 +11,7 @@ from karwan.main import create_app
 from karwan.settings import Settings
 from tests.factories import ApiClient, build_shipment_body
 from tests.helpers import get_error
+from tests.network import HOST, reserve_port
 
 JSON_HEADERS = {"Content-Type": "application/json"}
 TERMINATE_OTHER_CONNECTIONS = text("""
@@ -31,9 +31,8 @@ def test_startup_refuses_a_missing_or_weak_secret(monkeypatch, secret_key):
 
 
 async def test_health_reports_an_unreachable_database(settings):
-    with socket.socket() as refusing_socket:
-        refusing_socket.bind(("127.0.0.1", 0))
-        database_url = f"postgresql://127.0.0.1:{refusing_socket.getsockname()[1]}/karwan"
+    with reserve_port() as refusing_socket:
+        database_url = f"postgresql://{HOST}:{refusing_socket.getsockname()[1]}/karwan"
         client = ApiClient(create_app(settings.model_copy(update={"database_url": database_url})))
 
         assert get_error(await client.get("/health")) == (503, "service_unavailable")

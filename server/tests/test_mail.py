@@ -57,7 +57,7 @@ async def test_only_active_users_of_the_role_and_branch_get_mail(
 async def test_mail_is_in_the_language_of_the_recipient(
     factory, kabul, queue_payout_mail, send_mail, smtp_server, language, expected_subject
 ):
-    smtp_server.start()
+    await smtp_server.start()
     await factory.create_user(Role.MANAGER, kabul, email="manager@karwan.test", language=language)
     await queue_payout_mail(Role.MANAGER, template=MailTemplate.PAYOUT_DECIDED, note=None)
 
@@ -67,7 +67,7 @@ async def test_mail_is_in_the_language_of_the_recipient(
 
 
 async def test_note_is_html_escaped(administrator, queue_payout_mail, send_mail, smtp_server):
-    smtp_server.start()
+    await smtp_server.start()
     await queue_payout_mail(Role.ADMIN, note="<b>Rent</b>")
 
     await send_mail()
@@ -82,7 +82,7 @@ async def test_note_is_html_escaped(administrator, queue_payout_mail, send_mail,
 async def test_branch_name_cannot_add_a_header(
     factory, administrator, queue_payout_mail, send_mail, smtp_server, branch_name
 ):
-    smtp_server.start()
+    await smtp_server.start()
     await queue_payout_mail(Role.ADMIN, await factory.create_branch("KHT", branch_name))
 
     await send_mail()
@@ -96,7 +96,7 @@ async def test_mail_is_sent_after_an_smtp_outage(
 ):
     await queue_payout_mail(Role.ADMIN)
     await send_mail()
-    smtp_server.start()
+    await smtp_server.start()
     await factory.execute(update(MailMessage).values(next_attempt_at=func.now()))
 
     await send_mail()
@@ -118,7 +118,7 @@ async def test_failed_message_waits_before_its_retry(
 async def test_refused_recipient_does_not_block_the_queue(
     factory, kabul, administrator, queue_payout_mail, send_mail, smtp_server
 ):
-    smtp_server.start()
+    await smtp_server.start()
     await factory.create_user(Role.MANAGER, kabul, email=REFUSED_ADDRESS)
     await queue_payout_mail(Role.MANAGER)
     await queue_payout_mail(Role.ADMIN)
@@ -131,7 +131,7 @@ async def test_refused_recipient_does_not_block_the_queue(
 async def test_parallel_workers_send_each_message_once(
     administrator, queue_payout_mail, send_mail, smtp_server
 ):
-    smtp_server.start()
+    await smtp_server.start()
     for _ in range(5):
         await queue_payout_mail(Role.ADMIN)
 

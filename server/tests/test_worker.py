@@ -70,7 +70,7 @@ async def test_worker_sends_a_payout_request_after_an_smtp_outage(
     await post_payout(kabul_manager, 800)
     await wait_for_message(factory, MailMessage.last_error.is_not(None))
 
-    smtp_server.start()
+    await smtp_server.start()
     await factory.execute(update(MailMessage).values(next_attempt_at=func.now()))
     await wait_for_message(factory, MailMessage.sent_at.is_not(None))
 

@@ -2,14 +2,26 @@
 
 import os
 import pwd
+import random
 import secrets
 import shutil
+import socket
 import subprocess
+from contextlib import suppress
 from pathlib import Path
 
-from tests.network import HOST, find_free_port
+from tests.network import HOST
 
 UNPRIVILEGED_USER = "nobody"
+# Below the ephemeral range, so the kernel gives no other socket the port of a stopped cluster.
+PORT_RANGE = range(20_000, 32_000)
+
+
+def find_free_port() -> int:
+    for port in random.sample(PORT_RANGE, 100):
+        with suppress(OSError), socket.create_server((HOST, port)):
+            return port
+    raise RuntimeError(f"no free port in {PORT_RANGE}")
 
 
 def find_program_directory() -> Path:

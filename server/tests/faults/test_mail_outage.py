@@ -1,6 +1,5 @@
 """The API with Redis and SMTP both down."""
 
-import socket
 from uuid import uuid4
 
 import httpx
@@ -8,14 +7,12 @@ import pytest
 
 from karwan.rules import Role
 from tests.faults.workers import run_worker
-from tests.network import HOST, TIMEOUT_SECONDS
+from tests.network import HOST, TIMEOUT_SECONDS, reserve_port
 
 
 @pytest.fixture
 def worker(settings, smtp_server):
-    # A bound port that does not listen refuses every connection.
-    with socket.socket() as redis_socket:
-        redis_socket.bind((HOST, 0))
+    with reserve_port() as redis_socket:
         environment = {
             "REDIS_URL": f"redis://{HOST}:{redis_socket.getsockname()[1]}",
             "SMTP_HOST": HOST,
@@ -37,7 +34,7 @@ async def test_payout_is_accepted_and_its_mail_is_sent_later(
             json={"id": str(uuid4()), "amount": 800},
             headers={"Authorization": f"Bearer {kabul_manager.access_token}"},
         )
-    smtp_server.start()
+    await smtp_server.start()
     await send_mail()
 
     assert response.status_code == 201
