@@ -1,7 +1,10 @@
 import asyncio
 import json
 import socket
-from collections.abc import Callable
+from collections.abc import AsyncIterator, Callable
+from contextlib import asynccontextmanager
+
+from websockets.asyncio.client import ClientConnection, connect
 
 HOST = "127.0.0.1"
 TIMEOUT_SECONDS = 90
@@ -25,3 +28,19 @@ async def wait_until(is_done: Callable[[], bool]) -> None:
 
 async def receive_message_type(websocket, timeout_seconds=TIMEOUT_SECONDS):
     return json.loads(await asyncio.wait_for(websocket.recv(), timeout_seconds))["type"]
+
+
+@asynccontextmanager
+async def open_websocket(address: str, first_frame: str | bytes) -> AsyncIterator[ClientConnection]:
+    url = f"ws://{address}/live"
+    # An unbounded queue lets the client answer pings while nothing reads its messages.
+    async with connect(url, proxy=None, open_timeout=TIMEOUT_SECONDS, max_queue=None) as websocket:
+        await websocket.send(first_frame)
+        yield websocket
+
+
+@asynccontextmanager
+async def open_subscription(address: str, access_token: str) -> AsyncIterator[ClientConnection]:
+    async with open_websocket(address, json.dumps({"token": access_token})) as websocket:
+        assert await receive_message_type(websocket) == "ready"
+        yield websocket

@@ -19,8 +19,7 @@ from karwan.shipments.models import Shipment
 from tests.database import create_database
 from tests.factories import Factory, build_shipment_body
 from tests.helpers import build_payment_body, post_void, set_status
-
-LOCK_TIMEOUT_SECONDS = 5
+from tests.network import TIMEOUT_SECONDS
 
 
 async def aggregate_source_rows(factory):
@@ -126,7 +125,7 @@ async def overlapping_writes(engine, kabul_manager, create_shipment):
         await session.execute(
             update(Shipment).where(Shipment.id == first.id).values(status=Status.WAITING)
         )
-        async with asyncio.timeout(LOCK_TIMEOUT_SECONDS):
+        async with asyncio.timeout(TIMEOUT_SECONDS):
             (await set_status(kabul_manager, second, "waiting")).raise_for_status()
 
 

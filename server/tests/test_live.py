@@ -3,12 +3,12 @@
 import asyncio
 import json
 import socket
-from contextlib import AsyncExitStack, suppress
+from contextlib import AsyncExitStack
+from uuid import uuid4
 
 import pytest
 import uvicorn
 from sqlalchemy import text
-from websockets.asyncio.client import connect
 
 from karwan.database import open_transaction
 from karwan.main import create_app
@@ -16,9 +16,14 @@ from karwan.rules import Role
 from karwan.users.models import User
 from karwan.users.service import record_user_change
 from tests.helpers import put_employee, set_status
-from tests.network import HOST, receive_message_type
+from tests.network import (
+    HOST,
+    TIMEOUT_SECONDS,
+    open_subscription,
+    open_websocket,
+    receive_message_type,
+)
 
-TIMEOUT_SECONDS = 10
 IDLE_TIMEOUT_SECONDS = 0.3
 TERMINATE_LISTENER = text("""
     SELECT pg_terminate_backend(pid) FROM pg_stat_activity
@@ -27,40 +32,26 @@ TERMINATE_LISTENER = text("""
 
 
 @pytest.fixture
-async def live_url(app, settings):
+async def address(app, settings):
     """A second worker: writes go through `app`, so only PostgreSQL connects the two."""
-    server = uvicorn.Server(uvicorn.Config(create_app(settings), log_config=None))
+    worker = create_app(settings)
+    server = uvicorn.Server(uvicorn.Config(worker, log_config=None))
     with socket.create_server((HOST, 0)) as listener:
-        url = f"ws://{HOST}:{listener.getsockname()[1]}/live"
-        task = asyncio.create_task(server.serve([listener]))
-        yield url
+        # The hub announces a change to every subscription once it listens to PostgreSQL.
+        with worker.state.live_hub.open_subscription(uuid4(), uuid4()) as subscription:
+            task = asyncio.create_task(server.serve([listener]))
+            await asyncio.wait_for(subscription.changed.wait(), TIMEOUT_SECONDS)
+        yield f"{HOST}:{listener.getsockname()[1]}"
         server.should_exit = True
         await task
 
 
 @pytest.fixture
-async def open_socket(live_url):
+async def subscribe_client(address):
     async with AsyncExitStack() as stack:
-
-        async def send_first_frame(frame):
-            websocket = await stack.enter_async_context(connect(live_url, proxy=None))
-            await websocket.send(frame)
-            return websocket
-
-        yield send_first_frame
-
-
-@pytest.fixture
-def open_subscription(open_socket):
-    async def open_ready_socket(client):
-        websocket = await open_socket(json.dumps({"token": client.access_token}))
-        assert await receive_message_type(websocket, TIMEOUT_SECONDS) == "ready"
-        # The worker announces a change when its listener first connects.
-        with suppress(TimeoutError):
-            await receive_message_type(websocket, IDLE_TIMEOUT_SECONDS)
-        return websocket
-
-    return open_ready_socket
+        yield lambda client: stack.enter_async_context(
+            open_subscription(address, client.access_token)
+        )
 
 
 async def get_close_code(websocket):
@@ -69,44 +60,44 @@ async def get_close_code(websocket):
 
 
 async def test_commit_is_announced_only_to_the_origin_and_destination(
-    open_subscription, kabul_manager, herat_manager, mazar_manager, create_shipment
+    subscribe_client, kabul_manager, herat_manager, mazar_manager, create_shipment
 ):
-    herat_socket, mazar_socket = (
-        await open_subscription(herat_manager),
-        await open_subscription(mazar_manager),
-    )
+    herat_socket = await subscribe_client(herat_manager)
+    mazar_socket = await subscribe_client(mazar_manager)
 
     await set_status(kabul_manager, await create_shipment(), "waiting")
 
-    assert await receive_message_type(herat_socket, TIMEOUT_SECONDS) == "changed"
+    assert await receive_message_type(herat_socket) == "changed"
     with pytest.raises(TimeoutError):
         await receive_message_type(mazar_socket, IDLE_TIMEOUT_SECONDS)
 
 
 @pytest.mark.parametrize("frame", ['{"token": "invalid"}', "{}", "text", b"\x00"])
-async def test_invalid_first_frame_closes_the_socket(open_socket, frame):
-    assert await get_close_code(await open_socket(frame)) == 4401
+async def test_invalid_first_frame_closes_the_socket(address, frame):
+    async with open_websocket(address, frame) as websocket:
+        assert await get_close_code(websocket) == 4401
 
 
-async def test_driver_cannot_subscribe(open_socket, herat_driver):
-    websocket = await open_socket(json.dumps({"token": herat_driver.access_token}))
+async def test_driver_cannot_subscribe(address, herat_driver):
+    frame = json.dumps({"token": herat_driver.access_token})
 
-    assert await get_close_code(websocket) == 4403
+    async with open_websocket(address, frame) as websocket:
+        assert await get_close_code(websocket) == 4403
 
 
 async def test_socket_closes_when_its_token_expires(
-    open_subscription, factory, kabul, settings, monkeypatch
+    subscribe_client, factory, kabul, settings, monkeypatch
 ):
     monkeypatch.setattr(settings, "access_token_seconds", 3)
-    websocket = await open_subscription(await factory.create_client(Role.MANAGER, kabul))
+    websocket = await subscribe_client(await factory.create_client(Role.MANAGER, kabul))
 
     assert await get_close_code(websocket) == 4401
 
 
 async def test_socket_closes_when_its_user_is_deactivated(
-    open_subscription, engine, kabul_supervisor
+    subscribe_client, engine, kabul_supervisor
 ):
-    websocket = await open_subscription(kabul_supervisor)
+    websocket = await subscribe_client(kabul_supervisor)
 
     async with open_transaction(engine) as session:
         user = await session.get_one(User, kabul_supervisor.user.id)
@@ -117,9 +108,9 @@ async def test_socket_closes_when_its_user_is_deactivated(
 
 
 async def test_socket_closes_when_a_manager_deactivates_its_user(
-    open_subscription, kabul_manager, kabul_supervisor
+    subscribe_client, kabul_manager, kabul_supervisor
 ):
-    websocket = await open_subscription(kabul_supervisor)
+    websocket = await subscribe_client(kabul_supervisor)
 
     await put_employee(kabul_manager, kabul_supervisor.user, active=False)
 
@@ -127,12 +118,12 @@ async def test_socket_closes_when_a_manager_deactivates_its_user(
 
 
 async def test_updates_resume_after_the_listener_is_disconnected(
-    open_subscription, factory, kabul_manager, create_shipment
+    subscribe_client, factory, kabul_manager, create_shipment
 ):
-    websocket = await open_subscription(kabul_manager)
+    websocket = await subscribe_client(kabul_manager)
 
     await factory.execute(TERMINATE_LISTENER)
-    assert await receive_message_type(websocket, TIMEOUT_SECONDS) == "changed"
+    assert await receive_message_type(websocket) == "changed"
 
     await set_status(kabul_manager, await create_shipment(), "waiting")
-    assert await receive_message_type(websocket, TIMEOUT_SECONDS) == "changed"
+    assert await receive_message_type(websocket) == "changed"

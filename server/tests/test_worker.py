@@ -13,11 +13,10 @@ from sqlalchemy import func, select, update
 from karwan.mail.models import MailMessage
 from karwan.rules import Role
 from tests.helpers import post_payout
-from tests.network import HOST
+from tests.network import HOST, POLL_INTERVAL_SECONDS, TIMEOUT_SECONDS
 
 REDIS_URL = os.environ.get("REDIS_URL", "redis://localhost:6379")
 WORKER_COMMAND = "celery -A karwan.jobs.worker worker --beat --concurrency 1"
-TIMEOUT_SECONDS = 60
 
 
 @pytest.fixture
@@ -58,7 +57,7 @@ async def wait_for_message(factory, condition):
         while True:
             if (await factory.execute(select(MailMessage.id).where(condition))).first():
                 return
-            await asyncio.sleep(0.1)
+            await asyncio.sleep(POLL_INTERVAL_SECONDS)
 
 
 @pytest.mark.usefixtures("worker")

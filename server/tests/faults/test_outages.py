@@ -1,16 +1,15 @@
 """Outages under load, with two worker processes on a cluster of their own."""
 
 import asyncio
-import json
 import secrets
-from contextlib import asynccontextmanager, suppress
+from contextlib import suppress
 from dataclasses import dataclass
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
 import pytest
 from sqlalchemy import select
-from websockets.asyncio.client import ClientConnection, connect
+from websockets.asyncio.client import ClientConnection
 
 from karwan.main import create_app
 from karwan.migrations import upgrade_database
@@ -24,7 +23,7 @@ from tests.faults.cluster import Cluster
 from tests.faults.load import PAYMENT_AMOUNT, WriteLoad
 from tests.faults.workers import run_worker
 from tests.helpers import list_ids, post_expense
-from tests.network import TIMEOUT_SECONDS, receive_message_type, wait_until
+from tests.network import open_subscription, receive_message_type, wait_until
 
 PAYMENTS_PER_PHASE = 100
 IDLE_TIMEOUT_SECONDS = 0.5
@@ -59,16 +58,6 @@ async def drain_messages(websocket):
             await receive_message_type(websocket, IDLE_TIMEOUT_SECONDS)
 
 
-@asynccontextmanager
-async def open_subscription(worker, client):
-    url = f"ws://{worker.address}/live"
-    # An unbounded queue lets the client answer pings while nothing reads its messages.
-    async with connect(url, proxy=None, open_timeout=TIMEOUT_SECONDS, max_queue=None) as websocket:
-        await websocket.send(json.dumps({"token": client.access_token}))
-        assert await receive_message_type(websocket) == "ready"
-        yield websocket
-
-
 @pytest.fixture(scope="module")
 def cluster():
     # pytest's own temporary directories are closed to the user that runs the cluster.
@@ -99,7 +88,7 @@ async def outcome(request, cluster, cluster_app):
     settings = cluster_app.state.settings
     with run_worker(settings) as first_worker, run_worker(settings) as second_worker:
         load = WriteLoad([first_worker, second_worker], manager.access_token, destination)
-        async with open_subscription(first_worker, manager) as websocket:
+        async with open_subscription(first_worker.address, manager.access_token) as websocket:
             async with load.run():
                 await load.wait_for_payments(PAYMENTS_PER_PHASE)
                 await OUTAGES[request.param](cluster, load, second_worker)
