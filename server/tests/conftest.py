@@ -3,12 +3,13 @@
 import asyncio
 import secrets
 import shlex
-from datetime import datetime
+from datetime import datetime, timedelta
 
 import pytest
 from typer.testing import CliRunner
 
 from karwan import cli
+from karwan.dates import get_day_start, get_now, get_today
 from karwan.mail.delivery import send_queued_mail
 from karwan.mail.settings import MailSettings
 from karwan.main import create_app
@@ -147,6 +148,22 @@ def set_time(monkeypatch):
     return lambda timestamp: monkeypatch.setattr(
         "karwan.dates.get_now", lambda: datetime.fromisoformat(timestamp)
     )
+
+
+@pytest.fixture
+def midday_clock(monkeypatch):
+    """Run `get_now` from tomorrow's noon in Kabul, so that the date cannot change during a test.
+
+    The offset is positive because a token's expiry is compared with the system clock.
+    """
+    offset = get_day_start(get_today()) + timedelta(days=1, hours=12) - get_now()
+
+    class OffsetDatetime(datetime):
+        @classmethod
+        def now(cls, tz=None):
+            return datetime.now(tz) + offset
+
+    monkeypatch.setattr("karwan.dates.datetime", OffsetDatetime)
 
 
 @pytest.fixture

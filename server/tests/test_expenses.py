@@ -5,6 +5,8 @@ from karwan.expenses.models import ExpenseAudit
 from karwan.rules import Role
 from tests.helpers import get_entries, get_error, get_items, get_json, post_expense
 
+pytestmark = pytest.mark.usefixtures("midday_clock")
+
 CREATED_AT = "2027-01-10T08:00:00Z"
 LAST_SECOND_OF_CREATION_DAY = "2027-01-10T19:29:59Z"
 START_OF_NEXT_DAY = "2027-01-10T19:30:00Z"

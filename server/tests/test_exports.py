@@ -13,6 +13,8 @@ from tests.helpers import (
     post_void,
 )
 
+pytestmark = pytest.mark.usefixtures("midday_clock")
+
 
 @pytest.mark.parametrize("name", ["summary", "payments"])
 async def test_file_has_a_bom_and_crlf_line_ends(kabul_manager, name):

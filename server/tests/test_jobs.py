@@ -16,6 +16,8 @@ from karwan.sync.models import Change
 from tests.factories import build_shipment_body
 from tests.helpers import post_shipment
 
+pytestmark = pytest.mark.usefixtures("midday_clock")
+
 
 @pytest.fixture
 async def recipient(factory, kabul):

@@ -7,6 +7,8 @@ from karwan.rules import LIMITS
 from tests.factories import build_image
 from tests.helpers import get_error
 
+pytestmark = pytest.mark.usefixtures("midday_clock")
+
 TWO_DAYS_AGO = get_now() - timedelta(days=2)
 
 

@@ -15,6 +15,8 @@ from tests.helpers import (
     post_void,
 )
 
+pytestmark = pytest.mark.usefixtures("midday_clock")
+
 
 def get_counts(figures):
     return {status: count for status, count in figures["statusCounts"].items() if count}

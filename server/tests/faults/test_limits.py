@@ -7,6 +7,8 @@ import pytest
 
 from karwan.rules import Role
 
+pytestmark = pytest.mark.usefixtures("midday_clock")
+
 MEGABYTE = 1024 * 1024
 SHIPMENT_ROUTES = ("POST /shipments", "PUT /shipments/{shipment_id}")
 EXPENSE_ROUTES = ("POST /expenses", "PUT /expenses/{expense_id}")
