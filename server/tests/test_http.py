@@ -17,6 +17,7 @@ JSON_HEADERS = {"Content-Type": "application/json"}
 TERMINATE_OTHER_CONNECTIONS = text("""
     SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
     WHERE datname = current_database() AND pid <> pg_backend_pid()
+        AND backend_type = 'client backend'
 """)
 
 

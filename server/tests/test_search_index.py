@@ -1,8 +1,17 @@
-from sqlalchemy import make_url
+import pytest
+from sqlalchemy import make_url, text
 
 from karwan.database import open_engine
 from karwan.shipments.search_index import MERGE_PENDING_LIST, merge_pending_list
 from tests.helpers import set_status, set_statuses
+
+
+@pytest.fixture(autouse=True)
+async def disabled_autovacuum(factory):
+    """Autovacuum also merges the pending list."""
+    await factory.execute(text("ALTER TABLE shipments SET (autovacuum_enabled = false)"))
+    yield
+    await factory.execute(text("ALTER TABLE shipments RESET (autovacuum_enabled)"))
 
 
 async def count_pending_pages(factory):
