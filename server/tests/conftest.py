@@ -12,13 +12,12 @@ from karwan import cli
 from karwan.dates import get_day_start, get_now, get_today
 from karwan.mail.delivery import send_queued_mail
 from karwan.mail.settings import MailSettings
-from karwan.main import create_app
 from karwan.migrations import upgrade_database
 from karwan.rules import Role, Status
 from karwan.settings import Settings
 from karwan.shipments.models import Payer
 from tests.database import create_database, delete_all_rows
-from tests.factories import NEW_PASSWORD, ApiClient, Factory
+from tests.factories import NEW_PASSWORD, ApiClient, Factory, open_app
 from tests.network import HOST
 from tests.smtp import SmtpServer
 
@@ -43,9 +42,8 @@ async def settings(tmp_path_factory):
 
 @pytest.fixture(scope="session")
 async def session_app(settings):
-    app = create_app(settings)
-    yield app
-    await app.state.engine.dispose()
+    async with open_app(settings) as app:
+        yield app
 
 
 @pytest.fixture
@@ -112,6 +110,20 @@ async def mazar_manager(factory, mazar):
 @pytest.fixture
 async def admin(factory):
     return await factory.create_client(Role.ADMIN, None)
+
+
+@pytest.fixture
+async def admin_with_email(factory):
+    return await factory.create_user(Role.ADMIN, None, email="admin@karwan.test")
+
+
+@pytest.fixture
+async def clients(factory, kabul):
+    """A signed-in client of each role; all but the administrator work in Kabul."""
+    return {
+        role: await factory.create_client(role, None if role is Role.ADMIN else kabul)
+        for role in Role
+    }
 
 
 @pytest.fixture

@@ -1,11 +1,12 @@
 import os
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import AbstractContextManager, asynccontextmanager
+from unittest.mock import patch
 from uuid import uuid4
 
 import asyncpg
 from sqlalchemy import make_url, text
-from sqlalchemy.ext.asyncio import AsyncEngine
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from karwan.models import metadata
 
@@ -44,3 +45,8 @@ async def delete_all_rows(engine: AsyncEngine) -> None:
     ]
     async with engine.begin() as connection:
         await connection.execute(text(f"DO $$ BEGIN {' '.join(statements)} END $$"))
+
+
+def fail_commits() -> AbstractContextManager[object]:
+    """Make every commit inside the `with` block raise as if its connection were lost."""
+    return patch.object(AsyncSession, "commit", side_effect=ConnectionResetError)

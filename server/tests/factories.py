@@ -1,5 +1,7 @@
 """Test data, written straight to the database so that a test can start in any state."""
 
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from datetime import timedelta
 from io import BytesIO
 from itertools import count
@@ -18,8 +20,10 @@ from karwan.branches.models import Branch
 from karwan.database import open_transaction
 from karwan.dates import get_now, get_today
 from karwan.expenses.models import Expense
+from karwan.main import create_app
 from karwan.payments.models import Payment, PaymentKind, PaymentMethod
 from karwan.rules import ASSIGNED_STATUSES, ExpenseCategory, ReturnState, Role, Status
+from karwan.settings import Settings
 from karwan.shipments.models import Payer, ReturnRecord, Shipment
 from karwan.shipments.search_key import build_shipment_search_key
 from karwan.users.models import User
@@ -53,6 +57,16 @@ def build_image(image_format: str = "PNG", color: str = "white") -> bytes:
     output = BytesIO()
     Image.new("RGB", (40, 40), color).save(output, image_format)
     return output.getvalue()
+
+
+@asynccontextmanager
+async def open_app(settings: Settings) -> AsyncIterator[FastAPI]:
+    """Yield an app with its own connection pool, and close the pool afterwards."""
+    app = create_app(settings)
+    try:
+        yield app
+    finally:
+        await app.state.engine.dispose()
 
 
 class ApiClient(AsyncClient):

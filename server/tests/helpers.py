@@ -40,6 +40,11 @@ async def post_shipment(client, destination, **overrides):
     return await client.post("/shipments", json=build_shipment_body(destination, **overrides))
 
 
+async def put_shipment(client, shipment, destination, **overrides):
+    body = build_shipment_body(destination, **{"version": shipment.version, **overrides})
+    return await client.put(f"/shipments/{shipment.id}", json=body)
+
+
 async def post_shipment_action(client, shipment, action, **body):
     return await client.post(f"/shipments/{shipment.id}/{action}", json=body)
 
@@ -112,6 +117,22 @@ async def get_json(client, path, params=None):
 
 async def get_items(client, path, params=None):
     return (await get_json(client, path, params))["items"]
+
+
+async def pull_page(client, previous_page=None):
+    cursor = previous_page["cursor"] if previous_page else ""
+    return (await client.get("/sync", params={"cursor": cursor})).json()
+
+
+async def pull_all_pages(client, previous_page=None):
+    pages = [await pull_page(client, previous_page)]
+    while pages[-1]["hasMore"]:
+        pages.append(await pull_page(client, pages[-1]))
+    return pages
+
+
+def list_synced_shipments(pages):
+    return [shipment for page in pages for shipment in page["shipments"]]
 
 
 async def get_balance(client):

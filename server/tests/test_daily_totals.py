@@ -10,14 +10,13 @@ from sqlalchemy import delete, func, select, update
 
 from karwan.database import open_transaction
 from karwan.dates import get_kabul_date, get_now
-from karwan.main import create_app
 from karwan.migrations import upgrade_database
 from karwan.payments.models import Payment, PaymentKind, PaymentState
 from karwan.reports.models import DailyTotal
 from karwan.rules import FINAL_STATUSES, Role, Status
 from karwan.shipments.models import Shipment
 from tests.database import create_database
-from tests.factories import Factory, build_shipment_body
+from tests.factories import Factory, build_shipment_body, open_app
 from tests.helpers import build_payment_body, post_void, set_status
 from tests.network import TIMEOUT_SECONDS
 
@@ -145,11 +144,12 @@ async def test_later_write_merges_the_terms_of_a_total(
 
 @pytest.fixture
 async def first_revision_app(settings):
-    async with create_database() as database_url:
-        app = create_app(settings.model_copy(update={"database_url": database_url}))
+    async with (
+        create_database() as database_url,
+        open_app(settings.model_copy(update={"database_url": database_url})) as app,
+    ):
         await asyncio.to_thread(upgrade_database, app.state.settings, "0001")
         yield app
-        await app.state.engine.dispose()
 
 
 async def test_migration_backfills_existing_rows(first_revision_app):

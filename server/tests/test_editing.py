@@ -2,13 +2,7 @@ import pytest
 
 from karwan.payments.models import PaymentState
 from karwan.rules import EDITABLE_STATUSES, Status
-from tests.factories import build_shipment_body
-from tests.helpers import get_error
-
-
-async def put_shipment(client, shipment, destination, **overrides):
-    body = build_shipment_body(destination, **{"version": shipment.version, **overrides})
-    return await client.put(f"/shipments/{shipment.id}", json=body)
+from tests.helpers import get_error, put_shipment
 
 
 @pytest.mark.parametrize("status", EDITABLE_STATUSES)

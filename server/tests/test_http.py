@@ -9,7 +9,8 @@ from sqlalchemy import text
 from karwan.body_limit import MAX_JSON_BYTES
 from karwan.main import create_app
 from karwan.settings import Settings
-from tests.factories import ApiClient, build_shipment_body
+from tests.database import fail_commits
+from tests.factories import ApiClient, build_shipment_body, open_app
 from tests.helpers import get_error
 from tests.network import HOST, reserve_port
 
@@ -40,24 +41,19 @@ async def test_health_reports_an_unreachable_database(settings):
 
 
 async def test_worker_recovers_after_losing_its_connections(factory, engine, settings):
-    worker = create_app(settings)
-    client = ApiClient(worker)
-    await client.get("/health")
-    await factory.execute(TERMINATE_OTHER_CONNECTIONS)
-    await engine.dispose()
+    async with open_app(settings) as worker:
+        client = ApiClient(worker)
+        await client.get("/health")
+        await factory.execute(TERMINATE_OTHER_CONNECTIONS)
+        await engine.dispose()
 
-    status_codes = [(await client.get("/health")).status_code for _ in range(2)]
+        status_codes = [(await client.get("/health")).status_code for _ in range(2)]
 
-    await worker.state.engine.dispose()
     assert status_codes == [503, 200]
 
 
-async def test_failed_commit_is_not_acknowledged(kabul_manager, herat, monkeypatch):
-    async def lose_connection(session):
-        raise ConnectionResetError
-
-    with monkeypatch.context() as patch:
-        patch.setattr("sqlalchemy.ext.asyncio.AsyncSession.commit", lose_connection)
+async def test_failed_commit_is_not_acknowledged(kabul_manager, herat):
+    with fail_commits():
         response = await kabul_manager.post("/shipments", json=build_shipment_body(herat))
 
     assert get_error(response) == (503, "service_unavailable")

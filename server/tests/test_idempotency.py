@@ -5,9 +5,8 @@ import pytest
 from fastapi import UploadFile
 
 from karwan.idempotency.service import IDEMPOTENT
-from karwan.main import create_app
 from karwan.routing import create_router
-from tests.factories import ApiClient, build_shipment_body
+from tests.factories import ApiClient, build_shipment_body, open_app
 from tests.helpers import get_error
 
 KEY_HEADERS = {"Idempotency-Key": "c1"}
@@ -22,12 +21,12 @@ async def upload_client(settings, kabul_manager):
     async def upload_file(file: UploadFile) -> dict[str, str]:
         return {"id": str(uuid4()), "content": (await file.read()).decode()}
 
-    app = create_app(settings)
-    app.include_router(router)
-    client = ApiClient(app)
-    client.headers.update({"Authorization": kabul_manager.headers["Authorization"], **KEY_HEADERS})
-    yield client
-    await app.state.engine.dispose()
+    async with open_app(settings) as app:
+        app.include_router(router)
+        client = ApiClient(app)
+        client.headers.update(KEY_HEADERS)
+        client.headers["Authorization"] = kabul_manager.headers["Authorization"]
+        yield client
 
 
 async def count_shipments(client):

@@ -27,13 +27,8 @@ def queue_payout_mail(engine, kabul):
     return queue_for_role
 
 
-@pytest.fixture
-async def administrator(factory):
-    return await factory.create_user(Role.ADMIN, None, email="admin@karwan.test")
-
-
 async def test_only_active_users_of_the_role_and_branch_get_mail(
-    factory, kabul, herat, administrator, queue_payout_mail
+    factory, kabul, herat, admin_with_email, queue_payout_mail
 ):
     await factory.create_user(Role.MANAGER, kabul, email="manager@karwan.test")
     await factory.create_user(Role.MANAGER, kabul)
@@ -66,7 +61,7 @@ async def test_mail_is_in_the_language_of_the_recipient(
     assert smtp_server.messages[0]["Subject"] == expected_subject
 
 
-async def test_note_is_html_escaped(administrator, queue_payout_mail, send_mail, smtp_server):
+async def test_note_is_html_escaped(admin_with_email, queue_payout_mail, send_mail, smtp_server):
     await smtp_server.start()
     await queue_payout_mail(Role.ADMIN, note="<b>Rent</b>")
 
@@ -80,19 +75,19 @@ async def test_note_is_html_escaped(administrator, queue_payout_mail, send_mail,
     ["Khost\r\nBcc: other@karwan.test", "=?utf-8?q?Khost=0ABcc:_other@karwan.test?="],
 )
 async def test_branch_name_cannot_add_a_header(
-    factory, administrator, queue_payout_mail, send_mail, smtp_server, branch_name
+    factory, admin_with_email, queue_payout_mail, send_mail, smtp_server, branch_name
 ):
     await smtp_server.start()
     await queue_payout_mail(Role.ADMIN, await factory.create_branch("KHT", branch_name))
 
     await send_mail()
 
-    assert smtp_server.recipients == [administrator.email]
+    assert smtp_server.recipients == [admin_with_email.email]
     assert "Bcc" not in smtp_server.messages[0]
 
 
 async def test_mail_is_sent_after_an_smtp_outage(
-    factory, administrator, queue_payout_mail, send_mail, smtp_server
+    factory, admin_with_email, queue_payout_mail, send_mail, smtp_server
 ):
     await queue_payout_mail(Role.ADMIN)
     await send_mail()
@@ -101,11 +96,11 @@ async def test_mail_is_sent_after_an_smtp_outage(
 
     await send_mail()
 
-    assert smtp_server.recipients == [administrator.email]
+    assert smtp_server.recipients == [admin_with_email.email]
 
 
 async def test_failed_message_waits_before_its_retry(
-    factory, administrator, queue_payout_mail, send_mail
+    factory, admin_with_email, queue_payout_mail, send_mail
 ):
     await queue_payout_mail(Role.ADMIN)
 
@@ -116,7 +111,7 @@ async def test_failed_message_waits_before_its_retry(
 
 
 async def test_refused_recipient_does_not_block_the_queue(
-    factory, kabul, administrator, queue_payout_mail, send_mail, smtp_server
+    factory, kabul, admin_with_email, queue_payout_mail, send_mail, smtp_server
 ):
     await smtp_server.start()
     await factory.create_user(Role.MANAGER, kabul, email=REFUSED_ADDRESS)
@@ -125,11 +120,11 @@ async def test_refused_recipient_does_not_block_the_queue(
 
     await send_mail()
 
-    assert smtp_server.recipients == [administrator.email]
+    assert smtp_server.recipients == [admin_with_email.email]
 
 
 async def test_parallel_workers_send_each_message_once(
-    administrator, queue_payout_mail, send_mail, smtp_server
+    admin_with_email, queue_payout_mail, send_mail, smtp_server
 ):
     await smtp_server.start()
     for _ in range(5):

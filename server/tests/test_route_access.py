@@ -72,10 +72,9 @@ async def test_route_requires_a_token(anonymous, route):
 
 
 @pytest.mark.parametrize("route", PROTECTED_ROUTES)
-async def test_route_admits_exactly_its_roles(factory, kabul, route):
+async def test_route_admits_exactly_its_roles(clients, route):
     admitted_roles = set()
-    for role in Role:
-        client = await factory.create_client(role, None if role is Role.ADMIN else kabul)
+    for role, client in clients.items():
         if (await call_route(client, route)).status_code not in (401, 403):
             admitted_roles.add(role)
 

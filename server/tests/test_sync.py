@@ -12,26 +12,18 @@ from karwan.rules import Status
 from karwan.sync import service
 from karwan.sync.changes import record_change
 from karwan.sync.models import Change, Entity
-from tests.factories import build_shipment_body
-from tests.helpers import list_ids, set_status, set_statuses
+from tests.helpers import (
+    list_ids,
+    list_synced_shipments,
+    post_shipment,
+    pull_all_pages,
+    pull_page,
+    put_shipment,
+    set_status,
+    set_statuses,
+)
 
 OLD_TIMES = dict.fromkeys(["created_at", "updated_at"], get_now() - timedelta(days=60))
-
-
-async def pull(client, previous_page=None):
-    cursor = previous_page["cursor"] if previous_page else ""
-    return (await client.get("/sync", params={"cursor": cursor})).json()
-
-
-async def pull_all(client, previous_page=None):
-    pages = [await pull(client, previous_page)]
-    while pages[-1]["hasMore"]:
-        pages.append(await pull(client, pages[-1]))
-    return pages
-
-
-def list_shipments(pages):
-    return [shipment for page in pages for shipment in page["shipments"]]
 
 
 @pytest.fixture
@@ -72,7 +64,7 @@ async def test_snapshot_holds_every_collection(
     shipment = await create_shipment(status=Status.WAITING, batch_id=batch.id)
     payment = await factory.create_payment(kabul_manager.user, shipment, 100)
 
-    page = await pull(kabul_manager)
+    page = await pull_page(kabul_manager)
 
     assert (page["reset"], page["hasMore"]) == (True, False)
     assert list_ids(page["shipments"][0]["payments"]) == list_ids([payment])
@@ -89,7 +81,7 @@ async def test_snapshot_excludes_other_branches(
     await factory.create_batch(kabul_manager.user, herat)
     await create_shipment()
 
-    page = await pull(mazar_manager)
+    page = await pull_page(mazar_manager)
 
     assert page["shipments"] + page["batches"] + page["expenses"] + page["handovers"] == []
 
@@ -97,7 +89,7 @@ async def test_snapshot_excludes_other_branches(
 async def test_administrator_gets_branches_but_no_branch_records(admin, create_shipment, expense):
     await create_shipment()
 
-    page = await pull(admin)
+    page = await pull_page(admin)
 
     assert len(page["branches"]) == 2
     assert page["shipments"] + page["expenses"] + page["users"] == []
@@ -113,7 +105,7 @@ async def test_snapshot_omits_only_settled_old_shipments(
     with_driver_cash = await create_shipment(status=Status.DELIVERED, **OLD_TIMES)
     await factory.create_payment(herat_driver.user, with_driver_cash, 100)
 
-    page = await pull(herat_manager)
+    page = await pull_page(herat_manager)
 
     expected = [recent, still_open, returning, with_driver_cash]
     assert sorted(list_ids(page["shipments"])) == sorted(list_ids(expected))
@@ -122,10 +114,10 @@ async def test_snapshot_omits_only_settled_old_shipments(
 async def test_paged_snapshot_resets_once(factory, kabul_manager, herat, small_pages):
     shipments = await factory.create_shipments(kabul_manager.user, herat, 5)
 
-    pages = await pull_all(kabul_manager)
+    pages = await pull_all_pages(kabul_manager)
 
     assert [page["reset"] for page in pages] == [True, False, False]
-    assert sorted(list_ids(list_shipments(pages))) == sorted(list_ids(shipments))
+    assert sorted(list_ids(list_synced_shipments(pages))) == sorted(list_ids(shipments))
 
 
 async def test_paged_snapshot_covers_every_route(
@@ -137,61 +129,61 @@ async def test_paged_snapshot_covers_every_route(
         *await factory.create_shipments(herat_manager.user, kabul, 3),
     ]
 
-    pages = await pull_all(kabul_manager)
+    pages = await pull_all_pages(kabul_manager)
 
-    assert sorted(list_ids(list_shipments(pages))) == sorted(list_ids(shipments))
+    assert sorted(list_ids(list_synced_shipments(pages))) == sorted(list_ids(shipments))
 
 
 async def test_event_ids_count_within_their_shipment(kabul_manager, create_shipment):
     shipments = [await create_shipment(), await create_shipment()]
     await set_statuses(kabul_manager, shipments, "waiting")
 
-    page = await pull(kabul_manager)
+    page = await pull_page(kabul_manager)
 
     assert [list_ids(shipment["events"]) for shipment in page["shipments"]] == [["1"], ["1"]]
 
 
 async def test_change_during_a_snapshot_follows_it(factory, kabul_manager, herat, small_pages):
     shipments = await factory.create_shipments(kabul_manager.user, herat, 5)
-    first_page = await pull(kabul_manager)
+    first_page = await pull_page(kabul_manager)
     await set_statuses(kabul_manager, shipments, "waiting")
 
-    pages = await pull_all(kabul_manager, first_page)
+    pages = await pull_all_pages(kabul_manager, first_page)
 
-    statuses = {shipment["id"]: shipment["status"] for shipment in list_shipments(pages)}
+    statuses = {shipment["id"]: shipment["status"] for shipment in list_synced_shipments(pages)}
     assert statuses == dict.fromkeys(list_ids(shipments), "waiting")
 
 
 async def test_pull_without_changes_is_empty(kabul_manager, create_shipment):
     await set_status(kabul_manager, await create_shipment(), "waiting")
-    snapshot = await pull(kabul_manager)
+    snapshot = await pull_page(kabul_manager)
 
-    page = await pull(kabul_manager, snapshot)
+    page = await pull_page(kabul_manager, snapshot)
 
     assert (page["cursor"], page["reset"], page["shipments"]) == (snapshot["cursor"], False, [])
 
 
 async def test_notification_reaches_only_its_user(factory, kabul, kabul_manager, kabul_supervisor):
     local_shipment = await factory.create_shipment(kabul_manager.user, kabul, status=Status.WAITING)
-    snapshot = await pull(kabul_manager)
+    snapshot = await pull_page(kabul_manager)
 
     await set_status(kabul_manager, local_shipment, "in_transit")
 
-    [notification] = (await pull(kabul_supervisor, snapshot))["notifications"]
+    [notification] = (await pull_page(kabul_supervisor, snapshot))["notifications"]
     assert notification["params"]["actorName"] == kabul_manager.user.name
-    assert (await pull(kabul_manager, snapshot))["notifications"] == []
+    assert (await pull_page(kabul_manager, snapshot))["notifications"] == []
 
 
 async def test_redirect_moves_the_shipment_between_feeds(
     kabul_manager, herat_manager, mazar, mazar_manager, create_shipment
 ):
     shipment = await create_shipment()
-    herat_snapshot, mazar_snapshot = await pull(herat_manager), await pull(mazar_manager)
+    herat_snapshot, mazar_snapshot = await pull_page(herat_manager), await pull_page(mazar_manager)
 
-    await kabul_manager.put(f"/shipments/{shipment.id}", json=build_shipment_body(mazar, version=1))
+    await put_shipment(kabul_manager, shipment, mazar)
 
-    herat_page = await pull(herat_manager, herat_snapshot)
-    mazar_page = await pull(mazar_manager, mazar_snapshot)
+    herat_page = await pull_page(herat_manager, herat_snapshot)
+    mazar_page = await pull_page(mazar_manager, mazar_snapshot)
     assert herat_page["removed"]["shipments"] == list_ids([shipment])
     assert list_ids(mazar_page["shipments"]) == list_ids([shipment])
 
@@ -201,55 +193,57 @@ async def test_cancellation_syncs_the_batch_that_it_leaves(
 ):
     batch = await factory.create_batch(kabul_manager.user, herat)
     shipment = await create_shipment(status=Status.WAITING, batch_id=batch.id)
-    snapshot = await pull(kabul_manager)
+    snapshot = await pull_page(kabul_manager)
 
     await set_status(kabul_manager, shipment, "cancelled", note="Duplicate")
 
-    assert (await pull(kabul_manager, snapshot))["batches"][0]["shipmentIds"] == []
+    assert (await pull_page(kabul_manager, snapshot))["batches"][0]["shipmentIds"] == []
 
 
 async def test_transaction_that_commits_late_is_not_missed(
     engine, kabul, kabul_manager, create_shipment, expense
 ):
     shipment = await create_shipment()
-    snapshot = await pull(kabul_manager)
+    snapshot = await pull_page(kabul_manager)
 
     async with open_transaction(engine) as slow_session:
         await slow_session.execute(delete(Expense))
         record_change(slow_session, Entity.EXPENSE, expense.id, [kabul.id])
         await set_status(kabul_manager, shipment, "waiting")
-        earlier_page = await pull(kabul_manager, snapshot)
+        earlier_page = await pull_page(kabul_manager, snapshot)
 
-    assert (await pull(kabul_manager, earlier_page))["removed"]["expenses"] == list_ids([expense])
+    assert (await pull_page(kabul_manager, earlier_page))["removed"]["expenses"] == list_ids(
+        [expense]
+    )
 
 
 async def test_pulls_during_concurrent_writes_miss_nothing(
     kabul, herat, kabul_manager, herat_manager
 ):
-    pages = [await pull(kabul_manager)]
+    pages = [await pull_page(kabul_manager)]
     writes = asyncio.gather(
         *(
-            client.post("/shipments", json=build_shipment_body(destination))
+            post_shipment(client, destination)
             for client, destination in [(kabul_manager, herat), (herat_manager, kabul)] * 20
         )
     )
     while not writes.done():
-        pages.append(await pull(kabul_manager, pages[-1]))
-    pages += await pull_all(kabul_manager, pages[-1])
+        pages.append(await pull_page(kabul_manager, pages[-1]))
+    pages += await pull_all_pages(kabul_manager, pages[-1])
 
     booked = [response.json() for response in await writes]
-    assert sorted(list_ids(list_shipments(pages))) == sorted(list_ids(booked))
+    assert sorted(list_ids(list_synced_shipments(pages))) == sorted(list_ids(booked))
 
 
 async def test_cursor_older_than_the_log_resets(factory, kabul_manager, create_shipment):
-    snapshot = await pull(kabul_manager)
+    snapshot = await pull_page(kabul_manager)
     await set_status(kabul_manager, await create_shipment(), "waiting")
     await factory.execute(delete(Change))
 
-    page = await pull(kabul_manager, snapshot)
+    page = await pull_page(kabul_manager, snapshot)
 
     assert (page["reset"], len(page["shipments"])) == (True, 1)
 
 
 async def test_cursor_ahead_of_the_log_resets(kabul_manager):
-    assert (await pull(kabul_manager, {"cursor": "999"}))["reset"] is True
+    assert (await pull_page(kabul_manager, {"cursor": "999"}))["reset"] is True

@@ -5,6 +5,7 @@ import pytest
 
 from karwan.rules import Language, Role, Status
 from karwan.shipments.models import Payer
+from tests.database import fail_commits
 from tests.factories import build_shipment_body
 from tests.helpers import post_shipment_action
 
@@ -168,13 +169,9 @@ async def test_unknown_tokens_count_towards_the_rate_limit(
     assert int(response.headers["Retry-After"]) > 0
 
 
-async def test_database_outage_shows_an_error_page(anonymous, arrived_shipment, monkeypatch):
-    async def lose_connection(session):
-        raise ConnectionResetError
-
-    monkeypatch.setattr("sqlalchemy.ext.asyncio.AsyncSession.commit", lose_connection)
-
-    response = await get_page(anonymous, arrived_shipment)
+async def test_database_outage_shows_an_error_page(anonymous, arrived_shipment):
+    with fail_commits():
+        response = await get_page(anonymous, arrived_shipment)
 
     assert response.status_code == 503
     assert "Tracking is unavailable right now" in response.text

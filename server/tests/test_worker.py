@@ -11,7 +11,6 @@ from redis import Redis, RedisError
 from sqlalchemy import func, select, update
 
 from karwan.mail.models import MailMessage
-from karwan.rules import Role
 from tests.helpers import post_payout
 from tests.network import HOST, POLL_INTERVAL_SECONDS, TIMEOUT_SECONDS
 
@@ -62,9 +61,8 @@ async def wait_for_message(factory, condition):
 
 @pytest.mark.usefixtures("worker")
 async def test_worker_sends_a_payout_request_after_an_smtp_outage(
-    factory, kabul_manager, create_shipment, smtp_server
+    factory, admin_with_email, kabul_manager, create_shipment, smtp_server
 ):
-    await factory.create_user(Role.ADMIN, None, email="admin@karwan.test")
     await factory.create_payment(kabul_manager.user, await create_shipment(), 1000)
     await post_payout(kabul_manager, 800)
     await wait_for_message(factory, MailMessage.last_error.is_not(None))

@@ -6,15 +6,6 @@ from tests.faults.valid_values import create_valid_values
 
 
 @pytest.fixture
-async def clients(factory, kabul):
-    """A signed-in client of each role; all but the administrator work in Kabul."""
-    return {
-        role: await factory.create_client(role, None if role is Role.ADMIN else kabul)
-        for role in Role
-    }
-
-
-@pytest.fixture
 def send_fields(factory, kabul, clients):
     """Send a request that is valid apart from `fields`, as a role that may call `route`."""
 

@@ -11,8 +11,10 @@ from uuid import uuid4
 import httpx
 
 from karwan.branches.models import Branch
+from karwan.shipments.models import Shipment
 from tests.factories import build_shipment_body
 from tests.faults.workers import Worker
+from tests.helpers import build_payment_body
 from tests.network import TIMEOUT_SECONDS, wait_until
 
 CLIENT_COUNT = 16
@@ -49,13 +51,7 @@ class WriteLoad:
         while not self.is_stopping:
             body = build_shipment_body(self.destination, shippingCharge=PAYMENT_AMOUNT)
             self.shipments.append(await self.send_write("/shipments", body))
-            payment = {
-                "id": str(uuid4()),
-                "shipmentId": body["id"],
-                "kind": "shipping",
-                "amount": PAYMENT_AMOUNT,
-                "method": "cash",
-            }
+            payment = build_payment_body(Shipment(id=body["id"]), PAYMENT_AMOUNT, kind="shipping")
             self.payments.append(await self.send_write("/payments", payment))
 
     async def wait_for_payments(self, payment_count: int) -> None:

@@ -5,7 +5,6 @@ from uuid import uuid4
 import httpx
 import pytest
 
-from karwan.rules import Role
 from tests.faults.workers import run_worker
 from tests.network import HOST, TIMEOUT_SECONDS, reserve_port
 
@@ -23,9 +22,8 @@ def worker(settings, smtp_server):
 
 
 async def test_payout_is_accepted_and_its_mail_is_sent_later(
-    worker, factory, send_mail, smtp_server, kabul_manager, create_shipment
+    worker, factory, send_mail, smtp_server, admin_with_email, kabul_manager, create_shipment
 ):
-    await factory.create_user(Role.ADMIN, None, email="admin@karwan.test")
     await factory.create_payment(kabul_manager.user, await create_shipment(), 1000)
 
     async with httpx.AsyncClient(timeout=TIMEOUT_SECONDS, trust_env=False) as client:
@@ -38,4 +36,4 @@ async def test_payout_is_accepted_and_its_mail_is_sent_later(
     await send_mail()
 
     assert response.status_code == 201
-    assert smtp_server.recipients == ["admin@karwan.test"]
+    assert smtp_server.recipients == [admin_with_email.email]

@@ -11,18 +11,17 @@ import pytest
 from sqlalchemy import select
 from websockets.asyncio.client import ClientConnection
 
-from karwan.main import create_app
 from karwan.migrations import upgrade_database
 from karwan.payments.models import Payment
 from karwan.rules import Role
 from karwan.settings import Settings
 from karwan.shipments.models import Shipment
 from tests.database import delete_all_rows
-from tests.factories import ApiClient, Factory
+from tests.factories import ApiClient, Factory, open_app
 from tests.faults.cluster import Cluster
 from tests.faults.load import PAYMENT_AMOUNT, WriteLoad
 from tests.faults.workers import run_worker
-from tests.helpers import list_ids, post_expense
+from tests.helpers import list_ids, list_synced_shipments, post_expense, pull_all_pages
 from tests.network import open_subscription, receive_message_type, wait_until
 
 PAYMENTS_PER_PHASE = 100
@@ -73,9 +72,8 @@ def cluster():
 async def cluster_app(cluster):
     settings = Settings(database_url=cluster.url, secret_key=secrets.token_hex(32), bcrypt_rounds=4)
     await asyncio.to_thread(upgrade_database, settings)
-    app = create_app(settings)
-    yield app
-    await app.state.engine.dispose()
+    async with open_app(settings) as app:
+        yield app
 
 
 @pytest.fixture(scope="module", params=OUTAGES)
@@ -122,13 +120,11 @@ async def test_wallet_counts_each_payment_once(outcome):
 
 
 async def test_change_log_has_every_acknowledged_write(outcome):
-    page = {"cursor": "0", "hasMore": True}
-    payments = []
-    while page["hasMore"]:
-        page = (await outcome.manager.get("/sync", params={"cursor": page["cursor"]})).json()
-        assert not page["reset"]
-        payments += [payment for shipment in page["shipments"] for payment in shipment["payments"]]
+    pages = await pull_all_pages(outcome.manager, {"cursor": "0"})
 
+    shipments = list_synced_shipments(pages)
+    payments = [payment for shipment in shipments for payment in shipment["payments"]]
+    assert not any(page["reset"] for page in pages)
     assert set(list_ids(payments)) == set(list_ids(outcome.load.payments))
 
 
