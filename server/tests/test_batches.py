@@ -118,10 +118,18 @@ async def test_adding_a_pending_shipment_sets_it_to_waiting(
 async def test_adding_a_waiting_shipment_keeps_its_version(kabul_manager, batch, create_shipment):
     shipment = await create_shipment(status=Status.WAITING)
 
-    response = await post_batch_action(kabul_manager, batch, "add", shipment, shipment)
+    response = await post_batch_action(kabul_manager, batch, "add", shipment)
 
     expected = [{"id": str(shipment.id), "previousVersion": 1, "version": 1}]
     assert response.json()["changed"] == expected
+
+
+async def test_repeated_id_is_added_once(kabul_manager, batch, create_shipment):
+    shipment = await create_shipment(status=Status.WAITING)
+
+    response = await post_batch_action(kabul_manager, batch, "add", shipment, shipment)
+
+    assert list_ids(response.json()["changed"]) == list_ids([shipment])
 
 
 async def test_adding_a_member_again_is_ignored(kabul_manager, batch, member):

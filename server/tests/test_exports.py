@@ -17,22 +17,36 @@ pytestmark = pytest.mark.usefixtures("midday_clock")
 
 
 @pytest.mark.parametrize("name", ["summary", "payments"])
-async def test_file_has_a_bom_and_crlf_line_ends(kabul_manager, name):
+async def test_file_starts_with_a_bom(kabul_manager, name):
     response = await kabul_manager.get(f"/reports/{name}.csv")
 
     assert response.content.startswith(b"\xef\xbb\xbf")
+
+
+@pytest.mark.parametrize("name", ["summary", "payments"])
+async def test_file_has_crlf_line_endings(kabul_manager, name):
+    response = await kabul_manager.get(f"/reports/{name}.csv")
+
     assert response.content.count(b"\n") == response.content.count(b"\r\n") > 0
 
 
-async def test_payment_row_survives_excel(herat_manager, create_shipment):
+async def test_payer_name_and_phone_are_written_as_text(herat_manager, create_shipment):
     shipment = await create_shipment(
         item_value=500, receiver_name='احمد, "کریم"', receiver_phone="+93701234567"
     )
-    await post_void(herat_manager, await collect_payment(herat_manager, shipment, 500), "=1+1")
+    await collect_payment(herat_manager, shipment, 500)
 
     text = (await herat_manager.get("/reports/payments.csv")).text
 
     assert ',"احمد, ""کریم""",070 123 4567,' in text
+
+
+async def test_formula_in_a_void_reason_is_escaped(herat_manager, unpaid_shipment):
+    payment = await collect_payment(herat_manager, unpaid_shipment, 500)
+    await post_void(herat_manager, payment, "=1+1")
+
+    text = (await herat_manager.get("/reports/payments.csv")).text
+
     assert text.endswith(",'=1+1\r\n")
 
 

@@ -31,6 +31,14 @@ async def get_notifications(client):
     return [(item["kind"], item["params"]["state"]) for item in notifications]
 
 
+async def set_user_emails(factory):
+    await factory.execute(update(User).values(email=User.username + "@karwan.test"))
+
+
+async def list_queued_mail(factory):
+    return (await factory.execute(select(MailMessage.template, MailMessage.recipient))).all()
+
+
 async def test_request_above_the_balance_is_refused(kabul_manager):
     response = await post_payout(kabul_manager, 1200)
 
@@ -114,16 +122,22 @@ async def test_decision_notifies_only_the_managers(admin, kabul_manager, kabul_s
     assert await get_notifications(kabul_supervisor) == []
 
 
-async def test_request_and_decision_queue_mail(factory, kabul_manager, admin):
-    await factory.execute(update(User).values(email=User.username + "@karwan.test"))
+async def test_request_queues_mail_for_the_administrators(factory, kabul_manager, admin):
+    await set_user_emails(factory)
 
-    await post_payout_state(admin, (await post_payout(kabul_manager, 800)).json(), "approved")
+    await post_payout(kabul_manager, 800)
 
-    messages = await factory.execute(select(MailMessage.template, MailMessage.recipient))
-    assert dict(messages.all()) == {
-        "payout_requested": f"{admin.user.username}@karwan.test",
-        "payout_decided": f"{kabul_manager.user.username}@karwan.test",
-    }
+    expected = ("payout_requested", f"{admin.user.username}@karwan.test")
+    assert await list_queued_mail(factory) == [expected]
+
+
+async def test_decision_queues_mail_for_the_managers(factory, kabul_manager, admin, payout):
+    await set_user_emails(factory)
+
+    await post_payout_state(admin, payout, "approved")
+
+    expected = ("payout_decided", f"{kabul_manager.user.username}@karwan.test")
+    assert await list_queued_mail(factory) == [expected]
 
 
 async def test_manager_lists_only_their_branch(kabul_manager, herat_manager, payout):

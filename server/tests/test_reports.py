@@ -102,52 +102,88 @@ async def test_revenue_has_two_parts_and_excludes_voids(herat_manager, unpaid_sh
     }
 
 
-async def test_net_is_revenue_less_expenses(herat_manager, unpaid_shipment):
+@pytest.fixture
+async def report_with_expenses(herat_manager, unpaid_shipment):
+    """Today's report, with 500 of revenue and 650 of expenses. An older expense is outside it."""
     await collect_payment(herat_manager, unpaid_shipment, 500)
     await post_expense(herat_manager, amount=250)
     await post_expense(herat_manager, amount=400, category="rent")
     await post_expense(herat_manager, amount=999, date="2026-01-01")
-
-    report = await get_json(herat_manager, "/reports")
-
-    assert report["expenses"]["byCategory"] == dict.fromkeys(ExpenseCategory, 0) | {
-        "fuel": 250,
-        "rent": 400,
-    }
-    assert report["days"] == [{"date": get_today().isoformat(), "revenue": 500, "expenses": 650}]
-    assert report["net"] == -150
+    return await get_json(herat_manager, "/reports")
 
 
-@pytest.mark.parametrize(("day", "expected"), [("2027-01-10", 100), ("2027-01-11", 200)])
-async def test_day_ends_at_midnight_in_kabul(
-    herat_manager, unpaid_shipment, set_time, day, expected
-):
+async def test_expenses_are_summed_by_category(report_with_expenses):
+    expected = dict.fromkeys(ExpenseCategory, 0) | {"fuel": 250, "rent": 400}
+
+    assert report_with_expenses["expenses"]["byCategory"] == expected
+
+
+async def test_report_day_has_its_revenue_and_expenses(report_with_expenses):
+    expected = {"date": get_today().isoformat(), "revenue": 500, "expenses": 650}
+
+    assert report_with_expenses["days"] == [expected]
+
+
+async def test_net_is_revenue_less_expenses(report_with_expenses):
+    assert report_with_expenses["net"] == -150
+
+
+REVENUE_BY_DAY = [("2027-01-10", 100), ("2027-01-11", 200)]
+
+
+@pytest.fixture
+async def midnight_payments(herat_manager, unpaid_shipment, set_time):
+    """One payment in the last second of a Kabul day, and one in the first second of the next."""
     set_time("2027-01-10T20:00:00Z")
     await collect_payment(herat_manager, unpaid_shipment, 100, at="2027-01-10T19:29:59Z")
     await collect_payment(herat_manager, unpaid_shipment, 200, at="2027-01-10T19:30:00Z")
-    params = {"from": day, "to": day}
 
-    dashboard = await get_json(herat_manager, "/dashboard", params)
 
-    assert dashboard["revenue"]["total"] == expected
+@pytest.mark.parametrize("path", ["/dashboard", "/reports"])
+@pytest.mark.parametrize(("day", "expected"), REVENUE_BY_DAY)
+async def test_revenue_total_uses_kabul_days(herat_manager, midnight_payments, path, day, expected):
+    figures = await get_json(herat_manager, path, {"from": day, "to": day})
+
+    assert figures["revenue"]["total"] == expected
+
+
+@pytest.mark.parametrize(("day", "expected"), REVENUE_BY_DAY)
+async def test_chart_uses_kabul_days(herat_manager, midnight_payments, day, expected):
+    dashboard = await get_json(herat_manager, "/dashboard", {"from": day, "to": day})
+
     assert {item["date"]: item["revenue"] for item in dashboard["days"]}[day] == expected
-    assert (await get_json(herat_manager, "/reports", params))["revenue"]["total"] == expected
-    assert (await get_summary(herat_manager, params))[day] == str(expected)
-    [row] = await get_payment_rows(herat_manager, params)
+
+
+@pytest.mark.parametrize(("day", "expected"), REVENUE_BY_DAY)
+async def test_summary_export_uses_kabul_days(herat_manager, midnight_payments, day, expected):
+    summary = await get_summary(herat_manager, {"from": day, "to": day})
+
+    assert summary[day] == str(expected)
+
+
+@pytest.mark.parametrize(("day", "expected"), REVENUE_BY_DAY)
+async def test_payment_export_uses_kabul_days(herat_manager, midnight_payments, day, expected):
+    [row] = await get_payment_rows(herat_manager, {"from": day, "to": day})
+
     assert (row["Date"], row["Amount (AFN)"]) == (day, str(expected))
 
 
-async def test_administrator_chooses_one_branch_or_all(
-    admin, kabul, kabul_manager, herat_manager, unpaid_shipment
-):
+@pytest.fixture
+async def payments_in_two_branches(kabul_manager, herat_manager, unpaid_shipment):
     await collect_payment(kabul_manager, unpaid_shipment, 200)
     await collect_payment(herat_manager, unpaid_shipment, 300)
 
-    one_branch = await get_json(admin, "/dashboard", {"branchId": str(kabul.id)})
-    company = await get_json(admin, "/dashboard")
 
-    assert (one_branch["walletBalance"], one_branch["revenue"]["total"]) == (200, 200)
-    assert (company["walletBalance"], company["revenue"]["total"]) == (500, 500)
+async def test_administrator_filters_by_branch(admin, kabul, payments_in_two_branches):
+    dashboard = await get_json(admin, "/dashboard", {"branchId": str(kabul.id)})
+
+    assert (dashboard["walletBalance"], dashboard["revenue"]["total"]) == (200, 200)
+
+
+async def test_administrator_gets_company_totals_by_default(admin, payments_in_two_branches):
+    dashboard = await get_json(admin, "/dashboard")
+
+    assert (dashboard["walletBalance"], dashboard["revenue"]["total"]) == (500, 500)
 
 
 @pytest.mark.parametrize(

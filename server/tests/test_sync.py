@@ -57,21 +57,48 @@ async def test_large_page_is_compressed_on_request(
     assert len(response.json()["shipments"]) == 30
 
 
-async def test_snapshot_holds_every_collection(
-    factory, kabul_manager, herat, create_shipment, expense, handover
-):
-    batch = await factory.create_batch(kabul_manager.user, herat)
-    shipment = await create_shipment(status=Status.WAITING, batch_id=batch.id)
-    payment = await factory.create_payment(kabul_manager.user, shipment, 100)
+async def test_small_snapshot_is_one_page_that_resets(kabul_manager, create_shipment):
+    await create_shipment()
 
     page = await pull_page(kabul_manager)
 
     assert (page["reset"], page["hasMore"]) == (True, False)
-    assert list_ids(page["shipments"][0]["payments"]) == list_ids([payment])
+
+
+async def test_snapshot_has_shipments_with_their_payments(factory, kabul_manager, create_shipment):
+    payment = await factory.create_payment(kabul_manager.user, await create_shipment(), 100)
+
+    [shipment] = (await pull_page(kabul_manager))["shipments"]
+
+    assert list_ids(shipment["payments"]) == list_ids([payment])
+
+
+async def test_snapshot_has_batches_with_their_shipment_ids(
+    factory, kabul_manager, herat, create_shipment
+):
+    batch = await factory.create_batch(kabul_manager.user, herat)
+    shipment = await create_shipment(status=Status.WAITING, batch_id=batch.id)
+
+    page = await pull_page(kabul_manager)
+
     assert page["batches"][0]["shipmentIds"] == list_ids([shipment])
-    assert list_ids(page["expenses"]) == list_ids([expense])
-    assert page["handovers"][0]["difference"] == -50
-    assert list_ids(page["users"]) == list_ids([kabul_manager.user])
+
+
+async def test_snapshot_has_expenses(kabul_manager, expense):
+    assert list_ids((await pull_page(kabul_manager))["expenses"]) == list_ids([expense])
+
+
+async def test_snapshot_has_handovers_with_their_difference(kabul_manager, handover):
+    assert (await pull_page(kabul_manager))["handovers"][0]["difference"] == -50
+
+
+async def test_snapshot_has_the_users_of_the_branch(kabul_manager):
+    assert list_ids((await pull_page(kabul_manager))["users"]) == list_ids([kabul_manager.user])
+
+
+async def test_snapshot_has_every_branch(kabul_manager, herat):
+    page = await pull_page(kabul_manager)
+
     assert sorted(branch["code"] for branch in page["branches"]) == ["HEA", "KBL"]
 
 
@@ -112,11 +139,18 @@ async def test_snapshot_omits_only_settled_old_shipments(
 
 
 async def test_paged_snapshot_resets_once(factory, kabul_manager, herat, small_pages):
-    shipments = await factory.create_shipments(kabul_manager.user, herat, 5)
+    await factory.create_shipments(kabul_manager.user, herat, 5)
 
     pages = await pull_all_pages(kabul_manager)
 
     assert [page["reset"] for page in pages] == [True, False, False]
+
+
+async def test_paged_snapshot_has_each_shipment_once(factory, kabul_manager, herat, small_pages):
+    shipments = await factory.create_shipments(kabul_manager.user, herat, 5)
+
+    pages = await pull_all_pages(kabul_manager)
+
     assert sorted(list_ids(list_synced_shipments(pages))) == sorted(list_ids(shipments))
 
 

@@ -85,19 +85,18 @@ async def test_destination_cannot_receive_a_return(herat_manager, create_shipmen
     assert get_error(response) == (422, "origin_only")
 
 
+async def test_origin_cannot_dispatch_a_return(kabul_manager, create_shipment):
+    shipment = await create_shipment(status=Status.RETURNED)
+
+    response = await post_return_state(kabul_manager, shipment, "in_transit_back")
+
+    assert get_error(response) == (422, "destination_only")
+
+
 @pytest.mark.parametrize(
-    ("status", "to", "expected_code"),
-    [
-        (Status.RETURNED, "in_transit_back", "destination_only"),
-        (Status.RETURNED, "closed", "invalid_return_state"),
-        (Status.DELIVERED, "received_back", "invalid_return_state"),
-    ],
+    ("status", "to"), [(Status.RETURNED, "closed"), (Status.DELIVERED, "received_back")]
 )
-async def test_return_step_of_the_wrong_side_or_order_is_refused(
-    kabul_manager, create_shipment, status, to, expected_code
-):
-    shipment = await create_shipment(status=status)
+async def test_return_step_out_of_order_is_refused(kabul_manager, create_shipment, status, to):
+    response = await post_return_state(kabul_manager, await create_shipment(status=status), to)
 
-    response = await post_return_state(kabul_manager, shipment, to)
-
-    assert get_error(response) == (422, expected_code)
+    assert get_error(response) == (422, "invalid_return_state")

@@ -141,11 +141,12 @@ async def test_translated_city_is_html_escaped(anonymous, factory, kabul_manager
     assert "&lt;i&gt;کندهار" in (await get_page(anonymous, shipment, lang="ps")).text
 
 
-async def test_headers_forbid_indexing_and_referrers(anonymous, arrived_shipment):
-    headers = (await get_page(anonymous, arrived_shipment)).headers
+async def test_page_forbids_indexing(anonymous, arrived_shipment):
+    assert "noindex" in (await get_page(anonymous, arrived_shipment)).headers["X-Robots-Tag"]
 
-    assert "noindex" in headers["X-Robots-Tag"]
-    assert headers["Referrer-Policy"] == "no-referrer"
+
+async def test_page_forbids_referrers(anonymous, arrived_shipment):
+    assert (await get_page(anonymous, arrived_shipment)).headers["Referrer-Policy"] == "no-referrer"
 
 
 @pytest.mark.parametrize("token", ["6f1c0c5e-7b0a-4a52-9d55-3a1f0e9b7c11", "KBL-000001"])
