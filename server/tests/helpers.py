@@ -119,6 +119,10 @@ async def get_items(client, path, params=None):
     return (await get_json(client, path, params))["items"]
 
 
+async def find_shipment_ids(client, **params):
+    return list_ids((await client.get("/shipments", params=params)).json()["items"])
+
+
 async def pull_page(client, previous_page=None):
     cursor = previous_page["cursor"] if previous_page else ""
     return (await client.get("/sync", params={"cursor": cursor})).json()

@@ -1,14 +1,9 @@
-from datetime import datetime, timedelta
+"""Finding a shipment by text or by a scanned code."""
 
 import pytest
 
-from karwan.dates import MAX_ACTION_AGE, get_now
 from karwan.rules import Status
-from tests.helpers import get_error, list_ids
-
-
-async def find_ids(client, **params):
-    return list_ids((await client.get("/shipments", params=params)).json()["items"])
+from tests.helpers import find_shipment_ids, get_error, list_ids
 
 
 @pytest.fixture
@@ -38,20 +33,20 @@ async def shipment(create_shipment):
     ],
 )
 async def test_search_finds_text_as_people_type_it(kabul_manager, shipment, search):
-    assert await find_ids(kabul_manager, search=search) == list_ids([shipment])
+    assert await find_shipment_ids(kabul_manager, search=search) == list_ids([shipment])
 
 
 @pytest.mark.parametrize("search", ["z", "Sa", "گل", "kb"])
 async def test_short_search_finds_the_start_of_a_word(kabul_manager, shipment, search):
-    assert await find_ids(kabul_manager, search=search) == list_ids([shipment])
+    assert await find_shipment_ids(kabul_manager, search=search) == list_ids([shipment])
 
 
 async def test_short_search_finds_digits_inside_a_number(kabul_manager, shipment):
-    assert await find_ids(kabul_manager, search="33") == list_ids([shipment])
+    assert await find_shipment_ids(kabul_manager, search="33") == list_ids([shipment])
 
 
 async def test_short_search_ignores_letters_inside_a_word(kabul_manager, shipment):
-    assert await find_ids(kabul_manager, search="rm") == []
+    assert await find_shipment_ids(kabul_manager, search="rm") == []
 
 
 async def test_search_combines_with_a_status_filter(kabul_manager, create_shipment):
@@ -59,18 +54,16 @@ async def test_search_combines_with_a_status_filter(kabul_manager, create_shipme
     await create_shipment(status=Status.WAITING)
     expected = await create_shipment(receiver_name="Zarmina", status=Status.WAITING)
 
-    found_ids = await find_ids(kabul_manager, search="zarmina", status=["waiting", "arrived"])
+    found_ids = await find_shipment_ids(
+        kabul_manager, search="zarmina", status=["waiting", "arrived"]
+    )
 
     assert found_ids == list_ids([expected])
 
 
 @pytest.mark.parametrize("search", ["%", "_", "\\", "\0", "' OR 1=1 --"])
 async def test_search_treats_special_characters_as_text(kabul_manager, shipment, search):
-    assert await find_ids(kabul_manager, search=search) == []
-
-
-async def test_foreign_branch_lists_nothing(mazar_manager, shipment):
-    assert await find_ids(mazar_manager) == []
+    assert await find_shipment_ids(kabul_manager, search=search) == []
 
 
 async def test_foreign_branch_cannot_look_up_a_code(mazar_manager, shipment):
@@ -95,114 +88,3 @@ async def test_lookup_of_unknown_text_is_not_found(kabul_manager, code):
     response = await kabul_manager.get("/shipments/lookup", params={"code": code})
 
     assert get_error(response) == (404, "not_found")
-
-
-async def test_filters_by_several_statuses(kabul_manager, create_shipment):
-    await create_shipment()
-    waiting = await create_shipment(status=Status.WAITING)
-    arrived = await create_shipment(status=Status.ARRIVED)
-
-    found_ids = await find_ids(kabul_manager, status=["waiting", "arrived"])
-
-    assert found_ids == list_ids([arrived, waiting])
-
-
-async def test_local_shipment_is_listed_once(factory, herat, herat_manager, create_shipment):
-    incoming = await create_shipment()
-    local = await factory.create_shipment(herat_manager.user, herat)
-
-    assert await find_ids(herat_manager) == list_ids([local, incoming])
-
-
-async def test_local_shipment_matches_both_directions(
-    factory, herat, herat_manager, create_shipment
-):
-    incoming = await create_shipment()
-    local = await factory.create_shipment(herat_manager.user, herat)
-
-    assert await find_ids(herat_manager, direction="incoming") == list_ids([local, incoming])
-    assert await find_ids(herat_manager, direction="outgoing") == list_ids([local])
-
-
-async def test_date_filter_uses_kabul_days(kabul_manager, create_shipment):
-    midnight = datetime.fromisoformat("2027-01-10T19:30:00Z")
-    before = await create_shipment(created_at=midnight - timedelta(seconds=1))
-    after = await create_shipment(created_at=midnight)
-
-    assert await find_ids(kabul_manager, to="2027-01-10") == list_ids([before])
-    assert await find_ids(kabul_manager, **{"from": "2027-01-11"}) == list_ids([after])
-
-
-async def test_date_filter_uses_the_closing_time_of_a_final_shipment(
-    kabul_manager, create_shipment
-):
-    times = {
-        "created_at": datetime.fromisoformat("2027-01-01T08:00:00Z"),
-        "status_at": datetime.fromisoformat("2027-01-05T08:00:00Z"),
-    }
-    await create_shipment(status=Status.ARRIVED, **times)
-    delivered = await create_shipment(status=Status.DELIVERED, **times)
-
-    assert await find_ids(kabul_manager, **{"from": "2027-01-05"}) == list_ids([delivered])
-
-
-async def test_date_filter_finds_a_closing_backdated_before_the_booking(
-    kabul_manager, create_shipment
-):
-    closed_at = datetime.fromisoformat("2027-01-01T08:00:00Z")
-    cancelled = await create_shipment(
-        status=Status.CANCELLED, status_at=closed_at, created_at=closed_at + MAX_ACTION_AGE
-    )
-
-    assert await find_ids(kabul_manager, to="2027-01-01") == list_ids([cancelled])
-
-
-async def test_pages_cover_both_directions_with_equal_times(
-    factory, kabul, herat, kabul_manager, herat_manager
-):
-    created_at = get_now()
-    shipments = [
-        *await factory.create_shipments(kabul_manager.user, herat, 4, created_at=created_at),
-        *await factory.create_shipments(herat_manager.user, kabul, 3, created_at=created_at),
-    ]
-
-    page = (await kabul_manager.get("/shipments?limit=2")).json()
-    found_ids = list_ids(page["items"])
-    while page["nextCursor"]:
-        page = (await kabul_manager.get(f"/shipments?limit=2&cursor={page['nextCursor']}")).json()
-        found_ids += list_ids(page["items"])
-
-    assert found_ids == sorted(list_ids(shipments), reverse=True)
-
-
-@pytest.mark.parametrize(
-    ("query", "field"),
-    [
-        ("cursor=text", "cursor"),
-        ("status=lost", "status"),
-        ("from=1405-10-21", "from"),
-        ("from=2027-01-02&to=2027-01-01", "from"),
-    ],
-)
-async def test_invalid_query_names_its_parameter(kabul_manager, query, field):
-    response = await kabul_manager.get(f"/shipments?{query}")
-
-    assert list(response.json()["fields"]) == [field]
-
-
-@pytest.mark.parametrize(
-    ("params", "expected_count"),
-    [
-        ({}, 3),
-        ({"status": "waiting"}, 2),
-        ({"direction": "incoming"}, 0),
-        ({"to": "2020-01-01"}, 0),
-    ],
-)
-async def test_count_follows_the_filter(kabul_manager, create_shipment, params, expected_count):
-    for status in (Status.PENDING, Status.WAITING, Status.WAITING):
-        await create_shipment(status=status)
-
-    response = await kabul_manager.get("/shipments/count", params=params)
-
-    assert response.json() == {"count": expected_count}
