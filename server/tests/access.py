@@ -9,7 +9,7 @@ from karwan.rules import Role
 from tests.factories import build_shipment_body
 
 PUBLIC = None
-EVERYONE = set(Role)
+ALL_ROLES = set(Role)
 MANAGER = {Role.MANAGER}
 ADMIN = {Role.ADMIN}
 DRIVER = {Role.DRIVER}
@@ -43,14 +43,14 @@ ACCESS = {
     "PUT /employees/{employee_id}": Access(
         MANAGER, {"name": "Jawad", "phone": "0701112233", "active": True}
     ),
-    "POST /notifications/read": Access(EVERYONE),
-    "POST /devices": Access(EVERYONE),
+    "POST /notifications/read": Access(ALL_ROLES),
+    "POST /devices": Access(ALL_ROLES),
     "POST /auth/login": Access(PUBLIC),
     "POST /auth/refresh": Access(PUBLIC),
     "POST /auth/logout": Access(PUBLIC),
-    "POST /auth/password": Access(EVERYONE),
-    "GET /me": Access(EVERYONE),
-    "PATCH /me": Access(EVERYONE),
+    "POST /auth/password": Access(ALL_ROLES),
+    "GET /me": Access(ALL_ROLES),
+    "PATCH /me": Access(ALL_ROLES),
     "GET /sync": Access(OPERATORS | ADMIN),
     "GET /driver/assignments": Access(DRIVER),
     "GET /shipments": Access(OPERATORS),

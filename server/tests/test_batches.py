@@ -129,7 +129,8 @@ async def test_repeated_id_is_added_once(kabul_manager, batch, create_shipment):
 
     response = await post_batch_action(kabul_manager, batch, "add", shipment, shipment)
 
-    assert list_ids(response.json()["changed"]) == list_ids([shipment])
+    expected = [{"id": str(shipment.id), "previousVersion": 1, "version": 1}]
+    assert response.json()["changed"] == expected
 
 
 async def test_adding_a_member_again_is_ignored(kabul_manager, batch, member):
@@ -239,9 +240,9 @@ async def test_dispatch_syncs_the_batch_to_both_branches(
 
 
 async def test_empty_batch_cannot_be_dispatched(kabul_manager, batch):
-    assert (await post_batch_action(kabul_manager, batch, "dispatch")).json()[
-        "code"
-    ] == "batch_empty"
+    response = await post_batch_action(kabul_manager, batch, "dispatch")
+
+    assert response.json()["code"] == "batch_empty"
 
 
 @pytest.mark.parametrize("action", ["add", "remove", "dispatch"])
@@ -255,6 +256,6 @@ async def test_dispatched_batch_refuses_origin_actions(kabul_manager, batch, mem
 
 @pytest.mark.parametrize("action", ["add", "remove", "dispatch"])
 async def test_destination_cannot_take_origin_actions(herat_manager, batch, member, action):
-    assert (await post_batch_action(herat_manager, batch, action, member)).json()[
-        "code"
-    ] == "origin_only"
+    response = await post_batch_action(herat_manager, batch, action, member)
+
+    assert response.json()["code"] == "origin_only"

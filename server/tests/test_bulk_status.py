@@ -4,7 +4,7 @@ from karwan.rules import Status
 from tests.helpers import get_error, list_ids, list_notifications, set_status, set_statuses
 
 
-def list_skipped(response):
+def list_skipped_shipments(response):
     return [(skipped["code"], skipped["reason"]) for skipped in response.json()["skipped"]]
 
 
@@ -21,7 +21,7 @@ async def test_only_shipments_that_allow_the_status_are_changed(
     assert response.json()["changed"] == [
         {"id": str(shipment.id), "previousVersion": 1, "version": 2} for shipment in arrived
     ]
-    assert list_skipped(response) == [(pending.code, "invalid_transition")]
+    assert list_skipped_shipments(response) == [(pending.code, "invalid_transition")]
 
 
 async def test_stale_version_is_skipped(kabul_manager, create_shipment):
@@ -30,13 +30,13 @@ async def test_stale_version_is_skipped(kabul_manager, create_shipment):
 
     response = await set_statuses(kabul_manager, [shipment], "in_transit")
 
-    assert list_skipped(response) == [(shipment.code, "version_conflict")]
+    assert list_skipped_shipments(response) == [(shipment.code, "version_conflict")]
 
 
 async def test_foreign_shipment_is_skipped_without_its_code(mazar_manager, create_shipment):
     response = await set_statuses(mazar_manager, [await create_shipment()], "waiting")
 
-    assert list_skipped(response) == [(None, "not_found")]
+    assert list_skipped_shipments(response) == [(None, "not_found")]
 
 
 async def test_unpaid_delivery_is_skipped(herat_manager, create_shipment):
@@ -46,7 +46,7 @@ async def test_unpaid_delivery_is_skipped(herat_manager, create_shipment):
     response = await set_statuses(herat_manager, [paid, unpaid], "delivered")
 
     assert list_ids(response.json()["changed"]) == list_ids([paid])
-    assert list_skipped(response) == [(unpaid.code, "payment_due")]
+    assert list_skipped_shipments(response) == [(unpaid.code, "payment_due")]
 
 
 async def test_cancellation_requires_a_note(kabul_manager, create_shipment):

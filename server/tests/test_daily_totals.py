@@ -58,24 +58,28 @@ async def run_lifecycle(random, managers, branches):
     first_branch, branch = random.choices(branches, k=2)
     destination = managers[branches.index(branch)]
 
-    async def send(client, path, body, method="POST"):
+    async def send_backdated_request(client, path, body, method="POST"):
         at = get_now() - timedelta(days=random.uniform(0, 14))
         response = await client.request(method, path, json=body | {"at": at.isoformat()})
         return response.raise_for_status().json()
 
     async def change_statuses(client, items, to):
         body = {"items": items, "to": to, "note": "Refused", "assigneeId": str(client.user.id)}
-        result = await send(client, "/shipments/bulk-status", body)
+        result = await send_backdated_request(client, "/shipments/bulk-status", body)
         assert result["skipped"] == []
         return result["changed"]
 
     items = []
     for _ in range(6):
-        shipment = await send(origin, "/shipments", build_shipment_body(first_branch))
+        shipment = await send_backdated_request(
+            origin, "/shipments", build_shipment_body(first_branch)
+        )
         form = build_shipment_body(branch, version=shipment["version"])
-        items.append(await send(origin, f"/shipments/{shipment['id']}", form, "PUT"))
+        items.append(
+            await send_backdated_request(origin, f"/shipments/{shipment['id']}", form, "PUT")
+        )
         body = build_payment_body(Shipment(id=shipment["id"]), 200, kind="shipping")
-        payment = await send(origin, "/payments", body)
+        payment = await send_backdated_request(origin, "/payments", body)
         if random.random() < 0.3:
             (await post_void(origin, payment)).raise_for_status()
 
@@ -99,7 +103,7 @@ async def test_totals_equal_the_source_rows_after_concurrent_writes(
     await assert_totals_equal_source_rows(factory)
 
 
-async def test_deleted_rows_leave_the_totals(factory, kabul_manager, create_shipment):
+async def test_deleted_rows_are_subtracted_from_the_totals(factory, kabul_manager, create_shipment):
     await create_shipment()
     shipment = await create_shipment()
     await factory.create_payment(kabul_manager.user, shipment, 100)
@@ -118,7 +122,7 @@ async def test_total_of_zero_has_no_row(factory, kabul_manager, create_shipment)
 
 @pytest.fixture
 async def overlapping_writes(engine, kabul_manager, create_shipment):
-    """Change a total while an open transaction holds its row. It fails if the change waits."""
+    """Change a total while an open transaction locks its row. It times out if it blocks."""
     first, second, _ = [await create_shipment() for _ in range(3)]
     async with open_transaction(engine) as session:
         await session.execute(

@@ -66,9 +66,9 @@ async def test_voided_payment_unlocks_the_charges(factory, kabul_manager, herat,
     voided = {"state": PaymentState.VOIDED, "void_reason": "Typo"}
     await factory.create_payment(kabul_manager.user, shipment, 200, **voided)
 
-    assert (await put_shipment(kabul_manager, shipment, herat, itemValue=5)).json()[
-        "itemValue"
-    ] == 5
+    response = await put_shipment(kabul_manager, shipment, herat, itemValue=5)
+
+    assert response.json()["itemValue"] == 5
 
 
 async def test_payment_at_the_destination_locks_the_destination(
@@ -86,9 +86,9 @@ async def test_payment_at_the_origin_allows_a_redirect(
     shipment = await create_shipment()
     await factory.create_payment(kabul_manager.user, shipment, 200, kind="shipping")
 
-    assert (await put_shipment(kabul_manager, shipment, mazar)).json()["destBranchId"] == str(
-        mazar.id
-    )
+    response = await put_shipment(kabul_manager, shipment, mazar)
+
+    assert response.json()["destBranchId"] == str(mazar.id)
 
 
 async def test_redirect_removes_the_shipment_from_its_open_batch(

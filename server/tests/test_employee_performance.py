@@ -53,7 +53,7 @@ async def test_completion_rate_counts_returns_and_overdue_assignments(
     assert (await load_driver()).completion_rate == 0.8
 
 
-async def test_assignment_under_48_hours_is_load_but_not_overdue(create_assignment, load_driver):
+async def test_assignment_under_48_hours_is_active_but_not_overdue(create_assignment, load_driver):
     await create_assignment(Status.ASSIGNED, assigned_at=get_past_time(47))
 
     driver = await load_driver()

@@ -22,20 +22,20 @@ async def post_employee(client, **overrides):
     return await client.post("/employees", json=body | overrides)
 
 
-def get_ids(response, key="id"):
+def get_item_ids(response, key="id"):
     return {item[key] for item in response.json()["items"]}
 
 
 async def test_manager_lists_only_their_branch(herat_manager, herat_driver, kabul_manager):
     response = await herat_manager.get("/employees")
 
-    assert get_ids(response) == {str(herat_manager.user.id), str(herat_driver.user.id)}
+    assert get_item_ids(response) == {str(herat_manager.user.id), str(herat_driver.user.id)}
 
 
 async def test_administrator_lists_every_branch(admin, herat_driver, kabul_manager):
     response = await admin.get("/employees")
 
-    assert get_ids(response) == {str(herat_driver.user.id), str(kabul_manager.user.id)}
+    assert get_item_ids(response) == {str(herat_driver.user.id), str(kabul_manager.user.id)}
 
 
 @pytest.mark.parametrize("path", ["/employees", "/employees/performance"])
@@ -48,7 +48,7 @@ async def test_manager_cannot_read_another_branch(kabul_manager, herat, path):
 async def test_performance_lists_the_drivers(herat_manager, herat_driver):
     response = await herat_manager.get("/employees/performance")
 
-    assert get_ids(response, "userId") == {str(herat_driver.user.id)}
+    assert get_item_ids(response, "userId") == {str(herat_driver.user.id)}
 
 
 async def test_new_employee_has_the_branch_of_the_manager(herat_manager, herat):

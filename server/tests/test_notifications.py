@@ -17,30 +17,30 @@ async def notification(factory, kabul_manager):
     )
 
 
-async def mark_read(factory, client, notification):
+async def mark_notification_read(factory, client, notification):
     """Return the stored read time."""
     await client.post("/notifications/read", json={"ids": [str(notification.id)]})
     return (await factory.execute(select(Notification.read_at))).scalar_one()
 
 
 async def test_owner_marks_a_notification_read(factory, kabul_manager, notification):
-    assert await mark_read(factory, kabul_manager, notification) is not None
+    assert await mark_notification_read(factory, kabul_manager, notification) is not None
 
 
 async def test_another_user_cannot_mark_a_notification_read(
     factory, kabul_supervisor, notification
 ):
-    assert await mark_read(factory, kabul_supervisor, notification) is None
+    assert await mark_notification_read(factory, kabul_supervisor, notification) is None
 
 
 async def test_second_read_keeps_the_first_time(factory, kabul_manager, notification):
-    first_time = await mark_read(factory, kabul_manager, notification)
+    first_time = await mark_notification_read(factory, kabul_manager, notification)
 
-    assert await mark_read(factory, kabul_manager, notification) == first_time
+    assert await mark_notification_read(factory, kabul_manager, notification) == first_time
 
 
 async def test_read_state_is_appended_to_the_change_log(factory, kabul_manager, notification):
-    await mark_read(factory, kabul_manager, notification)
+    await mark_notification_read(factory, kabul_manager, notification)
 
     assert (await factory.execute(select(Change.entity_id))).scalar_one() == notification.id
 

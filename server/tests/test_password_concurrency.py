@@ -12,7 +12,7 @@ CHECK_SECONDS = 0.3
 
 
 @pytest.fixture
-def before_password_check(monkeypatch):
+def set_password_check_callback(monkeypatch):
     """Await `callback()` at the start of every later password check."""
 
     def set_callback(callback):
@@ -30,9 +30,9 @@ def before_password_check(monkeypatch):
     [({"password": NEW_PASSWORD}, "invalid_credentials"), ({"active": False}, "account_inactive")],
 )
 async def test_sign_in_is_refused_when_the_account_changes_during_the_check(
-    anonymous, herat_manager, herat_driver, before_password_check, changes, expected_code
+    anonymous, herat_manager, herat_driver, set_password_check_callback, changes, expected_code
 ):
-    before_password_check(lambda: put_employee(herat_manager, herat_driver.user, **changes))
+    set_password_check_callback(lambda: put_employee(herat_manager, herat_driver.user, **changes))
 
     response = await post_sign_in(anonymous, herat_driver.user.username)
 
@@ -40,7 +40,7 @@ async def test_sign_in_is_refused_when_the_account_changes_during_the_check(
 
 
 async def test_password_change_does_not_overwrite_a_concurrent_reset(
-    anonymous, herat_manager, herat_driver, before_password_check, monkeypatch
+    anonymous, herat_manager, herat_driver, set_password_check_callback, monkeypatch
 ):
     resets = []
 
@@ -49,7 +49,7 @@ async def test_password_change_does_not_overwrite_a_concurrent_reset(
         resets.append(asyncio.create_task(reset))
         await asyncio.wait(resets, timeout=CHECK_SECONDS)
 
-    before_password_check(start_reset)
+    set_password_check_callback(start_reset)
     await post_password_change(herat_driver)
     await asyncio.wait(resets)
     monkeypatch.undo()
@@ -60,7 +60,7 @@ async def test_password_change_does_not_overwrite_a_concurrent_reset(
 
 
 async def test_parallel_password_changes_are_checked_only_up_to_the_limit(
-    kabul_manager, settings, before_password_check, monkeypatch
+    kabul_manager, settings, set_password_check_callback, monkeypatch
 ):
     monkeypatch.setattr(settings, "sign_in_failures_per_account", 2)
     check_count = 0
@@ -70,7 +70,7 @@ async def test_parallel_password_changes_are_checked_only_up_to_the_limit(
         check_count += 1
         await asyncio.sleep(CHECK_SECONDS)
 
-    before_password_check(count_check)
+    set_password_check_callback(count_check)
 
     await asyncio.gather(
         *(post_password_change(kabul_manager, "wrong", key=f"key{index}") for index in range(6))

@@ -17,7 +17,7 @@ from tests.helpers import (
 
 @pytest.fixture(autouse=True)
 async def payment(kabul_manager, create_shipment):
-    """Brings Kabul's wallet to 1,000."""
+    """Raises Kabul's wallet balance to 1,000."""
     return await collect_payment(kabul_manager, await create_shipment(item_value=1000), 1000)
 
 

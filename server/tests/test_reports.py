@@ -18,7 +18,7 @@ from tests.helpers import (
 pytestmark = pytest.mark.usefixtures("midday_clock")
 
 
-def get_counts(figures):
+def get_status_counts(figures):
     return {status: count for status, count in figures["statusCounts"].items() if count}
 
 
@@ -45,11 +45,13 @@ async def test_company_without_branches_has_no_revenue(admin, path):
 
 
 async def test_dashboard_counts_open_shipments_of_any_day(kabul_manager, old_shipments):
-    assert get_counts(await get_json(kabul_manager, "/dashboard")) == {"pending": 1, "delivered": 1}
+    dashboard = await get_json(kabul_manager, "/dashboard")
+
+    assert get_status_counts(dashboard) == {"pending": 1, "delivered": 1}
 
 
 async def test_report_counts_only_the_range(kabul_manager, old_shipments):
-    assert get_counts(await get_json(kabul_manager, "/reports")) == {"delivered": 1}
+    assert get_status_counts(await get_json(kabul_manager, "/reports")) == {"delivered": 1}
 
 
 async def test_deliveries_count_for_the_destination(kabul_manager, herat_manager, old_shipments):
@@ -58,13 +60,13 @@ async def test_deliveries_count_for_the_destination(kabul_manager, herat_manager
 
 
 async def test_company_totals_count_each_shipment_once(admin, old_shipments):
-    assert get_counts(await get_json(admin, "/dashboard")) == {"pending": 1, "delivered": 1}
+    assert get_status_counts(await get_json(admin, "/dashboard")) == {"pending": 1, "delivered": 1}
 
 
 async def test_local_shipment_counts_once(factory, kabul, kabul_manager):
     await factory.create_shipment(kabul_manager.user, kabul)
 
-    assert get_counts(await get_json(kabul_manager, "/dashboard")) == {"pending": 1}
+    assert get_status_counts(await get_json(kabul_manager, "/dashboard")) == {"pending": 1}
 
 
 async def test_chart_is_the_14_days_up_to_today_whatever_the_range(admin, old_shipments):

@@ -77,7 +77,7 @@ async def test_destination_looks_up_a_code_or_its_alias(herat_manager, shipment,
     assert response.json()["id"] == str(shipment.id)
 
 
-async def test_looks_up_a_tracking_token(kabul_manager, shipment):
+async def test_lookup_accepts_a_tracking_token(kabul_manager, shipment):
     response = await kabul_manager.get(f"/shipments/lookup?code={shipment.tracking_token}")
 
     assert response.json()["id"] == str(shipment.id)

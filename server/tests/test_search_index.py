@@ -18,7 +18,9 @@ async def count_pending_pages(factory):
     return (await factory.execute(MERGE_PENDING_LIST)).scalar_one()
 
 
-async def test_single_change_leaves_the_pending_list(factory, kabul_manager, create_shipment):
+async def test_single_change_does_not_merge_the_pending_list(
+    factory, kabul_manager, create_shipment
+):
     await set_status(kabul_manager, await create_shipment(), "waiting")
 
     assert await count_pending_pages(factory) > 0

@@ -38,10 +38,11 @@ async def test_local_shipment_matches_both_directions(
     incoming = await create_shipment()
     local = await factory.create_shipment(herat_manager.user, herat)
 
-    assert await find_shipment_ids(herat_manager, direction="incoming") == list_ids(
-        [local, incoming]
-    )
-    assert await find_shipment_ids(herat_manager, direction="outgoing") == list_ids([local])
+    incoming_ids = await find_shipment_ids(herat_manager, direction="incoming")
+    outgoing_ids = await find_shipment_ids(herat_manager, direction="outgoing")
+
+    assert incoming_ids == list_ids([local, incoming])
+    assert outgoing_ids == list_ids([local])
 
 
 async def test_date_filter_uses_kabul_days(kabul_manager, create_shipment):

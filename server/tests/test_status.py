@@ -53,14 +53,18 @@ async def test_any_other_transition_is_refused(change_local_status, current, to)
 
 
 @pytest.mark.parametrize(("current", "to"), ORIGIN_PAIRS)
-async def test_destination_cannot_take_an_origin_step(herat_manager, create_shipment, current, to):
+async def test_origin_transition_is_refused_for_the_destination(
+    herat_manager, create_shipment, current, to
+):
     response = await set_status(herat_manager, await create_shipment(status=current), to)
 
     assert get_error(response) == (422, "origin_only")
 
 
 @pytest.mark.parametrize(("current", "to"), DESTINATION_PAIRS)
-async def test_origin_cannot_take_a_destination_step(kabul_manager, create_shipment, current, to):
+async def test_destination_transition_is_refused_for_the_origin(
+    kabul_manager, create_shipment, current, to
+):
     response = await set_status(kabul_manager, await create_shipment(status=current), to)
 
     assert get_error(response) == (422, "destination_only")

@@ -79,9 +79,8 @@ async def test_transaction_that_commits_late_is_not_missed(
         await set_status(kabul_manager, shipment, "waiting")
         earlier_page = await pull_page(kabul_manager, snapshot)
 
-    assert (await pull_page(kabul_manager, earlier_page))["removed"]["expenses"] == list_ids(
-        [expense]
-    )
+    page = await pull_page(kabul_manager, earlier_page)
+    assert page["removed"]["expenses"] == list_ids([expense])
 
 
 async def test_pulls_during_concurrent_writes_miss_nothing(

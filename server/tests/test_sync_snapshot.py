@@ -170,7 +170,9 @@ async def test_event_ids_count_within_their_shipment(kabul_manager, create_shipm
     assert [list_ids(shipment["events"]) for shipment in page["shipments"]] == [["1"], ["1"]]
 
 
-async def test_change_during_a_snapshot_follows_it(factory, kabul_manager, herat, small_pages):
+async def test_change_during_a_snapshot_is_pulled_after_it(
+    factory, kabul_manager, herat, small_pages
+):
     shipments = await factory.create_shipments(kabul_manager.user, herat, 5)
     first_page = await pull_page(kabul_manager)
     await set_statuses(kabul_manager, shipments, "waiting")

@@ -78,7 +78,7 @@ async def test_return_shows_its_progress(anonymous, herat_manager, arrived_shipm
     assert timeline == ["On its way back to Kabul", "Return started"]
 
 
-async def test_page_holds_no_name_phone_note_or_amount(
+async def test_page_omits_names_phones_notes_and_amounts(
     anonymous, herat_manager, herat_driver, create_shipment
 ):
     shipment = await create_shipment(

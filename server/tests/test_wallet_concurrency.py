@@ -114,7 +114,9 @@ async def test_parallel_approvals_never_overdraw_the_wallet(herat_manager, admin
     assert await get_balance(herat_manager) == 0
 
 
-async def test_parallel_handovers_take_a_payment_once(herat_manager, herat_driver, unpaid_shipment):
+async def test_parallel_handovers_record_a_payment_once(
+    herat_manager, herat_driver, unpaid_shipment
+):
     payment = await collect_payment(herat_driver, unpaid_shipment, 500)
 
     responses = await send_in_parallel(lambda: post_handover(herat_manager, [payment], 500))

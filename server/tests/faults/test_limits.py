@@ -52,7 +52,7 @@ NUMBER_LIMITS = [
     *((route, "amount", 100_000_000) for route in EXPENSE_ROUTES),
     ("POST /handovers", "counted", 100_000_000),
 ]
-# At the limit, these meet a lower one: the amount due, the balance, or a payment's lock.
+# A value at these limits is still refused, by the amount due, the balance or the locked charges.
 BOUNDED_AMOUNT_LIMITS = [
     ("POST /payments", "amount", 100_000_000),
     ("POST /payouts", "amount", 100_000_000),

@@ -59,7 +59,7 @@ async def drain_messages(websocket):
 
 @pytest.fixture(scope="module")
 def cluster():
-    # pytest's own temporary directories are closed to the user that runs the cluster.
+    # pytest's own temporary directories are not accessible to the user that runs the cluster.
     with TemporaryDirectory(prefix="karwan-cluster-") as directory:
         cluster = Cluster(Path(directory))
         cluster.initialize()
