@@ -1,15 +1,12 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme';
 import Button from './Button';
-
-// Below this window width, an icon makes the label of a half-width button wrap.
-const MIN_WIDTH_FOR_ICONS = 360;
+import useIsNarrowWindow from './layout/useIsNarrowWindow';
 
 /** An outlined and a filled pill side by side. Each action holds `Button` props and is optional. */
 export default function ButtonRow({ secondaryAction, primaryAction }) {
-  const { width } = useWindowDimensions();
-  const isNarrow =
-    secondaryAction && primaryAction && width < MIN_WIDTH_FOR_ICONS;
+  // In a narrow window, an icon makes the label of a half-width button wrap.
+  const isNarrow = useIsNarrowWindow() && secondaryAction && primaryAction;
   const overrides = isNarrow ? { icon: undefined } : {};
   return (
     <View style={styles.row}>

@@ -9,6 +9,7 @@ export default function Chip({
   label,
   icon,
   hasMenu = false,
+  isIconOnly = false,
   isSelected = false,
   ...touchableProps
 }) {
@@ -16,15 +17,18 @@ export default function Chip({
   const color = isSelected ? 'onPrimary' : 'text';
   return (
     <Touchable
+      aria-label={isIconOnly ? label : undefined}
       aria-selected={isSelected}
       {...touchableProps}
       style={styles.target}
     >
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
         {icon && <Icon icon={icon} size={16} color={color} />}
-        <AppText variant="smallStrong" color={color} numberOfLines={1}>
-          {label}
-        </AppText>
+        {!isIconOnly && (
+          <AppText variant="smallStrong" color={color} numberOfLines={1}>
+            {label}
+          </AppText>
+        )}
         {hasMenu && <Icon icon={ChevronDown} size={16} color={color} />}
       </View>
     </Touchable>

@@ -2,6 +2,7 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import { useFormatters, useTranslation } from '../../i18n';
 import Chip from '../Chip';
 import ChipRow from '../ChipRow';
+import useIsNarrowWindow from '../layout/useIsNarrowWindow';
 import { pickDateRange } from './DateRangeSheet';
 import { PRESET_DAY_COUNTS } from './useDateRange';
 
@@ -9,12 +10,14 @@ import { PRESET_DAY_COUNTS } from './useDateRange';
 export default function DateRangeChips({ dateRange }) {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatters();
+  const isNarrow = useIsNarrowWindow();
   const { range, period, setPeriod } = dateRange;
   const isCustom = !PRESET_DAY_COUNTS.includes(period);
   const customChip = (
     <Chip
       icon={Calendar}
       label={isCustom ? formatDateRange(range) : t('calendar.custom')}
+      isIconOnly={isNarrow && !isCustom}
       isSelected={isCustom}
       onPress={async () => setPeriod((await pickDateRange(range)) ?? period)}
     />
