@@ -74,8 +74,6 @@ export default function PrintSheet({ title, loadPages, onClose }) {
         }
       >
         {error && <PrinterPrompt error={error} />}
-        {(!error || job.printedCount > 0) && <JobProgress job={job} />}
-        <PagePreview raster={job.raster} isCompact />
         {error?.code === 'printer_unreachable' && (
           <Button
             variant="text"
@@ -83,6 +81,8 @@ export default function PrintSheet({ title, loadPages, onClose }) {
             onPress={pairAndResume}
           />
         )}
+        {(!error || job.printedCount > 0) && <JobProgress job={job} />}
+        <PagePreview raster={job.raster} isCompact />
       </Sheet>
       {job.offscreenPage}
     </>
