@@ -3,7 +3,6 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import LogOut from 'lucide-react-native/icons/log-out';
-import Send from 'lucide-react-native/icons/send';
 import Truck from 'lucide-react-native/icons/truck';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { memo } from 'react';
@@ -16,7 +15,6 @@ const DIRECTIONAL_ICONS = new Set([
   ChevronLeft,
   ChevronRight,
   LogOut,
-  Send,
   Truck,
   Undo2,
 ]);
