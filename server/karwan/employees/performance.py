@@ -55,7 +55,7 @@ def sum_totals(totals: Iterable[DeliveryTotals]) -> DeliveryTotals:
     return DeliveryTotals(*map(sum, zip(*totals, strict=True)))
 
 
-def build_parameters(date_range: DateRange) -> dict[str, Any]:
+def build_totals_parameters(date_range: DateRange) -> dict[str, Any]:
     """An assignment made after `date_range` is not overdue in it."""
     cutoff = min(get_now() - timedelta(hours=LIMITS.overdue_hours), date_range.end)
     return {"start": date_range.start, "end": date_range.end, "overdue_cutoff": cutoff}
@@ -132,7 +132,7 @@ async def load_branch_totals(
     `sum_totals(result.values())` gives the figures of the whole scope.
     """
     rows = await session.execute(
-        BRANCH_TOTALS, {"branch_id": branch_id, **build_parameters(date_range)}
+        BRANCH_TOTALS, {"branch_id": branch_id, **build_totals_parameters(date_range)}
     )
     return {row["id"]: read_totals(row) for row in rows.mappings()}
 
@@ -155,7 +155,7 @@ async def load_driver_performance(
     )
     items = []
     for row in await session.execute(
-        add_totals(users, Shipment.assignee_id == User.id), build_parameters(date_range)
+        add_totals(users, Shipment.assignee_id == User.id), build_totals_parameters(date_range)
     ):
         totals = read_totals(row._mapping)
         if row.role is Role.DRIVER or row.assigned or row.active_load or totals != DeliveryTotals():

@@ -35,7 +35,7 @@ async def load_branches(session: AsyncSession, branch_id: UUID | None) -> Sequen
     return (await session.scalars(statement)).all()
 
 
-def build_parameters(branch_id: UUID | None, date_range: DateRange) -> dict[str, Any]:
+def build_scope_parameters(branch_id: UUID | None, date_range: DateRange) -> dict[str, Any]:
     return {
         "branch_id": branch_id,
         "first_day": date_range.first_day,
@@ -64,8 +64,8 @@ async def load_dashboard(
     today = get_today()
     chart_range = DateRange(today - timedelta(days=CHART_DAY_COUNT - 1), today)
     parameters = {
-        **build_parameters(branch_id, date_range),
-        **performance.build_parameters(date_range),
+        **build_scope_parameters(branch_id, date_range),
+        **performance.build_totals_parameters(date_range),
         "chart_first_day": chart_range.first_day,
         "chart_last_day": chart_range.last_day,
     }
@@ -93,7 +93,9 @@ async def load_dashboard(
 async def load_report(
     session: AsyncSession, branch_id: UUID | None, date_range: DateRange
 ) -> ReportResponse:
-    [figures] = await fetch_rows(session, queries.REPORT, build_parameters(branch_id, date_range))
+    [figures] = await fetch_rows(
+        session, queries.REPORT, build_scope_parameters(branch_id, date_range)
+    )
     revenue = read_revenue(figures.range_totals)
     expenses = ExpenseTotals(
         total=sum(figures.expenses_by_category.values()),
@@ -118,7 +120,7 @@ async def load_report(
 async def compare_branches(
     session: AsyncSession, date_range: DateRange
 ) -> BranchComparisonResponse:
-    parameters = build_parameters(None, date_range)
+    parameters = build_scope_parameters(None, date_range)
     deliveries = await performance.load_branch_totals(session, date_range, None)
     return BranchComparisonResponse(
         items=[
