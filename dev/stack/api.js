@@ -10,7 +10,7 @@ const STARTUP_TIMEOUT_MS = 90_000;
 const POLL_INTERVAL_MS = 200;
 
 // Node and uvicorn both close an idle connection after 5 s, which resets a request sent just then.
-const KEEP_ALIVE_OPTION = ['--timeout-keep-alive', '600'];
+const KEEP_ALIVE_SECONDS = 600;
 const API_COMMAND = ['uvicorn', '--factory', 'karwan.main:create_app'];
 
 /** Runs `command` in the server's Poetry environment, with `environment` added. */
@@ -52,17 +52,14 @@ async function findFreePort() {
 /** Starts an API for tests on a free loopback port. Resolves with `{url, stop}`. */
 async function startTestApi(environment) {
   const port = await findFreePort();
-  const options = ['--port', String(port), '--log-level', 'warning'];
+  const options = [
+    `--port=${port}`,
+    '--log-level=warning',
+    `--timeout-keep-alive=${KEEP_ALIVE_SECONDS}`,
+  ];
   const api = spawn(
     'poetry',
-    [
-      '-C',
-      SERVER_DIRECTORY,
-      'run',
-      ...API_COMMAND,
-      ...KEEP_ALIVE_OPTION,
-      ...options,
-    ],
+    ['-C', SERVER_DIRECTORY, 'run', ...API_COMMAND, ...options],
     {
       env: {
         ...process.env,
