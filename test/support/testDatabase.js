@@ -54,6 +54,9 @@ export async function resetDatabase(database, { hasDemoHistory }) {
       .map(({ name }) => `ALTER TABLE ${name} ${action} TRIGGER USER;`)
       .join(' ');
   // Foreign keys are checked at the end of a statement, so one statement needs no table order.
+  const deletes = tables.map(
+    ({ name }) => `deleted_${name} AS (DELETE FROM ${name})`,
+  );
   const inserts = tables
     .filter(({ name }) => hasDemoHistory || ACCOUNT_TABLES.includes(name))
     .map(
@@ -63,10 +66,13 @@ export async function resetDatabase(database, { hasDemoHistory }) {
   const resetCounters = hasDemoHistory
     ? ''
     : 'UPDATE branches SET last_shipment_number = 0, last_batch_number = 0, wallet_balance = 0;';
+  // Requests of the previous test can still be running. A write locks `users` first, so it cannot
+  // deadlock with this order. A read locks tables in any order, and would deadlock with TRUNCATE.
   await runSql(
     database,
-    `${setTriggers('DISABLE')}
-     TRUNCATE ${tables.map(({ name }) => name).join(', ')};
+    `LOCK TABLE users;
+     ${setTriggers('DISABLE')}
+     WITH ${deletes.join(', ')} SELECT;
      WITH ${inserts.join(', ')} SELECT;
      ${resetCounters}
      ${setTriggers('ENABLE')}`,
