@@ -1,14 +1,8 @@
+import bookShipment from '../support/bookShipment';
 import fillShipmentForm from '../support/fillShipmentForm';
 import { expect, test } from '../support/fixtures';
 
 const TEMP_CODE = /^TMP-\w{10}$/;
-
-async function bookShipment(phone, texts) {
-  await phone.tap('New shipment');
-  await fillShipmentForm(phone, texts);
-  await phone.tap('Save');
-  await expect(phone.getText('Shipment booked')).toBeVisible();
-}
 
 async function getNewestShipment(company) {
   return (await company.send('kabul.manager', 'GET /shipments')).items[0];

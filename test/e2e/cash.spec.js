@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { pairPrinter, waitForPrintouts } from '../support/printouts';
+import { openPairedPhone, waitForPrintouts } from '../support/printouts';
 
 async function collectItemValue(company, username, amount, paymentFields) {
   const shipment = await company.createShipment({
@@ -70,8 +70,7 @@ test.describe('day close', () => {
   test('prints the figures of the day and the count, offline', async ({
     openPhone,
   }) => {
-    const phone = await openPhone('herat.manager');
-    await pairPrinter(phone);
+    const phone = await openPairedPhone(openPhone, 'herat.manager');
     await phone.setAirplaneMode(true);
     await phone.openRoute('DayClose');
     await phone.fill('Counted in the drawer', '2650');

@@ -3,6 +3,19 @@ import { getPassword } from '../support/Company';
 import { expect, test } from '../support/fixtures';
 import { collectShipping } from '../support/money';
 
+/** Collects 200, waits for the Dashboard's `tile` to show it, and turns airplane mode on. */
+async function openOfflineDashboard(
+  company,
+  openPhone,
+  { username = 'kabul.manager', tile = 'Wallet' } = {},
+) {
+  await collectShipping(company, 200);
+  const phone = await openPhone(username);
+  await expect(phone.getControl(`200 ${tile}, AFN`)).toBeVisible();
+  await phone.setAirplaneMode(true);
+  return phone;
+}
+
 test('a payment at the branch raises its revenue without a refresh', async ({
   company,
   openPhone,
@@ -22,10 +35,7 @@ test('the last figures stay readable after an offline restart, with their time',
   company,
   openPhone,
 }) => {
-  await collectShipping(company, 200);
-  const phone = await openPhone('kabul.manager');
-  await expect(phone.getControl('200 Wallet, AFN')).toBeVisible();
-  await phone.setAirplaneMode(true);
+  const phone = await openOfflineDashboard(company, openPhone);
 
   await phone.restartApp();
 
@@ -37,10 +47,10 @@ test('a range first chosen offline shows the cached revenue and the last balance
   company,
   openPhone,
 }) => {
-  await collectShipping(company, 200);
-  const phone = await openPhone('kabul.supervisor');
-  await expect(phone.getControl('200 Revenue, AFN')).toBeVisible();
-  await phone.setAirplaneMode(true);
+  const phone = await openOfflineDashboard(company, openPhone, {
+    username: 'kabul.supervisor',
+    tile: 'Revenue',
+  });
 
   await phone.tap('7 days');
 
@@ -52,10 +62,7 @@ test('a day that starts offline shows the last balance, with its time', async ({
   company,
   openPhone,
 }) => {
-  await collectShipping(company, 200);
-  const phone = await openPhone('kabul.manager');
-  await expect(phone.getControl('200 Wallet, AFN')).toBeVisible();
-  await phone.setAirplaneMode(true);
+  const phone = await openOfflineDashboard(company, openPhone);
   await phone.page.clock.setSystemTime(moment().add(24, 'hours').toDate());
 
   await phone.restartApp();

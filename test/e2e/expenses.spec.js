@@ -1,5 +1,6 @@
 import { addDays, getKabulDay } from '../../src/domain/calendar';
 import { createFormatters } from '../../src/i18n/formatters';
+import fillFuelExpense from '../support/fillFuelExpense';
 import { expect, test } from '../support/fixtures';
 import { pickPhoto } from '../support/receiptPhoto';
 
@@ -7,13 +8,6 @@ const getToday = () => getKabulDay(Date.now());
 
 function listExpenses(company) {
   return company.listRecords('kabul.manager', '/expenses');
-}
-
-async function fillFuelExpense(phone, amount) {
-  await phone.openRoute('Expenses');
-  await phone.tap(phone.t('expenses.new'));
-  await phone.tap(phone.t('expenses.categories.fuel'));
-  await phone.fill(phone.t('common.amount'), amount);
 }
 
 for (const { language, calendar, amount } of [

@@ -1,14 +1,12 @@
 import { dispatchAllToHerat, openBatch } from '../support/batchSteps';
-import fillShipmentForm from '../support/fillShipmentForm';
+import bookShipment from '../support/bookShipment';
 import { expect, test } from '../support/fixtures';
 
 const CODE = 'KBL-000001';
 
 /** Kabul books and dispatches one shipment and keeps its batch open on screen; Herat receives it. */
 async function moveShipmentToHerat(kabul, herat) {
-  await kabul.tap('New shipment');
-  await fillShipmentForm(kabul);
-  await kabul.tap('Save');
+  await bookShipment(kabul);
   await expect(kabul.getControl(CODE, 'heading')).toBeVisible();
   await kabul.goBack();
   await dispatchAllToHerat(kabul);

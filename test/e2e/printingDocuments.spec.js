@@ -1,8 +1,9 @@
 import { waitForDelay } from '../../src/services/timing';
 import { openBatch } from '../support/batchSteps';
+import bookShipment from '../support/bookShipment';
 import fillShipmentForm from '../support/fillShipmentForm';
 import { expect, test } from '../support/fixtures';
-import { pairPrinter, waitForPrintouts } from '../support/printouts';
+import { openPairedPhone, waitForPrintouts } from '../support/printouts';
 import {
   decodeOneBitQrCode,
   listPixels,
@@ -14,12 +15,6 @@ const CASH_ON_DELIVERY = {
   shippingCharge: 200,
   payer: 'receiver',
 };
-
-async function openPairedPhone(openPhone, username, paperMm) {
-  const phone = await openPhone(username);
-  await pairPrinter(phone, paperMm);
-  return phone;
-}
 
 async function printLabels(phone, shipment) {
   await phone.openListedShipment(shipment.code);
@@ -250,8 +245,7 @@ test('the first label of a session equals a reprint when its font loads slowly',
   openPhone,
 }) => {
   const shipment = await company.createShipment();
-  const phone = await openPhone('kabul.manager');
-  await pairPrinter(phone);
+  const phone = await openPairedPhone(openPhone, 'kabul.manager');
   await phone.openShipment(shipment.code);
   await phone.page.route('**/Vazirmatn-*', async route => {
     await waitForDelay(500);
@@ -269,11 +263,8 @@ test('the first label of a session equals a reprint when its font loads slowly',
 test("the customer's receipt is one tap after booking", async ({
   openPhone,
 }) => {
-  const phone = await openPhone('kabul.manager');
-  await pairPrinter(phone);
-  await phone.tap('New shipment');
-  await fillShipmentForm(phone);
-  await phone.tap('Save');
+  const phone = await openPairedPhone(openPhone, 'kabul.manager');
+  await bookShipment(phone);
 
   await phone.tap('Print receipt');
 

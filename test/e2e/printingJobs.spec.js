@@ -2,6 +2,7 @@ import { expect, test } from '../support/fixtures';
 import {
   PRINTER_NAME,
   countPrintouts,
+  openPairedPhone,
   pairPrinter,
   turnPrinterOffAfter,
   waitForPrintouts,
@@ -110,8 +111,7 @@ for (const [status, title] of [
 }
 
 test('a forgotten printer leaves none paired', async ({ openPhone }) => {
-  const phone = await openPhone('kabul.manager');
-  await pairPrinter(phone);
+  const phone = await openPairedPhone(openPhone, 'kabul.manager');
   await phone.openRoute('PrinterSettings');
 
   await phone.tap('Forget printer');
@@ -123,8 +123,7 @@ test('a forgotten printer leaves none paired', async ({ openPhone }) => {
 test('the test page prints at the chosen paper width', async ({
   openPhone,
 }) => {
-  const phone = await openPhone('kabul.manager');
-  await pairPrinter(phone);
+  const phone = await openPairedPhone(openPhone, 'kabul.manager');
   await phone.openRoute('PrinterSettings');
 
   await phone.tap('80 mm', 'radio');
@@ -139,8 +138,7 @@ test('a selection prints the label of each selected shipment', async ({
   openPhone,
 }) => {
   const [first, , third] = await company.createShipments(3);
-  const phone = await openPhone('kabul.manager');
-  await pairPrinter(phone);
+  const phone = await openPairedPhone(openPhone, 'kabul.manager');
   await phone.openRoute('Shipments');
   await phone.longPress(phone.getRow(first.code));
   await phone.tap(phone.getRow(third.code, 'checkbox'));

@@ -187,6 +187,14 @@ test.describe('search', () => {
 test.describe('with a month of history', () => {
   test.use({ hasDemoHistory: true });
 
+  async function expectTileOpensSameCount(phone, tile) {
+    const [count] = (await tile.innerText()).match(/[\d,]+/);
+    await phone.tap(tile);
+    await expect(
+      phone.getControl(`${count} shipments`, 'heading'),
+    ).toBeVisible();
+  }
+
   for (const label of [
     'Pending',
     'In Transit',
@@ -199,13 +207,8 @@ test.describe('with a month of history', () => {
       const phone = await openPhone('kabul.manager');
       await phone.tap('7 days');
       const tile = phone.getControl(new RegExp(`^[\\d,]+ ${label}$`));
-      const [count] = (await tile.innerText()).match(/[\d,]+/);
 
-      await phone.tap(tile);
-
-      await expect(
-        phone.getControl(`${count} shipments`, 'heading'),
-      ).toBeVisible();
+      await expectTileOpensSameCount(phone, tile);
     });
   }
 
@@ -221,13 +224,8 @@ test.describe('with a month of history', () => {
     const phone = await openPhone('kabul.manager');
     await selectLongRange(phone);
     const tile = phone.getControl(/^\d{3} Delivered$/);
-    const [count] = (await tile.innerText()).match(/\d+/);
 
-    await phone.tap(tile);
-
-    await expect(
-      phone.getControl(`${count} shipments`, 'heading'),
-    ).toBeVisible();
+    await expectTileOpensSameCount(phone, tile);
   });
 });
 

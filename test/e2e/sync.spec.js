@@ -1,5 +1,6 @@
 import { runSql } from '../../dev/stack/database';
-import fillShipmentForm from '../support/fillShipmentForm';
+import bookShipment from '../support/bookShipment';
+import fillFuelExpense from '../support/fillFuelExpense';
 import { expect, test } from '../support/fixtures';
 import {
   changeStatuses,
@@ -43,9 +44,7 @@ async function collectTwice({ company, openPhone }, driverAmount) {
 
 async function bookOffline(openPhone) {
   const phone = await openOfflinePhone(openPhone, 'kabul.manager');
-  await phone.tap('New shipment');
-  await fillShipmentForm(phone);
-  await phone.tap('Save');
+  await bookShipment(phone);
   await phone.goBack();
   return phone;
 }
@@ -187,10 +186,7 @@ test('a refused expense is corrected in its form, and syncs', async ({
   openPhone,
 }) => {
   const phone = await openOfflinePhone(openPhone, 'kabul.supervisor');
-  await phone.openRoute('Expenses');
-  await phone.tap('New expense');
-  await phone.tap('Fuel');
-  await phone.fill('Amount', '250');
+  await fillFuelExpense(phone, '250');
   await phone.tap('Save');
   await overrideNextRequest(phone, `${company.serverUrl}/expenses`, {
     amount: 0,

@@ -28,6 +28,12 @@ export async function pairPrinter(phone, paperMm = 58) {
   await phone.goBack();
 }
 
+export async function openPairedPhone(openPhone, username, paperMm) {
+  const phone = await openPhone(username);
+  await pairPrinter(phone, paperMm);
+  return phone;
+}
+
 /** Turns the printer off as soon as it has printed `pageCount` pages. */
 export function turnPrinterOffAfter(phone, pageCount) {
   return phone.page.evaluate(limit => {
