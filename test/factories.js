@@ -56,6 +56,8 @@ export function buildUser(overrides) {
 
 export const MANAGER = buildUser({ id: 'user-manager' });
 
+export const SUPERVISOR = buildUser({ username: 'laila', role: 'supervisor' });
+
 export const DRIVER = buildUser({
   id: 'user-driver',
   name: 'Jawad Safi',
@@ -115,6 +117,10 @@ export function buildShipment(overrides) {
     ...overrides,
     payments: payments.map(payment => ({ ...payment, shipmentId: id })),
   };
+}
+
+export function buildShipments(count) {
+  return Array.from({ length: count }, () => buildShipment());
 }
 
 /** An Arrived shipment from Herat to Kabul. */

@@ -1,4 +1,4 @@
-import { MANAGER, buildNotification, buildUser } from '../../test/factories';
+import { MANAGER, SUPERVISOR, buildNotification } from '../../test/factories';
 import { getNotificationRoute } from './notificationRoutes';
 
 test.each([
@@ -18,9 +18,8 @@ test.each([
 
 test("a record that the user's role cannot open leads to the notifications", () => {
   const notification = buildNotification({ target: { type: 'payout' } });
-  const supervisor = buildUser({ role: 'supervisor' });
 
-  expect(getNotificationRoute(notification, supervisor)).toEqual({
+  expect(getNotificationRoute(notification, SUPERVISOR)).toEqual({
     name: 'Notifications',
   });
 });

@@ -2,6 +2,7 @@ import {
   buildIncomingShipment,
   buildPayment,
   buildShipment,
+  buildShipments,
   buildShipmentValues,
   DRIVER,
 } from '../../test/factories';
@@ -162,7 +163,7 @@ describe('changeStatuses', () => {
   });
 
   test('refuses more than 50 shipments offline', async () => {
-    const shipments = Array.from({ length: 51 }, () => buildShipment());
+    const shipments = buildShipments(51);
     const { network } = await startTestSession({ shipments });
     network.setConnected(false);
     const ids = shipments.map(({ id }) => id);

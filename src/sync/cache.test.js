@@ -1,5 +1,10 @@
 import { createApiMock } from '../../test/apiMock';
-import { buildBatch, buildShipment, getTimestamp } from '../../test/factories';
+import {
+  buildBatch,
+  buildShipment,
+  buildShipments,
+  getTimestamp,
+} from '../../test/factories';
 import {
   buildCreateOperation,
   buildExpenseOperation,
@@ -8,10 +13,6 @@ import {
 import { startPhone, stopPhones } from '../../test/phone';
 
 const ANDROID_SAFE_VALUE_LENGTH = 500 * 1000;
-
-function buildShipments(count) {
-  return Array.from({ length: count }, () => buildShipment());
-}
 
 /** Answers the next pull as the server would, with `changes` applied. */
 async function pullModifiedPage(api, phone, changes) {

@@ -1,10 +1,7 @@
 import { getDueParts, getVoidBlocker } from '../../src/domain/money';
+import sortById from './sortById';
 
 // Writes that reach the server from outside the simulated phones.
-
-function sortById(records) {
-  return records.toSorted((first, second) => (first.id < second.id ? -1 : 1));
-}
 
 /**
  * A driver takes a shipment out, collects what is due, or delivers it.

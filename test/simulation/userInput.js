@@ -1,11 +1,11 @@
+import sortById from './sortById';
+
 // Every phone chooses among the same few records, so that their writes collide.
 const CANDIDATE_COUNT = 4;
 
 export function listCandidates(collection, isSuitable) {
-  return Array.from(collection.values())
-    .filter(isSuitable)
-    .sort((first, second) => (first.id < second.id ? -1 : 1))
-    .slice(0, CANDIDATE_COUNT);
+  const records = Array.from(collection.values()).filter(isSuitable);
+  return sortById(records).slice(0, CANDIDATE_COUNT);
 }
 
 /** A unique text, by which a check finds the write on the server. */

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import {
   HERAT,
+  SUPERVISOR,
   buildIncomingShipment,
   buildPayment,
-  buildUser,
 } from '../../../test/factories';
 import { renderApp } from '../../../test/renderApp';
 import { endTestSession } from '../../../test/session';
@@ -52,9 +52,7 @@ test("another branch's payment cannot be voided", async () => {
 });
 
 test('a supervisor is not offered voiding', async () => {
-  await openSheet({
-    user: buildUser({ role: 'supervisor', username: 'laila' }),
-  });
+  await openSheet({ user: SUPERVISOR });
 
   expect(screen.getByText('Item payment')).toBeOnTheScreen();
   expect(screen.queryByText('Void payment')).toBeNull();

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   buildBatch,
   buildShipment,
+  buildShipments,
   buildShipmentValues,
 } from '../../../test/factories';
 import { pressControl, renderApp } from '../../../test/renderApp';
@@ -94,7 +95,7 @@ test('a server code that arrives during a job does not reach its later pieces', 
 });
 
 test('a manifest of 500 shipments is split into pages of 12 rows', async () => {
-  const shipments = Array.from({ length: 500 }, () => buildShipment());
+  const shipments = buildShipments(500);
   const batch = buildBatch({ shipmentIds: shipments.map(({ id }) => id) });
   await renderPairedApp({ shipments, batches: [batch] });
 

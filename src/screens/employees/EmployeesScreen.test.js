@@ -10,6 +10,13 @@ import { endTestSession } from '../../../test/session';
 
 afterEach(endTestSession);
 
+async function openNewEmployeeForm() {
+  const session = await renderApp();
+  await openRoute('Employees');
+  await pressControl('Add employee');
+  return session;
+}
+
 test('offline, the drivers are listed without their figures', async () => {
   const { network } = await renderApp();
   act(() => network.setConnected(false));
@@ -23,9 +30,7 @@ test('offline, the drivers are listed without their figures', async () => {
 });
 
 test('offline, the form says why it cannot be saved', async () => {
-  const { network } = await renderApp();
-  await openRoute('Employees');
-  await pressControl('Add employee');
+  const { network } = await openNewEmployeeForm();
 
   act(() => network.setConnected(false));
 
@@ -34,9 +39,7 @@ test('offline, the form says why it cannot be saved', async () => {
 });
 
 test('a username in Dari letters is refused with the letters that are allowed', async () => {
-  await renderApp();
-  await openRoute('Employees');
-  await pressControl('Add employee');
+  await openNewEmployeeForm();
 
   await enterText('Username', 'احمد');
   await pressControl('Save');

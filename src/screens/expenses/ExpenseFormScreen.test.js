@@ -2,9 +2,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import moment from 'moment';
 import {
   buildExpense,
-  buildUser,
   getTimestamp,
   PHOTO,
+  SUPERVISOR,
 } from '../../../test/factories';
 import {
   enterText,
@@ -129,10 +129,7 @@ test('an older expense is read-only and says why', async () => {
 });
 
 test("a supervisor cannot change another person's expense", async () => {
-  await openExpense(
-    {},
-    { user: buildUser({ role: 'supervisor', username: 'laila' }) },
-  );
+  await openExpense({}, { user: SUPERVISOR });
 
   expect(screen.getByText(/Only the person who entered/)).toBeOnTheScreen();
 });

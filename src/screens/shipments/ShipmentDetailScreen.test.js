@@ -147,9 +147,7 @@ test("the footer of a returned shipment takes its return's next step", async () 
   await pressControl('Send back');
   await pressControl('Send back');
 
-  await waitFor(() =>
-    expect(api.get('shipments', shipment.id).returnRecord.state).toBe(
-      'in_transit_back',
-    ),
-  );
+  await waitForServerFields(api, shipment, {
+    returnRecord: { state: 'in_transit_back' },
+  });
 });

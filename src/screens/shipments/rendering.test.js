@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { buildShipment } from '../../../test/factories';
+import { buildShipments } from '../../../test/factories';
 import { openRoute, renderApp } from '../../../test/renderApp';
 import { endTestSession } from '../../../test/session';
 import RouteLabel from '../../components/shipments/RouteLabel';
@@ -15,9 +15,7 @@ const listRenderedCodes = () =>
 
 /** Opens the list, and returns the shipments that it mounted. */
 async function renderShipments(count) {
-  const { api } = await renderApp({
-    shipments: Array.from({ length: count }, () => buildShipment()),
-  });
+  const { api } = await renderApp({ shipments: buildShipments(count) });
   RouteLabel.mockClear();
   await openRoute('Shipments');
   const mounted = new Set(RouteLabel.mock.calls.map(([{ record }]) => record));

@@ -3,15 +3,13 @@ import {
   DRIVER,
   buildIncomingShipment,
   buildShipment,
+  buildShipments,
 } from '../../../test/factories';
 import { openRoute, pressControl, renderApp } from '../../../test/renderApp';
 import { endTestSession } from '../../../test/session';
 import { getShipment } from '../../store/shipments';
 
 afterEach(endTestSession);
-
-const buildPendingShipments = count =>
-  Array.from({ length: count }, () => buildShipment());
 
 const buildDelivery = overrides =>
   buildIncomingShipment({ status: 'out_for_delivery', ...overrides });
@@ -34,7 +32,7 @@ async function chooseStatus(label) {
 
 describe('selection', () => {
   test('the back button ends the selection and keeps the screen', async () => {
-    const { services } = await selectAll(buildPendingShipments(2));
+    const { services } = await selectAll(buildShipments(2));
     const [, handleBack] = services.backHandler.addEventListener.mock.lastCall;
 
     act(() => expect(handleBack()).toBe(true));
@@ -45,7 +43,7 @@ describe('selection', () => {
   });
 
   async function startEmptySelection() {
-    await renderApp({ shipments: buildPendingShipments(2) });
+    await renderApp({ shipments: buildShipments(2) });
     await openRoute('Shipments');
     await pressControl('Select shipments');
   }
@@ -65,7 +63,7 @@ describe('selection', () => {
   });
 
   test('Select all stops at 500 and says so', async () => {
-    await selectAll(buildPendingShipments(501));
+    await selectAll(buildShipments(501));
 
     expect(screen.getByText('500 selected')).toBeOnTheScreen();
     expect(screen.getByText(/The newest 500 are selected/)).toBeOnTheScreen();
@@ -94,7 +92,7 @@ describe('bulk status', () => {
   });
 
   test('refuses more than 50 offline and says why', async () => {
-    const shipments = buildPendingShipments(51);
+    const shipments = buildShipments(51);
     const { network } = await selectAll(shipments);
     act(() => network.setConnected(false));
 
@@ -105,7 +103,7 @@ describe('bulk status', () => {
   });
 
   test('queues 50 offline', async () => {
-    const shipments = buildPendingShipments(50);
+    const shipments = buildShipments(50);
     const { network } = await selectAll(shipments);
     act(() => network.setConnected(false));
 
@@ -117,7 +115,7 @@ describe('bulk status', () => {
   });
 
   test('Cancelled needs a note', async () => {
-    const shipments = buildPendingShipments(2);
+    const shipments = buildShipments(2);
     await selectAll(shipments);
     await chooseStatus('Cancelled');
 
