@@ -28,19 +28,29 @@ afterEach(async () => {
   jest.useRealTimers();
 });
 
-test('5,000 shipments and 200 queued items load offline from small values', async () => {
-  const api = createApiMock({ shipments: buildShipments(5000) });
-  const phone = await startPhone(api);
-  phone.disconnect();
-  await phone.enqueue(...Array.from({ length: 200 }, buildExpenseOperation));
+describe('5,000 shipments and 200 queued items', () => {
+  async function restartOffline() {
+    const api = createApiMock({ shipments: buildShipments(5000) });
+    const phone = await startPhone(api);
+    phone.disconnect();
+    await phone.enqueue(...Array.from({ length: 200 }, buildExpenseOperation));
+    return phone.restart();
+  }
 
-  const { engine, storage } = await phone.restart();
+  test('load offline', async () => {
+    const { engine } = await restartOffline();
 
-  expect(engine.getRecords().shipments.size).toBe(5000);
-  expect(engine.getStatus().queuedCount).toBe(200);
-  expect(
-    Math.max(...Array.from(storage.values.values(), value => value.length)),
-  ).toBeLessThan(ANDROID_SAFE_VALUE_LENGTH);
+    expect(engine.getRecords().shipments.size).toBe(5000);
+    expect(engine.getStatus().queuedCount).toBe(200);
+  });
+
+  test('are stored in values that Android can read', async () => {
+    const { storage } = await restartOffline();
+
+    expect(
+      Math.max(...Array.from(storage.values.values(), value => value.length)),
+    ).toBeLessThan(ANDROID_SAFE_VALUE_LENGTH);
+  });
 });
 
 test('one changed shipment leaves the identity of the others', async () => {

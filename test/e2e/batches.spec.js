@@ -5,20 +5,25 @@ function getBatch(company, { id }) {
   return company.send('kabul.manager', `GET /batches/${id}`);
 }
 
-test('receiving by scan names a parcel that does not belong and where it goes', async ({
+/** Dispatches two shipments to Herat and opens the scanner that receives them there. */
+async function startReceiving(company, openPhone) {
+  const shipments = await company.createShipments(2);
+  const batch = await company.createBatch(shipments, { state: 'dispatched' });
+  const phone = await openPhone('herat.manager');
+  await openBatch(phone, batch.code, 'Incoming');
+  await phone.tap('Receive by scan');
+  return { phone, batch, shipments };
+}
+
+test('receiving by scan names a shipment outside the batch and its destination', async ({
   company,
   openPhone,
 }) => {
-  const batch = await company.createBatch(await company.createShipments(2), {
-    state: 'dispatched',
-  });
   const misrouted = await company.createShipment({
     origin: 'herat',
     destination: 'mazar',
   });
-  const phone = await openPhone('herat.manager');
-  await openBatch(phone, batch.code, 'Incoming');
-  await phone.tap('Receive by scan');
+  const { phone } = await startReceiving(company, openPhone);
 
   await phone.scan(misrouted.code);
 
@@ -29,24 +34,32 @@ test('receiving by scan names a parcel that does not belong and where it goes', 
   await expect(phone.getText('0 of 2 scanned')).toBeVisible();
 });
 
-test('a parcel that is not scanned stays In Transit and is flagged at both branches', async ({
+test('receiving by scan refuses a shipment between other branches', async ({
   company,
   openPhone,
 }) => {
-  const [scanned, missing] = await company.createShipments(2);
-  const foreign = await company.createShipment({ destination: 'mazar' });
-  const batch = await company.createBatch([scanned, missing], {
-    state: 'dispatched',
-  });
-  const kabul = await openPhone('kabul.manager');
-  const herat = await openPhone('herat.manager');
-  await openBatch(kabul, batch.code);
-  await openBatch(herat, batch.code, 'Incoming');
+  const { code } = await company.createShipment({ destination: 'mazar' });
+  const { phone } = await startReceiving(company, openPhone);
 
-  await herat.tap('Receive by scan');
+  await phone.scan(code);
+
+  await expect(phone.getText('not listed for your branch')).toBeVisible();
+});
+
+test('a shipment that is not scanned stays In Transit and is flagged at both branches', async ({
+  company,
+  openPhone,
+}) => {
+  const {
+    phone: herat,
+    batch,
+    shipments,
+  } = await startReceiving(company, openPhone);
+  const [scanned, missing] = shipments;
+  const kabul = await openPhone('kabul.manager');
+  await openBatch(kabul, batch.code);
+
   await herat.scan(scanned.code);
-  await herat.scan(foreign.code);
-  await expect(herat.getText('not listed for your branch')).toBeVisible();
   await herat.tap('See missing');
   await expect(herat.sheet).toContainText(missing.code);
   await herat.tap('Keep scanning');
@@ -84,11 +97,7 @@ test('the scans of a batch that is being received survive a restart', async ({
   company,
   openPhone,
 }) => {
-  const shipments = await company.createShipments(2);
-  const batch = await company.createBatch(shipments, { state: 'dispatched' });
-  const phone = await openPhone('herat.manager');
-  await openBatch(phone, batch.code, 'Incoming');
-  await phone.tap('Receive by scan');
+  const { phone, batch, shipments } = await startReceiving(company, openPhone);
   await phone.scan(shipments[0].code);
   await expect(phone.getText('1 of 2 scanned')).toBeVisible();
 

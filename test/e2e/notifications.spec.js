@@ -12,20 +12,31 @@ async function requestPayout(company) {
   return company.requestPayout('kabul.manager', 150);
 }
 
-test('a dispatch notifies the destination and opens the batch', async ({
-  company,
-  openPhone,
-}) => {
+/** Dispatches a batch of two shipments while the destination's app is open. */
+async function dispatchToOpenPhone(company, openPhone) {
   const phone = await openPhone('herat.manager');
   const shipments = await company.createShipments(2);
-
   const batch = await company.createBatch(shipments, { state: 'dispatched' });
+  return { phone, batch };
+}
+
+test('a dispatch notifies the destination', async ({ company, openPhone }) => {
+  const { phone } = await dispatchToOpenPhone(company, openPhone);
 
   await expect
     .poll(() => listTrayTitles(phone))
     .toEqual(['A batch of 2 shipments left Kabul']);
+});
+
+test("a dispatch's notification opens the batch", async ({
+  company,
+  openPhone,
+}) => {
+  const { phone, batch } = await dispatchToOpenPhone(company, openPhone);
+
   await phone.tap('Notifications · 1 unread');
   await phone.tap(/^Unread · A batch of 2 shipments/);
+
   await expect(phone.getControl(batch.code, 'heading')).toBeVisible();
 });
 
@@ -97,7 +108,7 @@ test("a payout decision opens the manager's wallet", async ({
   openPhone,
 }) => {
   const { id } = await requestPayout(company);
-  await company.send('admin', `POST /payouts/${id}/state`, { to: 'approved' });
+  await company.approvePayout(id);
   const phone = await openPhone('kabul.manager');
 
   await phone.tap('Notifications · 1 unread');

@@ -10,20 +10,32 @@ async function shareCsv(phone, fileLabel) {
   return (await listFiles())[0];
 }
 
-test('the payment rows open in Excel with a Dari name and no formula', async ({
+test('the payment rows are a CSV file in which Excel reads a Dari name', async ({
   company,
   openPhone,
 }) => {
   await collectShipping(company, 200, { senderName: 'احمد, "کریم"' });
-  await collectShipping(company, 300, { senderName: '=1+1' });
   const phone = await openPhone('kabul.manager');
 
   const { fileName, text } = await shareCsv(phone, /^Payment rows/);
 
   expect(fileName).toMatch(/^karwan-payments-.+\.csv$/);
   expect(text[0]).toBe('\uFEFF');
-  const [, dariRow, formulaRow] = text.split('\r\n');
+  const [, dariRow] = text.split('\r\n');
   expect(dariRow).toContain(',200,,"احمد, ""کریم""",079 876 5432,');
+});
+
+test('the payment rows escape a name that Excel would run as a formula', async ({
+  company,
+  openPhone,
+}) => {
+  await collectShipping(company, 200);
+  await collectShipping(company, 300, { senderName: '=1+1' });
+  const phone = await openPhone('kabul.manager');
+
+  const { text } = await shareCsv(phone, /^Payment rows/);
+
+  const [, , formulaRow] = text.split('\r\n');
   expect(formulaRow).toContain(",300,,'=1+1,");
 });
 

@@ -47,22 +47,36 @@ test('acceptance 5: cancelling needs a note, which the timeline then shows', asy
     .toMatchObject({ status: 'cancelled' });
 });
 
-test('a counter pickup takes at most three taps after the scan, offline too', async ({
-  company,
-  openPhone,
-}) => {
+/** Collects the amount due and delivers, in airplane mode. `phone.tapCount` starts after the scan. */
+async function recordOfflinePickup(company, openPhone) {
   const shipment = await company.createShipment(ARRIVED_WITH_AMOUNT_DUE);
   const phone = await openPhone('herat.manager');
   await phone.setAirplaneMode(true);
   await phone.openShipment(shipment.code);
   phone.tapCount = 0;
-
   await phone.tap('Counter pickup');
   await phone.tap('Collect 1,200 AFN and deliver');
-
   await expect(phone.getText('Delivered', { exact: true })).toBeVisible();
+  return { phone, shipment };
+}
+
+test('a counter pickup takes at most three taps after the scan', async ({
+  company,
+  openPhone,
+}) => {
+  const { phone } = await recordOfflinePickup(company, openPhone);
+
   expect(phone.tapCount).toBeLessThanOrEqual(3);
+});
+
+test('an offline counter pickup reaches the server with its payment', async ({
+  company,
+  openPhone,
+}) => {
+  const { phone, shipment } = await recordOfflinePickup(company, openPhone);
+
   await phone.setAirplaneMode(false);
+
   await expect
     .poll(() => company.getShipment(shipment))
     .toMatchObject({ status: 'delivered', recipientName: 'Zahra Ahmadi' });

@@ -49,23 +49,34 @@ async function bookOffline(openPhone) {
   return phone;
 }
 
-test("a driver's change wins over the manager's queued one, with a notice", async ({
-  company,
-  openPhone,
-}) => {
+/** The manager unassigns a shipment offline while its driver takes it out, then reconnects. */
+async function causeVersionConflict(company, openPhone) {
   const shipment = await company.createShipment({ status: 'assigned' });
   const phone = await openOfflinePhone(openPhone, 'herat.manager');
   await unassignShipment(phone, shipment);
   await company.changeStatus('herat.driver', shipment, 'out_for_delivery');
-
   await phone.setAirplaneMode(false);
+  return phone;
+}
+
+test('a dropped change shows a toast', async ({ company, openPhone }) => {
+  const phone = await causeVersionConflict(company, openPhone);
 
   await expect(
     phone.getRow('Your change was not applied', 'status'),
   ).toBeVisible();
+});
+
+test("a dropped change's notice opens the shipment with the driver's status", async ({
+  company,
+  openPhone,
+}) => {
+  const phone = await causeVersionConflict(company, openPhone);
+
   await phone.tap('1 change needs your decision');
   await expect(phone.getControl('Change to Arrived', 'heading')).toBeVisible();
   await phone.tap('Open shipment');
+
   await expect(phone.getText('Left for delivery')).toBeVisible();
   await expect(
     phone.getText('Out for Delivery', { exact: true }),

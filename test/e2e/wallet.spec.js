@@ -40,7 +40,7 @@ test("the server's limit is shown when another request came first", async ({
   await expect(phone.sheet.getByRole('alert')).toHaveText('Enter at most 300');
 });
 
-test("an approval and its payment appear live on the manager's phone", async ({
+test("an approval appears live on the manager's phone", async ({
   openPhone,
 }) => {
   const manager = await openPhone('kabul.manager', 'Wallet');
@@ -51,13 +51,26 @@ test("an approval and its payment appear live on the manager's phone", async ({
 
   await administrator.tap('Approve');
   await administrator.tapInSheet('Approve');
+
   await expect(manager.getText('−800')).toBeVisible();
   await expect(manager.getText('200 available', { exact: true })).toBeVisible();
+});
+
+test("a payout marked as paid appears live on the manager's phone", async ({
+  company,
+  openPhone,
+}) => {
+  const { id } = await company.requestPayout('kabul.manager', 800);
+  await company.approvePayout(id);
+  const manager = await openPhone('kabul.manager', 'Wallet');
+  await manager.tap('Payouts', 'tab');
+  await expect(manager.getRow('800 AFN')).toContainText('Approved');
+  const administrator = await openPhone('admin', 'Payouts');
 
   await administrator.tap('To pay', 'radio');
   await administrator.tap('Mark as paid');
   await administrator.tapInSheet('Mark as paid');
-  await manager.tap('Payouts', 'tab');
+
   await expect(manager.getRow('800 AFN')).toContainText('Paid');
 });
 

@@ -172,6 +172,10 @@ export default class Company {
     return this.send(username, 'POST /payouts', { id: randomUUID(), amount });
   }
 
+  approvePayout(id) {
+    return this.send('admin', `POST /payouts/${id}/state`, { to: 'approved' });
+  }
+
   getWallet(username) {
     return this.send(username, 'GET /wallet');
   }

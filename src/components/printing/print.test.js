@@ -115,19 +115,33 @@ test('the receipt of a cancelled shipment shows the refund and nothing due', asy
   expect(page).not.toHaveTextContent(/Total due/);
 });
 
-test('a failed capture is reported and offers Retry', async () => {
-  const shipment = buildShipment();
+describe('a failed capture', () => {
   const error = new Error('Out of memory');
-  const { services } = await renderPairedApp({
-    shipments: [shipment],
-    services: { captureView: jest.fn().mockRejectedValue(error) },
+
+  async function printWithFailingCapture() {
+    const shipment = buildShipment();
+    const { services } = await renderPairedApp({
+      shipments: [shipment],
+      services: { captureView: jest.fn().mockRejectedValue(error) },
+    });
+    await startJob(printLabels, [shipment.id]);
+    await layOutPage();
+    return services;
+  }
+
+  test('offers Retry', async () => {
+    await printWithFailingCapture();
+
+    expect(
+      await screen.findByRole('button', { name: 'Retry' }),
+    ).toBeOnTheScreen();
   });
-  await startJob(printLabels, [shipment.id]);
 
-  await layOutPage();
+  test('is sent to the crash reporter', async () => {
+    const { crashReporter } = await printWithFailingCapture();
 
-  expect(
-    await screen.findByRole('button', { name: 'Retry' }),
-  ).toBeOnTheScreen();
-  expect(services.crashReporter.recordError).toHaveBeenCalledWith(error);
+    await waitFor(() =>
+      expect(crashReporter.recordError).toHaveBeenCalledWith(error),
+    );
+  });
 });
