@@ -43,6 +43,15 @@ async function renderCompletedForm(textsByLabel) {
   return session;
 }
 
+async function saveRefusedBooking() {
+  const session = await renderCompletedForm();
+  session.api.failNext('POST /shipments', 422, 'validation_failed', {
+    fields: { weightKg: { code: 'too_large', limit: 4 } },
+  });
+  await pressControl('Save');
+  return session;
+}
+
 async function renderEditForm(shipment) {
   const session = await renderShipmentDetail(shipment);
   await pressControl('More actions');
@@ -134,11 +143,7 @@ describe('new shipment', () => {
   });
 
   test('a booking that the server refused is corrected and sent again', async () => {
-    const { api } = await renderCompletedForm();
-    api.failNext('POST /shipments', 422, 'validation_failed', {
-      fields: { weightKg: { code: 'too_large', limit: 4 } },
-    });
-    await pressControl('Save');
+    const { api } = await saveRefusedBooking();
 
     await pressControl('Correct');
     await screen.findByText('Enter at most 4');
@@ -148,6 +153,17 @@ describe('new shipment', () => {
     await waitFor(() =>
       expect(api.list('shipments')).toMatchObject([{ weightKg: 4 }]),
     );
+  });
+
+  test("the form's refusal banner replaces the toast", async () => {
+    const toastText = /The server refused: New shipment/;
+    await saveRefusedBooking();
+    expect(await screen.findByText(toastText)).toBeOnTheScreen();
+
+    await pressControl('Correct');
+
+    expect(getField('Weight')).toBeOnTheScreen();
+    expect(screen.queryByText(toastText)).toBeNull();
   });
 });
 
