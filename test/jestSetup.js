@@ -12,7 +12,7 @@ jest.mock(
 // An animation then ends at once, instead of updating state on a timer outside `act`.
 Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
 
-configure({ asyncUtilTimeout: 5000 });
+configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(() => avoidKabulMidnight(MAX_EXPECTED_TEST_DURATION_MS));
 

@@ -117,6 +117,8 @@ test('a label that the camera reports 20 times is added once', async ({
   const phone = await openPhone('kabul.manager');
   await openBatch(phone, batch.code);
   await phone.tap('Scan to add');
+  // With a real clock, a stall between two reads would count as the label leaving the view.
+  await phone.page.clock.setFixedTime(Date.now());
 
   for (const { code } of [...Array(20).fill(first), second]) {
     await phone.scan(code);

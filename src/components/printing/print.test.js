@@ -7,7 +7,6 @@ import {
 } from '../../../test/factories';
 import { pressControl, renderApp } from '../../../test/renderApp';
 import { endTestSession } from '../../../test/session';
-import { SERVER_CODE_TIMEOUT_MS } from '../../store/printing';
 import { createShipment } from '../../store/shipmentActions';
 import { syncNow } from '../../store/syncStore';
 import { printLabels, printManifest, printReceipt } from './print';
@@ -29,9 +28,7 @@ function startJob(print, argument) {
 }
 
 function findPage() {
-  return screen.findByTestId('offscreen-page', INCLUDE_OFFSCREEN, {
-    timeout: SERVER_CODE_TIMEOUT_MS * 2,
-  });
+  return screen.findByTestId('offscreen-page', INCLUDE_OFFSCREEN);
 }
 
 /** The test renderer has no layout pass. */

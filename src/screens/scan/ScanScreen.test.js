@@ -84,10 +84,13 @@ describe('a miss', () => {
 
   test('asks the server once while the code stays in view', async () => {
     const { api } = await renderScanner();
+    // With a real clock, a slow lookup would count as the code leaving the view.
+    const nowSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
 
     await scanCodes('KBL-000999');
     await screen.findByText('Shipment not found');
     await scanCodes('KBL-000999');
+    nowSpy.mockRestore();
 
     expect(api.listRequests('GET /shipments/lookup')).toHaveLength(1);
   });
