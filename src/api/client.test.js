@@ -53,7 +53,7 @@ describe('an expired access token', () => {
     expect(await tokenStorage.load()).not.toBeNull();
   });
 
-  test('keeps the session when a proxy answers the refresh', async () => {
+  test('keeps the session when a proxy rejects the refresh', async () => {
     api.failNext(REFRESH_ROUTE, 403);
 
     await expect(sendRequest()).rejects.toMatchObject({
@@ -89,20 +89,20 @@ describe('an expired access token', () => {
     expect(onSessionChange).toHaveBeenCalledWith(null);
   });
 
-  test('is not revived by a refresh that ends after sign-out', async () => {
+  test('is not restored by a refresh that ends after sign-out', async () => {
     const refresh = api.delayNextResponse(REFRESH_ROUTE);
     const result = sendRequest();
-    const answerRefresh = await refresh;
+    const releaseResponse = await refresh;
 
     await client.signOut();
-    answerRefresh();
+    releaseResponse();
 
     await expect(result).rejects.toMatchObject({ code: 'invalid_token' });
     expect(await tokenStorage.load()).toBeNull();
   });
 });
 
-test("a request never leaves with another user's token", async () => {
+test("a request is never sent with another user's token", async () => {
   await signIn(OTHER_USER);
 
   await expect(sendRequest()).rejects.toMatchObject({ code: 'invalid_token' });

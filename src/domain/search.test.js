@@ -24,7 +24,7 @@ describe('searchShipments', () => {
     expect(searchShipments(shipments, query)).toEqual([shipment]);
   });
 
-  test('never answers a code with a similar code', () => {
+  test('does not match a similar code', () => {
     expect(searchShipments(shipments, 'KBL-000124')).toEqual([]);
   });
 });

@@ -66,10 +66,10 @@ test('a batch dispatched offline reaches the server', async () => {
 
 test('addToBatch gives the reason for each refusal', async () => {
   const local = buildShipment({ destBranchId: KABUL.id });
-  const taken = buildShipment({ status: 'waiting', batchId: 'other-batch' });
-  const { shipment, batch } = await startWithQueuedBatch([local, taken]);
+  const batched = buildShipment({ status: 'waiting', batchId: 'other-batch' });
+  const { shipment, batch } = await startWithQueuedBatch([local, batched]);
 
-  const plan = await addToBatch(batch.id, [shipment.id, local.id, taken.id]);
+  const plan = await addToBatch(batch.id, [shipment.id, local.id, batched.id]);
 
   expect(plan.skipped.map(({ reason }) => reason)).toEqual([
     'already_in_batch',

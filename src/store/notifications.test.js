@@ -12,7 +12,7 @@ import { syncNow } from './syncStore';
 
 afterEach(endTestSession);
 
-test('useUnreadCount falls offline', async () => {
+test('useUnreadCount decreases when a notification is read offline', async () => {
   const notifications = [buildNotification(), buildNotification()];
   const { network } = await startTestSession({ notifications });
   network.setConnected(false);

@@ -20,48 +20,52 @@ describe('collectPayments', () => {
     });
     const { network } = await startTestSession({ shipments: [shipment] });
     network.setConnected(false);
-    const collect = (amount, options) =>
+    const collectAmount = (amount, options) =>
       collectPayments(shipment.id, {
         parts: [{ kind: 'item', amount }],
         method: 'cash',
         ...options,
       });
-    return { id: shipment.id, collect };
+    return { id: shipment.id, collectAmount };
   }
 
   test('counts queued payments towards the delivery check', async () => {
-    const { id, collect } = await startWithAmountDue();
-    await collect(300);
+    const { id, collectAmount } = await startWithAmountDue();
+    await collectAmount(300);
     await expect(changeStatus(id, 'delivered')).rejects.toMatchObject({
       code: 'payment_due',
     });
 
-    await collect(200);
+    await collectAmount(200);
 
     await expect(changeStatus(id, 'delivered')).resolves.toBeUndefined();
   });
 
   test('queues nothing when the delivery in the same step is blocked', async () => {
-    const { collect } = await startWithAmountDue();
+    const { collectAmount } = await startWithAmountDue();
 
-    await expect(collect(300, { markDelivered: true })).rejects.toMatchObject({
+    await expect(
+      collectAmount(300, { markDelivered: true }),
+    ).rejects.toMatchObject({
       code: 'payment_due',
     });
     expect(useSyncStore.getState().items).toEqual([]);
   });
 
   test('refuses more than is due', async () => {
-    const { collect } = await startWithAmountDue();
+    const { collectAmount } = await startWithAmountDue();
 
-    await expect(collect(501)).rejects.toMatchObject({
+    await expect(collectAmount(501)).rejects.toMatchObject({
       code: 'payment_exceeds_due',
     });
   });
 
   test('refuses an online payment without a reference', async () => {
-    const { collect } = await startWithAmountDue();
+    const { collectAmount } = await startWithAmountDue();
 
-    await expect(collect(500, { method: 'online' })).rejects.toMatchObject({
+    await expect(
+      collectAmount(500, { method: 'online' }),
+    ).rejects.toMatchObject({
       code: 'reference_required',
     });
   });

@@ -101,10 +101,10 @@ test('a response that arrives after sign-out is not stored', async () => {
   const pull = api.delayNextResponse('GET /sync');
   api.put('shipments', buildShipment());
   const sync = syncNow();
-  const answerPull = await pull;
+  const releaseResponse = await pull;
 
   await signOut();
-  answerPull();
+  releaseResponse();
   await sync;
 
   expect(useRecordStore.getState().shipmentList).toEqual([]);

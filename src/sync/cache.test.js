@@ -14,7 +14,7 @@ import { startPhone, stopPhones } from '../../test/phone';
 
 const ANDROID_SAFE_VALUE_LENGTH = 500 * 1000;
 
-/** Answers the next pull as the server would, with `changes` applied. */
+/** Pulls a snapshot page whose fields are overridden by `changes`. */
 async function pullModifiedPage(api, phone, changes) {
   api.stub('GET /sync', ({ database }) => ({
     ...database.readChanges(null),
@@ -53,7 +53,7 @@ describe('5,000 shipments and 200 queued items', () => {
   });
 });
 
-test('one changed shipment leaves the identity of the others', async () => {
+test('one changed shipment preserves the identity of the others', async () => {
   const [changed, unchanged, queued] = buildShipments(3);
   const api = createApiMock({ shipments: [changed, unchanged, queued] });
   const phone = await startPhone(api);

@@ -118,7 +118,7 @@ describe('a refused item', () => {
     ]);
   });
 
-  test('holds back the delivery that a refused payment was to allow', async () => {
+  test('blocks the delivery that a refused payment was to allow', async () => {
     const { api, phone, shipment } = await startOffline(
       buildIncomingShipment({ status: 'out_for_delivery', itemValue: 500 }),
     );
@@ -134,7 +134,7 @@ describe('a refused item', () => {
   });
 });
 
-describe('an item without a verdict', () => {
+describe('an item that the server has neither accepted nor refused', () => {
   test.each([408, 429, 500, 503])('stays queued after a %i', async status => {
     const { api, phone } = await startOffline();
     await phone.enqueue(buildExpenseOperation());
@@ -169,7 +169,7 @@ describe('an item without a verdict', () => {
     expect(phone.engine.getStatus().isOnline).toBe(true);
   });
 
-  test('lets other items pass when it is a photo upload', async () => {
+  test('does not block other items when it is a photo upload', async () => {
     const { api, phone, shipment } = await startOffline();
     const expense = buildExpenseOperation();
     const image = { uri: 'file:///receipt.jpeg' };

@@ -54,10 +54,10 @@ describe('rebasing', () => {
     await phone.enqueue(buildStatusOperation(shipment, 'waiting'));
     const pull = api.delayNextResponse('GET /sync');
     phone.reconnect();
-    const answerPull = await pull;
+    const releaseResponse = await pull;
 
     await phone.enqueue(buildStatusOperation(shipment, 'in_transit'));
-    answerPull();
+    releaseResponse();
     await phone.engine.syncNow();
 
     expect(listSentVersions()).toEqual([1, 2]);

@@ -27,7 +27,7 @@ export function createAuth(database) {
     return issueTokens(user);
   }
 
-  function refresh({ body }) {
+  function rotateTokens({ body }) {
     const token = refreshTokens.get(body.refreshToken);
     if (!token || (token.attemptId && token.attemptId !== body.attemptId)) {
       throw new HttpError(401, 'invalid_token');
@@ -39,7 +39,7 @@ export function createAuth(database) {
   return {
     publicRoutes: {
       'POST /auth/login': logIn,
-      'POST /auth/refresh': refresh,
+      'POST /auth/refresh': rotateTokens,
       'POST /auth/logout': ({ body }) => {
         refreshTokens.delete(body.refreshToken);
       },

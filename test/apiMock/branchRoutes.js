@@ -1,7 +1,7 @@
 import { buildBatch, buildExpense } from '../factories';
 import { saveStatus, toVersionChange } from './shipmentRoutes';
 
-const listNothing = () => ({ items: [], nextCursor: null });
+const getEmptyPage = () => ({ items: [], nextCursor: null });
 
 function moveShipments(request, ids, from, to) {
   return ids
@@ -57,10 +57,10 @@ export const BRANCH_ROUTES = {
   'PUT /expenses/:id/receipt': ({ database, id }) =>
     database.update('expenses', id, { hasReceipt: true }),
   'POST /devices': () => undefined,
-  'GET /shipments': listNothing,
-  'GET /payments': listNothing,
-  'GET /expenses': listNothing,
-  'GET /payouts': listNothing,
-  'GET /wallet/entries': listNothing,
-  'GET /employees/performance': listNothing,
+  'GET /shipments': getEmptyPage,
+  'GET /payments': getEmptyPage,
+  'GET /expenses': getEmptyPage,
+  'GET /payouts': getEmptyPage,
+  'GET /wallet/entries': getEmptyPage,
+  'GET /employees/performance': getEmptyPage,
 };

@@ -63,7 +63,7 @@ export function createApiMock(records = {}) {
   const faults = [];
   const requests = [];
 
-  function dispatch(request) {
+  function dispatchRequest(request) {
     if (!request.user && !auth.publicRoutes[request.route]) {
       throw new HttpError(401, 'invalid_token');
     }
@@ -83,7 +83,7 @@ export function createApiMock(records = {}) {
     return body;
   }
 
-  async function reply(config) {
+  async function handleRequest(config) {
     const request = {
       route: `${config.method.toUpperCase()} ${config.url}`,
       params: config.params ?? {},
@@ -98,7 +98,7 @@ export function createApiMock(records = {}) {
     const [fault] = faultIndex < 0 ? [] : faults.splice(faultIndex, 1);
     try {
       fault?.beforeHandling?.();
-      const body = await dispatch(request);
+      const body = await dispatchRequest(request);
       await fault?.afterHandling?.();
       return [body === undefined ? 204 : 200, body];
     } catch (error) {
@@ -114,7 +114,7 @@ export function createApiMock(records = {}) {
   }
 
   const adapter = new MockAdapter(axios);
-  adapter.onAny().reply(reply);
+  adapter.onAny().reply(handleRequest);
 
   [KABUL, HERAT].forEach(branch => database.put('branches', branch));
   [MANAGER, DRIVER].forEach(user => database.put('users', user));
@@ -168,7 +168,7 @@ export function createApiMock(records = {}) {
       faults.push({ pattern, afterHandling: throwNetworkError });
     },
 
-    /** Resolves once the request is handled, to a function that answers it. */
+    /** Resolves once the request is handled, to a function that releases its response. */
     delayNextResponse(pattern) {
       return new Promise(resolveHandled => {
         faults.push({

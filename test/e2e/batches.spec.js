@@ -74,7 +74,7 @@ test('a shipment that is not scanned stays In Transit and is flagged at both bra
   }
 });
 
-test('a missing parcel is received later', async ({ company, openPhone }) => {
+test('a missing shipment is received later', async ({ company, openPhone }) => {
   const [received, missing] = await company.createShipments(2);
   const batch = await company.createBatch([received, missing], {
     state: 'dispatched',

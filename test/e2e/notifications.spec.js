@@ -40,7 +40,7 @@ test("a dispatch's notification opens the batch", async ({
   await expect(phone.getControl(batch.code, 'heading')).toBeVisible();
 });
 
-test('marking all as read lasts on another phone', async ({
+test('marking all as read syncs to another phone', async ({
   company,
   openPhone,
 }) => {
@@ -159,7 +159,7 @@ test.describe('a notification tapped while a sheet is open', () => {
     await expect(phone.sheet).toBeHidden();
   });
 
-  test('keeps typed text when the user says so', async ({
+  test('keeps typed text after Keep editing', async ({
     company,
     openPhone,
   }) => {

@@ -146,7 +146,7 @@ test('a shipment closed months ago is listed from the server and opens', async (
   openPhone,
   server,
 }) => {
-  const old = await company.createShipment({ status: 'delivered' });
+  const archived = await company.createShipment({ status: 'delivered' });
   await runSql(
     server.database,
     `UPDATE shipments SET created_at = $1, status_at = $1, updated_at = $1`,
@@ -157,9 +157,9 @@ test('a shipment closed months ago is listed from the server and opens', async (
   await expect(phone.getText('Finished more than 30 days ago')).toBeVisible();
   await expect(phone.getRow(recent.code)).toBeVisible();
 
-  await phone.tap(phone.getRow(old.code));
+  await phone.tap(phone.getRow(archived.code));
 
-  await expect(phone.getControl(old.code, 'heading')).toBeVisible();
+  await expect(phone.getControl(archived.code, 'heading')).toBeVisible();
 });
 
 test.describe('search', () => {

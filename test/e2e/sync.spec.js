@@ -102,19 +102,19 @@ test('a bulk change names the shipment that the server skipped', async ({
   await expect(phone.getText('Cancelled', { exact: true })).toBeVisible();
 });
 
-test(' a duplicate payment stays, also after a restart, until it is dismissed', async ({
+test('a duplicate payment stays, also after a restart, until it is dismissed', async ({
   company,
   openPhone,
 }) => {
   const phone = await collectTwice({ company, openPhone }, 500);
-  const advice = phone.getText(
+  const refundMessage = phone.getText(
     /Nasir Tokhi had already collected the full amount.*Give the 500 AFN back/,
   );
-  await expect(advice).toBeVisible();
+  await expect(refundMessage).toBeVisible();
 
   await phone.restartApp();
   await phone.tap('1 change needs your decision');
-  await expect(advice).toBeVisible();
+  await expect(refundMessage).toBeVisible();
 
   await phone.tap('Dismiss');
   await phone.tap('It is settled');

@@ -50,8 +50,8 @@ function describePayments(payments) {
   return payments.map(({ id, amount }) => `${id}: ${amount}`).sort();
 }
 
-/** A list row of a shipment is a summary, so its whole record takes its place. */
-async function listWholeRecords(username, name) {
+/** A list row of a shipment is a summary, so it is replaced by the full record. */
+async function listFullRecords(username, name) {
   const records = await server.company.listRecords(username, `/${name}`);
   return name === 'shipments'
     ? records.map(({ id }) => ({
@@ -63,7 +63,7 @@ async function listWholeRecords(username, name) {
 
 async function expectRecordsOfServer({ username, records }) {
   for (const name of LISTED_COLLECTIONS) {
-    const expected = await listWholeRecords(username, name);
+    const expected = await listFullRecords(username, name);
     const shown = Array.from(records[name].values(), record => ({
       ...record,
       searchKey: undefined,

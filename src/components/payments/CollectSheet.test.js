@@ -82,7 +82,7 @@ test('an online payment is sent with its reference', async () => {
   ]);
 });
 
-test('lowering the amount withdraws the delivery', async () => {
+test('a partial amount unchecks and disables Also mark as Delivered', async () => {
   await openSheet();
   await pressControl('Also mark as Delivered', 'checkbox');
 

@@ -100,7 +100,7 @@ describe('adding by scan', () => {
     expect(await screen.findByText(/Already counted/)).toBeOnTheScreen();
   });
 
-  test('a scanned shipment can be taken out again', async () => {
+  test('a scanned shipment can be removed', async () => {
     const shipment = buildShipment();
     const { getMemberIds } = await openOutgoingBatch({ others: [shipment] });
     await pressControl('Scan to add');
@@ -144,18 +144,20 @@ test('dispatch warns about unpaid sender shipping', async () => {
 });
 
 describe('receiving', () => {
-  test('an unticked shipment is flagged missing', async () => {
-    const [, unticked] = await openIncomingBatch();
+  test('an unchecked shipment is flagged missing', async () => {
+    const [, unchecked] = await openIncomingBatch();
     await pressControl('Receive by list');
 
-    await pressControl(new RegExp(unticked.code), 'checkbox');
+    await pressControl(new RegExp(unchecked.code), 'checkbox');
     await pressControl('Receive 1');
     await pressControl('Receive the rest');
 
-    expect(useRecordStore.getState().shipments.get(unticked.id)).toMatchObject({
-      status: 'in_transit',
-      isMissing: true,
-    });
+    expect(useRecordStore.getState().shipments.get(unchecked.id)).toMatchObject(
+      {
+        status: 'in_transit',
+        isMissing: true,
+      },
+    );
   });
 
   test('closing the scanner asks before it discards the scans', async () => {
@@ -168,7 +170,7 @@ describe('receiving', () => {
     expect(screen.getByText('Discard 1 scan?')).toBeOnTheScreen();
   });
 
-  test('discarded scans do not come back', async () => {
+  test('discarded scans are not restored', async () => {
     const [scanned] = await openIncomingBatch();
     await pressControl('Receive by scan');
     await scanCodes(scanned.code);

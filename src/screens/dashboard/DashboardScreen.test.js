@@ -20,7 +20,7 @@ test('a tile counts the cached shipments in its status', async () => {
   );
 });
 
-test('a missing parcel needs attention', async () => {
+test('a missing shipment needs attention', async () => {
   await renderApp({
     shipments: [buildShipment({ status: 'in_transit', isMissing: true })],
   });

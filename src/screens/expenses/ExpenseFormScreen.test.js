@@ -145,7 +145,7 @@ test('saving a refused expense sends the corrected one', async () => {
   );
 });
 
-test('deleting a refused expense leaves nothing to decide', async () => {
+test('deleting a refused expense also removes its notice', async () => {
   await openRefusedExpense();
 
   await deleteOpenExpense();

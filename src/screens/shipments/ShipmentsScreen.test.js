@@ -27,7 +27,7 @@ function listVisibleCodes() {
     .sort();
 }
 
-test('an empty branch is invited to create its first shipment', async () => {
+test('a branch without shipments shows the empty state', async () => {
   await renderShipments([]);
 
   expect(
