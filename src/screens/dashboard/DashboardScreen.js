@@ -67,9 +67,7 @@ export default function DashboardScreen() {
   return (
     <Screen>
       <DashboardHeader />
-      <ScrollContent
-        onRefresh={() => Promise.all([syncNow(), query.refetch()])}
-      >
+      <ScrollContent onRefresh={syncNow}>
         <ActionCards />
         <SyncBanner />
         <DateRangeChips dateRange={dateRange} />
