@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { memo } from 'react';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormatters, useTranslation } from '../../i18n';
 import { useOwnBranch } from '../../store/branches';
@@ -19,11 +19,10 @@ import Logo from '../illustrations/Logo';
 import HeaderButton from '../layout/HeaderButton';
 import MenuButton from '../layout/MenuButton';
 import Row from '../layout/Row';
+import useIsNarrowWindow from '../layout/useIsNarrowWindow';
 import useBranchSwitcher from '../useBranchSwitcher';
 
 const MAX_BADGE_COUNT = 99;
-// On a narrower screen the branch name needs the room, and the menu also opens Settings.
-const MIN_WIDTH_FOR_AVATAR = 360;
 
 function selectConnectionKey({ isOnline, isLive, hasSnapshot }) {
   if (!isOnline) {
@@ -100,7 +99,8 @@ function DashboardHeader() {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const user = useUser();
-  const { width, fontScale } = useWindowDimensions();
+  // In a narrow window the branch name needs the room, and the menu also opens Settings.
+  const hasAvatar = !useIsNarrowWindow();
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
       <Logo />
@@ -108,7 +108,7 @@ function DashboardHeader() {
       <NotificationsButton
         onPress={() => navigation.navigate('Notifications')}
       />
-      {width / fontScale >= MIN_WIDTH_FOR_AVATAR && (
+      {hasAvatar && (
         <Touchable
           aria-label={t('dashboard.account')}
           onPress={() => navigation.navigate('Settings')}

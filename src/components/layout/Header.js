@@ -76,6 +76,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     padding: spacing.xs,
   },
-  titles: { flex: 1, paddingEnd: spacing.sm },
+  titles: { flex: 1, paddingEnd: spacing.sm, paddingVertical: 2 },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 }));
