@@ -3,11 +3,7 @@ const { existsSync, readFileSync, writeFileSync } = require('node:fs');
 const path = require('node:path');
 const { concurrently } = require('concurrently');
 const logins = require('./logins.json');
-const {
-  API_COMMAND,
-  migrateAndSeed,
-  waitUntilHealthy,
-} = require('./stack/api');
+const { API_COMMAND, migrateAndSeed } = require('./stack/api');
 const { createDatabaseIfAbsent, getDatabaseUrl } = require('./stack/database');
 const {
   PrerequisiteError,
@@ -15,6 +11,7 @@ const {
   checkPorts,
   checkServerPackages,
 } = require('./stack/prerequisites');
+const { waitForUrl } = require('./stack/waitForUrl');
 
 const SECRET_PATH = path.join(__dirname, '.secret-key');
 const POETRY_RUN = 'poetry -C server run';
@@ -45,7 +42,8 @@ function listProcesses(env) {
   const processes = {
     api: `${POETRY_RUN} ${API_COMMAND.join(' ')} --host ${apiHost} --port ${ports.API_PORT} --log-level warning --reload --reload-dir karwan`,
     metro: `react-native start --port ${ports.METRO_PORT} --no-interactive`,
-    preview: `vite --config dev/vite.config.mjs --host 127.0.0.1 --port ${ports.PREVIEW_PORT} --strictPort --logLevel warn`,
+    // A preview that opened before the API listens would refuse its first sign-in.
+    preview: `node dev/stack/waitForUrl.js ${serverUrl}/health && vite --config dev/vite.config.mjs --host 127.0.0.1 --port ${ports.PREVIEW_PORT} --strictPort --logLevel warn`,
     ...(process.env.REDIS_URL && {
       worker: `${POETRY_RUN} celery -A karwan.jobs.worker worker --beat --concurrency 1`,
     }),
@@ -94,7 +92,7 @@ async function startDevelopment() {
     () => process.exit(0),
     () => process.exit(1),
   );
-  await waitUntilHealthy(serverUrl);
+  await waitForUrl(`http://127.0.0.1:${ports.PREVIEW_PORT}`);
   printInstructions();
 }
 

@@ -3,11 +3,9 @@ const { randomBytes } = require('node:crypto');
 const { once } = require('node:events');
 const { createServer } = require('node:net');
 const path = require('node:path');
-const { setTimeout: waitForDelay } = require('node:timers/promises');
+const { waitForUrl } = require('./waitForUrl');
 
 const SERVER_DIRECTORY = path.join(__dirname, '../../server');
-const STARTUP_TIMEOUT_MS = 90_000;
-const POLL_INTERVAL_MS = 200;
 
 // Node and uvicorn both close an idle connection after 5 s, which resets a request sent just then.
 const KEEP_ALIVE_SECONDS = 600;
@@ -24,20 +22,6 @@ function runServerCommand(command, environment = {}, stdio = 'inherit') {
 function migrateAndSeed(environment, stdio) {
   runServerCommand(['karwan', 'migrate'], environment, stdio);
   runServerCommand(['python', '../dev/demo_data'], environment, stdio);
-}
-
-async function waitUntilHealthy(serverUrl) {
-  const deadline = Date.now() + STARTUP_TIMEOUT_MS;
-  while (Date.now() < deadline) {
-    const response = await fetch(`${serverUrl}/health`).catch(() => null);
-    if (response?.ok) {
-      return;
-    }
-    await waitForDelay(POLL_INTERVAL_MS);
-  }
-  throw new Error(
-    `GET ${serverUrl}/health did not succeed within ${STARTUP_TIMEOUT_MS} ms`,
-  );
 }
 
 // get-port is an ES module, which this file cannot import when Jest loads it.
@@ -76,7 +60,7 @@ async function startTestApi(environment) {
     api.kill();
     await exit;
   }
-  await waitUntilHealthy(url).catch(async error => {
+  await waitForUrl(`${url}/health`).catch(async error => {
     await stop();
     throw error;
   });
@@ -88,5 +72,4 @@ module.exports = {
   migrateAndSeed,
   runServerCommand,
   startTestApi,
-  waitUntilHealthy,
 };
